@@ -1,0 +1,18 @@
+import { CameraView, type BarcodeSettings } from "expo-camera";
+import type { ReactElement } from "react";
+
+import type { QrScannerProps } from "~/services/types";
+
+const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ["qr"] };
+
+export function QrScanner({ isTorchOn, onScan, style }: QrScannerProps): ReactElement {
+  return (
+    <CameraView
+      style={style}
+      facing="back"
+      enableTorch={isTorchOn}
+      barcodeScannerSettings={BARCODE_SETTINGS}
+      onBarcodeScanned={({ data }) => onScan(data)}
+    />
+  );
+}
