@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Appbar } from "react-native-paper";
+
+import { IconButton } from "~/components/common/IconButton";
+import { Text } from "~/components/common/Text";
+import { fixedColors, spacing } from "~/constants/theme";
+
+export interface AppBarProps {
+  title: string;
+  subtitle?: string;
+  leading?: "back" | "close" | "none";
+  /** Replaces going back as the leading button's action. */
+  onLeadingPress?: () => void;
+  /** `IconButton`s with `background="accent"`. */
+  actions?: ReactNode;
+}
+
+// The bar has a fixed height, like the platforms' own, so its text scales less than the page's.
+const MAX_FONT_SCALE = 1.3;
+
+export function AppBar({
+  title,
+  subtitle,
+  leading = "back",
+  onLeadingPress,
+  actions,
+}: AppBarProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Appbar.Header mode="small" style={styles.bar}>
+      {leading !== "none" && (
+        <IconButton
+          background="accent"
+          icon={leading === "back" ? "arrow-left" : "close"}
+          label={t(`common.${leading}`)}
+          onPress={onLeadingPress ?? navigation.goBack}
+        />
+      )}
+      <View style={[styles.titles, leading === "none" && styles.titlesWithoutLeading]}>
+        <Text
+          role="heading"
+          variant="titleLarge"
+          color="onAccent"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text
+            variant="bodySmall"
+            color="onAccent"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </Appbar.Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 56, backgroundColor: fixedColors.accent, gap: spacing.xs },
+  titles: { flex: 1 },
+  titlesWithoutLeading: { paddingLeft: spacing.md },
+});

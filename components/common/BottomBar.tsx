@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { MAX_CONTENT_WIDTH, spacing } from "~/constants/theme";
+import { createThemedStyles } from "~/hooks/createThemedStyles";
+
+/** Stacks a screen's main buttons above the home bar. */
+export function BottomBar({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { alignItems: "center", paddingTop: spacing.md, backgroundColor: colors.background },
+  content: {
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: spacing.lg,
+    gap: spacing.md,
+  },
+}));

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { Icon } from "~/components/common/Icon";
+import { Text } from "~/components/common/Text";
+import { radius, spacing } from "~/constants/theme";
+import { createThemedStyles } from "~/hooks/createThemedStyles";
+import { useAppTheme } from "~/hooks/useAppTheme";
+import type { IconName } from "~/types/icons";
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  /** Buttons, for users who may act. */
+  children?: ReactNode;
+}
+
+/** The empty, no-results, error and no-permission state. Render it inside a scrolling parent. */
+export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const { colors } = useAppTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.badge}>
+        <Icon name={icon} size={48} color={colors.link} />
+      </View>
+      <Text role="heading" variant="titleLarge" style={styles.text}>
+        {title}
+      </Text>
+      <Text color="onSurfaceVariant" style={styles.text}>
+        {message}
+      </Text>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    padding: spacing.xl,
+  },
+  badge: {
+    width: 104,
+    height: 104,
+    marginBottom: spacing.md,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+    backgroundColor: colors.linkContainer,
+  },
+  text: { maxWidth: 320, textAlign: "center" },
+  actions: { marginTop: spacing.lg, minWidth: 200, maxWidth: "100%", gap: spacing.md },
+}));

@@ -1,0 +1,15 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import type { ReactElement } from "react";
+
+import type { IconName } from "~/types/icons";
+
+interface IconProps {
+  name: IconName;
+  color: string;
+  size?: number;
+}
+
+/** A decorative icon, hidden from screen readers. */
+export function Icon({ name, color, size = 24 }: IconProps): ReactElement {
+  return <MaterialCommunityIcons aria-hidden name={name} color={color} size={size} />;
+}

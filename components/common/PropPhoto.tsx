@@ -1,0 +1,47 @@
+import { Image } from "expo-image";
+import type { ReactElement } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import { Icon } from "~/components/common/Icon";
+import { createThemedStyles } from "~/hooks/createThemedStyles";
+import { useAppTheme } from "~/hooks/useAppTheme";
+import { usePhotoSource } from "~/hooks/usePhotoSource";
+import type { Photo } from "~/types/entities";
+
+interface PropPhotoProps {
+  /** Undefined while another member's first photo is still uploading. */
+  photo: Photo | undefined;
+  /** Sets the size and corners. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** A decorative thumbnail, over a placeholder that shows until it has loaded. */
+export function PropPhoto({ photo, style }: PropPhotoProps): ReactElement {
+  const { colors } = useAppTheme();
+  const styles = useStyles();
+  const source = usePhotoSource(photo, "thumbnail");
+
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      <Icon name="image-outline" color={colors.outline} />
+      {source && (
+        <Image
+          source={source}
+          recyclingKey={photo?.id}
+          cachePolicy="memory-disk"
+          alt=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    backgroundColor: colors.surfaceVariant,
+  },
+}));

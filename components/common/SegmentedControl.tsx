@@ -1,0 +1,86 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+
+import { Text, type ColorName } from "~/components/common/Text";
+import { MIN_TOUCH_SIZE, radius, spacing } from "~/constants/theme";
+import { createThemedStyles } from "~/hooks/createThemedStyles";
+import { useAppTheme } from "~/hooks/useAppTheme";
+
+export interface Segment<Value extends string> {
+  value: Value;
+  label: string;
+  isDisabled?: boolean;
+  /** Colours while selected; the accent by default. */
+  selectedColors?: { content: ColorName; fill: ColorName };
+}
+
+interface SegmentedControlProps<Value extends string> {
+  label: string;
+  segments: readonly Segment<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+const ACCENT_COLORS = { content: "onAccent", fill: "accent" } as const;
+
+export function SegmentedControl<Value extends string>({
+  label,
+  segments,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors } = useAppTheme();
+  const styles = useStyles();
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {segments.map((segment) => {
+        const isSelected = segment.value === value;
+        const { content, fill } = segment.selectedColors ?? ACCENT_COLORS;
+        return (
+          <TouchableRipple
+            key={segment.value}
+            borderless
+            role="radio"
+            aria-checked={isSelected}
+            disabled={segment.isDisabled}
+            onPress={() => !isSelected && onChange(segment.value)}
+            style={[
+              styles.segment,
+              isSelected && { backgroundColor: colors[fill] },
+              segment.isDisabled && styles.disabled,
+            ]}
+          >
+            <Text
+              variant="labelLarge"
+              color={isSelected ? content : "onSurfaceVariant"}
+              style={styles.label}
+            >
+              {segment.label}
+            </Text>
+          </TouchableRipple>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    padding: spacing.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.control,
+  },
+  disabled: { opacity: 0.4 },
+  label: { textAlign: "center" },
+}));

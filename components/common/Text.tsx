@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+
+import type { AppTheme } from "~/constants/theme";
+import { useAppTheme } from "~/hooks/useAppTheme";
+
+export type ColorName = Exclude<keyof AppTheme["colors"], "elevation">;
+
+interface TextProps extends NativeTextProps {
+  variant?: Exclude<keyof AppTheme["fonts"], "default">;
+  color?: ColorName;
+}
+
+/** Text in one of the theme's type variants and colours. */
+export function Text({
+  variant = "bodyMedium",
+  color = "onSurface",
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors, fonts } = useAppTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[fonts[variant], { color: colors[color] }, style]}
+    />
+  );
+}

@@ -1,0 +1,124 @@
+import { useState, type ReactElement, type Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { TextInput, View, type TextInputProps } from "react-native";
+
+import { ErrorText } from "~/components/common/ErrorText";
+import { Icon } from "~/components/common/Icon";
+import { IconButton } from "~/components/common/IconButton";
+import { Text } from "~/components/common/Text";
+import { CONTROL_HEIGHT, fontFamily, radius, spacing } from "~/constants/theme";
+import { createThemedStyles } from "~/hooks/createThemedStyles";
+import { useAppTheme } from "~/hooks/useAppTheme";
+import type { IconName } from "~/types/icons";
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Shows `label` as the placeholder, for a field whose purpose is clear from its context. */
+  isLabelHidden?: boolean;
+  icon?: IconName;
+  errorMessage?: string | null;
+  helpText?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  icon,
+  errorMessage,
+  helpText,
+  secureTextEntry,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, dark } = useAppTheme();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="labelMedium" color="onSurfaceVariant">
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focusedBox,
+          Boolean(errorMessage) && styles.invalidBox,
+        ]}
+      >
+        {icon && <Icon name={icon} size={20} color={colors.onSurfaceVariant} />}
+        <TextInput
+          aria-label={label}
+          placeholder={isLabelHidden ? label : undefined}
+          placeholderTextColor={colors.onSurfaceVariant}
+          cursorColor={colors.link}
+          selectionColor={colors.accent}
+          keyboardAppearance={dark ? "dark" : "light"}
+          maxFontSizeMultiplier={2}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, style]}
+          {...inputProps}
+        />
+        {secureTextEntry && (
+          <IconButton
+            icon={isRevealed ? "eye-off-outline" : "eye-outline"}
+            label={t(isRevealed ? "common.hidePassword" : "common.showPassword")}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </View>
+      <ErrorText message={errorMessage} />
+      {helpText !== undefined && !errorMessage && (
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          {helpText}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: spacing.sm },
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  },
+  focusedBox: { borderColor: colors.link },
+  invalidBox: { borderColor: colors.error },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: CONTROL_HEIGHT - 2,
+    paddingVertical: spacing.md,
+    paddingLeft: 0,
+    paddingRight: spacing.md,
+    fontFamily: fontFamily.regular,
+    fontSize: 16,
+    color: colors.onSurface,
+    // The box's border shows focus.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+}));

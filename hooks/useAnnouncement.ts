@@ -1,0 +1,9 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
+
+/** Has VoiceOver read each new `message`. TalkBack reads the live region that shows it. */
+export function useAnnouncement(message: string | null | undefined): void {
+  useEffect(() => {
+    if (message && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}

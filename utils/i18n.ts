@@ -1,0 +1,47 @@
+// Hermes has no Intl.PluralRules, which i18next needs for plural keys.
+import "intl-pluralrules";
+
+import { getLocales } from "expo-localization";
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+
+import { de } from "~/assets/i18n/de";
+import { en } from "~/assets/i18n/en";
+import { es } from "~/assets/i18n/es";
+import { fr } from "~/assets/i18n/fr";
+import { LANGUAGES, type Language } from "~/constants/languages";
+
+export const i18n = createInstance();
+
+function findLanguage(languageCode: string | null | undefined): Language | undefined {
+  return LANGUAGES.find((language) => language === languageCode);
+}
+
+/** Returns the first of the phone's languages that the app supports, or English. */
+export function getSystemLanguage(): Language {
+  const languages = getLocales().map((locale) => findLanguage(locale.languageCode));
+  return languages.find((language) => language !== undefined) ?? "en";
+}
+
+export function getLanguage(): Language {
+  return findLanguage(i18n.language) ?? "en";
+}
+
+/** Returns the tag for `Intl` formats: the active language, with the phone's region if it has one for that language. */
+export function getLocaleTag(): string {
+  const language = getLanguage();
+  return getLocales().find((locale) => locale.languageCode === language)?.languageTag ?? language;
+}
+
+void i18n.use(initReactI18next).init({
+  resources: {
+    en: { translation: en },
+    fr: { translation: fr },
+    de: { translation: de },
+    es: { translation: es },
+  },
+  lng: getSystemLanguage(),
+  fallbackLng: "en",
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
