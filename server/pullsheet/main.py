@@ -1,0 +1,76 @@
+"""The ASGI application factory."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
+
+from pullsheet.accounts.endpoints import router as accounts_router
+from pullsheet.database import Database
+from pullsheet.errors import describe_errors, register_error_handlers
+from pullsheet.live.server import LiveUpdateServer
+from pullsheet.operations.body_limit import BodyLimitResponseMiddleware
+from pullsheet.operations.endpoints import router as operations_router
+from pullsheet.operations.logs import RequestLogMiddleware, configure_logging
+from pullsheet.rate_limits import RateLimiter
+from pullsheet.settings import get_settings
+
+# Routes are matched in this order, so the polled ones come first.
+ROUTERS = [
+    operations_router,
+    accounts_router,
+]
+
+
+def create_app() -> FastAPI:
+    settings = get_settings()
+    configure_logging(settings.log_level)
+    database = Database(settings.database_url)
+    live_update_server = LiveUpdateServer(settings, database)
+    database.revision_listeners.append(live_update_server.queue_notification)
+
+    @asynccontextmanager
+    async def manage_resources(_: FastAPI) -> AsyncIterator[None]:
+        settings.media_directory.mkdir(parents=True, exist_ok=True)
+        notification_task = asyncio.create_task(live_update_server.send_notifications())
+        yield
+        notification_task.cancel()
+        await database.dispose()
+
+    app = FastAPI(
+        title="Pullsheet",
+        version="1.0.0",
+        lifespan=manage_resources,
+        generate_unique_id_function=lambda route: route.name,
+        responses=describe_errors(400, 413, 422, 503),
+        # The interactive documentation loads scripts from a CDN.
+        docs=None,
+    )
+    app.state.database = database
+    app.state.rate_limiter = RateLimiter(settings)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    app.mount("/socket.io", live_update_server.asgi_app)
+
+    # The last middleware added is the outermost.
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=settings.max_request_bytes)
+    app.add_middleware(BodyLimitResponseMiddleware)
+    app.add_middleware(
+        GZipMiddleware,
+        compresslevel=5,
+        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf"),
+    )
+    if settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origins=settings.cors_origins,
+            allow_methods=["*"],
+            allow_headers=["*"],
+        )
+    app.add_middleware(RequestLogMiddleware)
+    return app
