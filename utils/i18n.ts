@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs for plural keys.
 import "intl-pluralrules";
 
-import { getLocales } from "expo-localization";
+import { Weekday, getCalendars, getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
@@ -31,6 +31,10 @@ export function getLanguage(): Language {
 export function getLocaleTag(): string {
   const language = getLanguage();
   return getLocales().find((locale) => locale.languageCode === language)?.languageTag ?? language;
+}
+
+export function isMondayFirstWeekday(): boolean {
+  return getCalendars()[0].firstWeekday !== Weekday.SUNDAY;
 }
 
 void i18n.use(initReactI18next).init({

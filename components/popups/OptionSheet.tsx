@@ -23,17 +23,23 @@ interface OptionCreation<Value> {
   createValue: (text: string) => Value | Promise<Value>;
 }
 
-interface OptionSheetProps<Value> {
-  title: string;
-  options: readonly Option<Value>[];
+export interface SelectionProps<Value> {
   selectedValue?: Value;
-  /** Offers typed text that matches no option as a new one. */
-  creation?: OptionCreation<Value>;
   /** Called after `onClose`. */
   onSelect: (value: Value) => void;
   onClose: () => void;
 }
 
+interface OptionSheetProps<Value> extends SelectionProps<Value> {
+  title: string;
+  message?: string;
+  options: readonly Option<Value>[];
+  /** Offers typed text that matches no option as a new one. */
+  creation?: OptionCreation<Value>;
+}
+
+/** The sheet is not virtualised; the search field reaches the options past this count. */
+const MAX_VISIBLE_OPTION_COUNT = 40;
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
 
 /** Picks one option, with a search field for long lists. */
@@ -46,6 +52,7 @@ export function OptionSheet<Value>(sheetProps: OptionSheetProps<Value>): ReactEl
 }
 
 function OptionList<Value>({
+  message,
   options,
   selectedValue,
   creation,
@@ -56,6 +63,10 @@ function OptionList<Value>({
   const [query, setQuery] = useState("");
   const normalizedQuery = normalizeText(query);
   const matches = options.filter((option) => normalizeText(option.title).includes(normalizedQuery));
+  // The last option stays visible because it is the one that clears a field.
+  const visibleMatches = matches.filter(
+    (_, index) => index < MAX_VISIBLE_OPTION_COUNT || index === matches.length - 1,
+  );
   const exactMatch = matches.find((option) => normalizeText(option.title) === normalizedQuery);
   const lengthMessage = creation && validateText(query, creation);
   const canCreate =
@@ -73,6 +84,11 @@ function OptionList<Value>({
 
   return (
     <>
+      {message !== undefined && (
+        <Text color="onSurfaceVariant" style={styles.inset}>
+          {message}
+        </Text>
+      )}
       {(creation || options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH) && (
         <View style={styles.inset}>
           <TextField
@@ -91,7 +107,7 @@ function OptionList<Value>({
       {canCreate && (
         <ListRow icon="plus" title={creation.getTitle(query.trim())} onPress={submission.run} />
       )}
-      {matches.map(({ value, ...rowProps }) => (
+      {visibleMatches.map(({ value, ...rowProps }) => (
         <ListRow
           key={String(value)}
           {...rowProps}
@@ -99,6 +115,11 @@ function OptionList<Value>({
           onPress={() => selectValue(value)}
         />
       ))}
+      {visibleMatches.length < matches.length && (
+        <Text variant="bodySmall" color="onSurfaceVariant" style={styles.inset}>
+          {t("common.searchForMore")}
+        </Text>
+      )}
       {matches.length === 0 && !creation && normalizedQuery !== "" && (
         <Text color="onSurfaceVariant" style={styles.inset}>
           {t("common.noMatches", { query: query.trim() })}

@@ -1,0 +1,67 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Calendar, de, en, es, fr, registerTranslation } from "react-native-paper-dates";
+
+import { Chip } from "~/components/common/Chip";
+import type { SelectionProps } from "~/components/popups/OptionSheet";
+import { Sheet } from "~/components/popups/Sheet";
+import { spacing } from "~/constants/theme";
+import { useToday } from "~/hooks/useToday";
+import { addDays, toCalendarDate, toLocalDate } from "~/utils/calendarDate";
+import { getLanguage, isMondayFirstWeekday } from "~/utils/i18n";
+
+for (const [language, translation] of Object.entries({ en, fr, de, es })) {
+  registerTranslation(language, translation);
+}
+
+const SELECTABLE_YEAR_SPAN = 5;
+
+export function DueDateSheet({
+  selectedValue,
+  onSelect,
+  onClose,
+}: SelectionProps<string | null>): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const year = toLocalDate(selectedValue ?? today).getFullYear();
+
+  function selectDate(dueDate: string | null): void {
+    onClose();
+    onSelect(dueDate);
+  }
+
+  return (
+    <Sheet hasRows title={t("propFields.due.label")} onClose={onClose}>
+      <View style={styles.shortcuts}>
+        <Chip label={t("propFields.due.tomorrow")} onPress={() => selectDate(addDays(today, 1))} />
+        <Chip label={t("propFields.due.inOneWeek")} onPress={() => selectDate(addDays(today, 7))} />
+        {selectedValue !== null && (
+          <Chip label={t("propFields.due.none")} onPress={() => selectDate(null)} />
+        )}
+      </View>
+      <View style={styles.calendar}>
+        <Calendar
+          mode="single"
+          locale={getLanguage()}
+          startWeekOnMonday={isMondayFirstWeekday()}
+          startYear={year - SELECTABLE_YEAR_SPAN}
+          endYear={year + SELECTABLE_YEAR_SPAN}
+          date={selectedValue ? toLocalDate(selectedValue) : undefined}
+          onChange={({ date }) => date && selectDate(toCalendarDate(date))}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcuts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  // The month header, the weekday row and six weeks.
+  calendar: { height: 420 },
+});
