@@ -28,9 +28,11 @@ def upgrade() -> None:
     op.create_table(
         "password_reset_codes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("language", sa.String(length=2), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"],
             ["users.id"],
@@ -127,18 +129,16 @@ def upgrade() -> None:
         "document_jobs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("production_id", sa.Uuid(), nullable=False),
-        sa.Column("requested_by", sa.Uuid(), nullable=True),
-        sa.Column("parameters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column(
-            "state",
-            sa.Enum("queued", "running", "succeeded", "failed", name="documentstate"),
+            "status",
+            sa.Enum("queued", "running", "done", "failed", name="documentstatus"),
             nullable=False,
         ),
         sa.Column("progress", sa.Integer(), nullable=False),
-        sa.Column("error_code", sa.Text(), nullable=True),
-        sa.Column("storage_key", sa.Text(), nullable=True),
+        sa.Column("prop_count", sa.Integer(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("progress BETWEEN 0 AND 100", name=op.f("document_jobs_progress_check")),
         sa.ForeignKeyConstraint(
             ["production_id"],
@@ -146,19 +146,13 @@ def upgrade() -> None:
             name=op.f("document_jobs_production_id_fkey"),
             ondelete="CASCADE",
         ),
-        sa.ForeignKeyConstraint(
-            ["requested_by"],
-            ["users.id"],
-            name=op.f("document_jobs_requested_by_fkey"),
-            ondelete="SET NULL",
-        ),
         sa.PrimaryKeyConstraint("id", name=op.f("document_jobs_pkey")),
     )
     op.create_index(
-        op.f("document_jobs_production_id_idx"), "document_jobs", ["production_id"], unique=False
+        op.f("document_jobs_created_at_idx"), "document_jobs", ["created_at"], unique=False
     )
     op.create_index(
-        op.f("document_jobs_requested_by_idx"), "document_jobs", ["requested_by"], unique=False
+        op.f("document_jobs_production_id_idx"), "document_jobs", ["production_id"], unique=False
     )
     op.create_table(
         "memberships",
@@ -371,8 +365,8 @@ def downgrade() -> None:
     op.drop_table("tombstones")
     op.drop_index(op.f("memberships_user_id_idx"), table_name="memberships")
     op.drop_table("memberships")
-    op.drop_index(op.f("document_jobs_requested_by_idx"), table_name="document_jobs")
     op.drop_index(op.f("document_jobs_production_id_idx"), table_name="document_jobs")
+    op.drop_index(op.f("document_jobs_created_at_idx"), table_name="document_jobs")
     op.drop_table("document_jobs")
     op.drop_index(op.f("decors_production_id_idx"), table_name="decors")
     op.drop_table("decors")
@@ -387,4 +381,4 @@ def downgrade() -> None:
     op.drop_table("password_reset_codes")
     op.drop_table("users")
     op.drop_table("pending_file_deletions")
-    op.execute("DROP TYPE documentstate, propeventtype, propstatus, role")
+    op.execute("DROP TYPE documentstatus, propeventtype, propstatus, role")

@@ -39,6 +39,9 @@ class PasswordResetCode(Base):
     user_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
-    code_hash: Mapped[str]
+    language: Mapped[str] = mapped_column(String(2))
+    # Null until the worker has generated the code that it mails.
+    code_hash: Mapped[str | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
     expires_at: Mapped[datetime]
+    sent_at: Mapped[datetime | None]

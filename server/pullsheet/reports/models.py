@@ -1,4 +1,3 @@
-from datetime import datetime
 from enum import StrEnum
 from typing import Any
 
@@ -6,20 +5,13 @@ from sqlalchemy import CheckConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from pullsheet.database import (
-    AuthorKey,
-    Base,
-    CreationTime,
-    PrimaryKey,
-    ProductionKey,
-    get_current_time,
-)
+from pullsheet.database import Base, CreationTime, PrimaryKey, ProductionKey
 
 
-class DocumentState(StrEnum):
+class DocumentStatus(StrEnum):
     QUEUED = "queued"
     RUNNING = "running"
-    SUCCEEDED = "succeeded"
+    DONE = "done"
     FAILED = "failed"
 
 
@@ -29,15 +21,11 @@ class DocumentJob(Base):
 
     id: Mapped[PrimaryKey]
     production_id: Mapped[ProductionKey] = mapped_column(index=True)
-    requested_by: Mapped[AuthorKey]
-    parameters: Mapped[dict[str, Any]] = mapped_column(JSONB)
-    state: Mapped[DocumentState] = mapped_column(default=DocumentState.QUEUED)
+    options: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    status: Mapped[DocumentStatus] = mapped_column(default=DocumentStatus.QUEUED)
     # Percent.
     progress: Mapped[int] = mapped_column(default=0)
-    error_code: Mapped[str | None]
-    # Path of the rendered file, relative to MEDIA_DIRECTORY.
-    storage_key: Mapped[str | None]
-    created_at: Mapped[CreationTime]
-    updated_at: Mapped[datetime] = mapped_column(
-        default=get_current_time, onupdate=get_current_time
-    )
+    prop_count: Mapped[int]
+    # The PDF is stored in the row, so deleting the job or its production deletes it too.
+    content: Mapped[bytes | None] = mapped_column(deferred=True)
+    created_at: Mapped[CreationTime] = mapped_column(index=True)
