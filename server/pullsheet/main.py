@@ -12,16 +12,28 @@ from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddle
 from pullsheet.accounts.endpoints import router as accounts_router
 from pullsheet.database import Database
 from pullsheet.errors import describe_errors, register_error_handlers
+from pullsheet.invite_page.endpoints import router as invite_page_router
 from pullsheet.live.server import LiveUpdateServer
 from pullsheet.operations.body_limit import BodyLimitResponseMiddleware
 from pullsheet.operations.endpoints import router as operations_router
 from pullsheet.operations.logs import RequestLogMiddleware, configure_logging
+from pullsheet.productions.endpoints import router as productions_router
+from pullsheet.props.endpoints import router as props_router
 from pullsheet.rate_limits import RateLimiter
+from pullsheet.reports.endpoints import router as reports_router
 from pullsheet.settings import get_settings
+from pullsheet.tags.endpoints import router as tags_router
+from pullsheet.warehouses.endpoints import router as warehouses_router
 
 # Routes are matched in this order, so the polled ones come first.
 ROUTERS = [
     operations_router,
+    props_router,
+    productions_router,
+    warehouses_router,
+    tags_router,
+    reports_router,
+    invite_page_router,
     accounts_router,
 ]
 

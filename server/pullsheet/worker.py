@@ -12,9 +12,11 @@ from kombu.exceptions import OperationalError
 from pullsheet.operations.logs import configure_logging
 from pullsheet.settings import get_settings
 
-TASK_MODULES = ["pullsheet.accounts.tasks"]
+TASK_MODULES = ["pullsheet.accounts.tasks", "pullsheet.photos.tasks", "pullsheet.reports.tasks"]
 PERIODIC_TASK_INTERVAL_SECONDS = {
     "accounts.send_password_reset_mails": 60,
+    "photos.retry_file_deletions": 300,
+    "reports.delete_expired_documents": 600,
     "accounts.delete_expired_credentials": 3600,
 }
 BROKER_TIMEOUT_SECONDS = 2

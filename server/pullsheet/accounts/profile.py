@@ -1,4 +1,4 @@
-"""Changes to an existing account. Each locks the user's row before any production's."""
+"""Changes to an existing account."""
 
 from uuid import UUID
 
@@ -11,6 +11,7 @@ from pullsheet.accounts.password_reset import delete_reset_code
 from pullsheet.accounts.passwords import hash_password
 from pullsheet.accounts.sessions import InvalidTokenError, revoke_sessions
 from pullsheet.errors import ApiError
+from pullsheet.productions.user_changes import detach_user, publish_user_rename
 from pullsheet.rate_limits import RateLimiter
 
 
@@ -18,6 +19,7 @@ async def rename_user(database_session: AsyncSession, user_id: UUID, display_nam
     user = await database_session.get(User, user_id, with_for_update={"key_share": True})
     if user is None:
         raise InvalidTokenError
+    await publish_user_rename(database_session, user_id)
     user.display_name = display_name
     return user
 
@@ -49,4 +51,11 @@ async def replace_password(
 
 
 async def delete_user(database_session: AsyncSession, user: User) -> None:
+    if production_names := await detach_user(database_session, user.id):
+        raise ApiError(
+            409,
+            "sole_admin",
+            "The user is the only Admin of the productions in productionNames.",
+            extra_fields={"productionNames": production_names},
+        )
     await database_session.execute(delete(User).where(User.id == user.id))
