@@ -13,7 +13,7 @@ from structlog.typing import Processor
 
 REQUEST_ID_PATTERN = re.compile(r"[\w-]{8,64}", re.ASCII)
 # Phones and probes call these routes every few seconds, so only their failures are logged.
-POLLED_ROUTES = frozenset({"/health", "/ready", "/productions/{production_id}/changes"})
+POLLED_ROUTES = frozenset({"/health", "/ready", "/productions/{id}/changes"})
 
 logger = structlog.get_logger()
 

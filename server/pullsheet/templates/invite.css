@@ -86,6 +86,7 @@ dt,
 }
 
 dd {
+  font-family: ui-monospace, monospace;
   font-size: 1.75rem;
   font-weight: 700;
   letter-spacing: 0.2em;
