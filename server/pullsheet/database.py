@@ -1,7 +1,7 @@
 """Engines, the request transaction and the column types that all models share."""
 
 import uuid
-from collections.abc import AsyncIterator, Callable, Iterable
+from collections.abc import AsyncIterator, Callable, Iterable, Mapping
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from enum import StrEnum
@@ -54,6 +54,10 @@ class Base(DeclarativeBase):
         datetime: DateTime(timezone=True),
         StrEnum: Enum(StrEnum, values_callable=lambda members: [item.value for item in members]),
     }
+
+    def assign_values(self, values: Mapping[str, Any]) -> None:
+        for column_name, value in values.items():
+            setattr(self, column_name, value)
 
 
 PrimaryKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]

@@ -35,6 +35,10 @@ class RequestSchema(Schema):
 
     model_config = ConfigDict(extra="forbid", from_attributes=False)
 
+    def to_values(self, exclude: set[str] | None = None) -> dict[str, Any]:
+        """Return the fields by column name, without those that are `MISSING`."""
+        return self.model_dump(by_alias=False, exclude=exclude)
+
 
 def limit_text(max_length: int, *, min_length: int = 0) -> StringConstraints:
     """Trim a string and bound its length. NUL and lone surrogates are refused."""

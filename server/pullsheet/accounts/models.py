@@ -44,4 +44,3 @@ class PasswordResetCode(Base):
     code_hash: Mapped[str | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
     expires_at: Mapped[datetime]
-    sent_at: Mapped[datetime | None]

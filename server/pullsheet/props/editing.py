@@ -1,0 +1,106 @@
+"""Applies single and bulk edits through the same conflict rules."""
+
+from collections.abc import Mapping, Sequence
+from datetime import datetime
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy import select
+
+from pullsheet.database import get_current_time, match_ids
+from pullsheet.errors import ApiError
+from pullsheet.props.conflicts import Edit, FieldChange, apply_edit, is_transition_allowed
+from pullsheet.props.history import record_changes
+from pullsheet.props.models import Prop
+from pullsheet.props.references import drop_dangling_references
+from pullsheet.props.schemas import (
+    BulkEdit,
+    BulkEditResult,
+    PropUpdate,
+    SkippedProp,
+    SupersededProp,
+)
+from pullsheet.sync.models import Tombstone
+from pullsheet.sync.operations import find_operation_result, record_operation
+from pullsheet.sync.writes import ProductionWrite, build_foreign_id_error
+
+
+def clamp_timestamp(timestamp: datetime) -> datetime:
+    """Keep a phone whose clock is ahead from winning conflicts with later edits."""
+    return min(timestamp, get_current_time())
+
+
+def list_superseded_fields(changes: Sequence[FieldChange]) -> list[str]:
+    return [to_camel(change.column_name) for change in changes if change.is_superseded]
+
+
+async def edit_prop(write: ProductionWrite, prop: Prop, body: PropUpdate) -> list[str]:
+    """Apply `body` to `prop`, and return the JSON names of the superseded fields."""
+    result = await find_operation_result(write, prop.id, body.operation_id)
+    if result is not None:
+        return list(result["supersededFields"])
+
+    requested_values = body.to_values(exclude={"updated_at", "operation_id", "previous_status"})
+    [values] = await drop_dangling_references(write, [requested_values])
+    edit = Edit(values, clamp_timestamp(body.updated_at), body.operation_id, body.previous_status)
+    if not is_transition_allowed(prop, edit):
+        raise ApiError(409, "invalid_transition", "status cannot change from returned to missing.")
+    changes = apply_edit(prop, edit)
+    prop.revision = write.revision
+    await record_changes(write, [(prop.id, change) for change in changes], edit.occurred_at)
+
+    superseded_fields = list_superseded_fields(changes)
+    record_operation(write, prop.id, body.operation_id, {"supersededFields": superseded_fields})
+    return superseded_fields
+
+
+async def edit_props(write: ProductionWrite, body: BulkEdit) -> BulkEditResult:
+    """Apply the groups of `body` in order. A prop that cannot be edited is skipped."""
+    stored_result = await find_operation_result(write, write.production_id, body.operation_id)
+    if stored_result is not None:
+        return BulkEditResult.model_validate(stored_result)
+
+    prop_ids = {prop_id for group in body.edits for prop_id in group.prop_ids}
+    props = await load_props(write, prop_ids)
+    skipped = await describe_missing_props(write, prop_ids - props.keys())
+    value_sets = await drop_dangling_references(
+        write, (group.changes.to_values() for group in body.edits)
+    )
+    occurred_at = clamp_timestamp(body.updated_at)
+    superseded = []
+    prop_changes: list[tuple[UUID, FieldChange]] = []
+    for group, values in zip(body.edits, value_sets, strict=True):
+        edit = Edit(values, occurred_at, body.operation_id, group.previous_status)
+        for prop in (props[id] for id in dict.fromkeys(group.prop_ids) if id in props):
+            if not is_transition_allowed(prop, edit):
+                skipped.append(SkippedProp(prop_id=prop.id, code="invalid_transition"))
+                continue
+            changes = apply_edit(prop, edit)
+            prop.revision = write.revision
+            prop_changes.extend((prop.id, change) for change in changes)
+            if fields := list_superseded_fields(changes):
+                superseded.append(SupersededProp(prop_id=prop.id, fields=fields))
+    await record_changes(write, prop_changes, occurred_at)
+
+    result = BulkEditResult(skipped=skipped, superseded=superseded)
+    record_operation(write, write.production_id, body.operation_id, result.model_dump(mode="json"))
+    return result
+
+
+async def load_props(write: ProductionWrite, prop_ids: set[UUID]) -> Mapping[UUID, Prop]:
+    props = list(await write.session.scalars(select(Prop).where(match_ids(Prop.id, prop_ids))))
+    for prop in props:
+        if prop.production_id != write.production_id:
+            raise build_foreign_id_error(Prop, prop.id)
+    return {prop.id: prop for prop in props}
+
+
+async def describe_missing_props(write: ProductionWrite, prop_ids: set[UUID]) -> list[SkippedProp]:
+    query = select(Tombstone.id).where(
+        Tombstone.table_name == Prop.__tablename__, match_ids(Tombstone.id, prop_ids)
+    )
+    deleted_ids = set(await write.session.scalars(query))
+    return [
+        SkippedProp(prop_id=id, code="deleted" if id in deleted_ids else "not_found")
+        for id in sorted(prop_ids)
+    ]
