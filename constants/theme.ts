@@ -89,6 +89,8 @@ const lightPalette: Palette = {
 
 export type AppTheme = MD3Theme & { colors: MD3Theme["colors"] & Palette & typeof fixedColors };
 
+export type ColorName = Exclude<keyof AppTheme["colors"], "elevation">;
+
 function createTheme(baseTheme: MD3Theme, palette: Palette, inversePalette: Palette): AppTheme {
   return {
     ...baseTheme,

@@ -3,12 +3,12 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { ActivityIndicator, TouchableRipple } from "react-native-paper";
 
 import { Icon } from "~/components/common/Icon";
-import { Text, type ColorName } from "~/components/common/Text";
-import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radius, spacing } from "~/constants/theme";
+import { Text } from "~/components/common/Text";
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radius, spacing, type ColorName } from "~/constants/theme";
 import { useAppTheme } from "~/hooks/useAppTheme";
 import type { IconName } from "~/types/icons";
 
-type ButtonVariant = "primary" | "secondary" | "destructive" | "text";
+type ButtonVariant = "primary" | "secondary" | "destructive" | "text" | "media";
 
 interface ButtonProps {
   label: string;
@@ -27,6 +27,7 @@ const VARIANT_COLORS: Record<ButtonVariant, { content: ColorName; fill?: ColorNa
   secondary: { content: "onSurface" },
   destructive: { content: "onDestructive", fill: "destructive" },
   text: { content: "link" },
+  media: { content: "onMedia", fill: "mediaScrim" },
 };
 
 export function Button({
@@ -41,6 +42,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useAppTheme();
   const { content, fill } = VARIANT_COLORS[variant];
+  const isCompact = variant === "text" || variant === "media";
   const contentColor = isDisabled ? "onSurfaceDisabled" : content;
 
   return (
@@ -55,7 +57,8 @@ export function Button({
         styles.button,
         fill && { backgroundColor: colors[isDisabled ? "surfaceDisabled" : fill] },
         variant === "secondary" && { borderWidth: 1, borderColor: colors.outlineVariant },
-        variant === "text" && styles.textButton,
+        isCompact && styles.compactButton,
+        variant === "media" && styles.mediaButton,
         style,
       ]}
     >
@@ -63,7 +66,7 @@ export function Button({
         {isLoading && <ActivityIndicator aria-hidden size={18} color={colors[contentColor]} />}
         {icon && !isLoading && <Icon name={icon} size={20} color={colors[contentColor]} />}
         <Text
-          variant={variant === "text" ? "labelLarge" : "titleMedium"}
+          variant={isCompact ? "labelLarge" : "titleMedium"}
           color={contentColor}
           style={styles.label}
         >
@@ -82,7 +85,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
   },
-  textButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.md },
+  compactButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.md },
+  mediaButton: { paddingHorizontal: spacing.lg, borderRadius: radius.pill },
   content: {
     flexDirection: "row",
     alignItems: "center",

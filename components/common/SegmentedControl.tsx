@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
-import { Text, type ColorName } from "~/components/common/Text";
-import { MIN_TOUCH_SIZE, radius, spacing } from "~/constants/theme";
+import { Text } from "~/components/common/Text";
+import { MIN_TOUCH_SIZE, radius, spacing, type ColorName } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
 

@@ -1,10 +1,8 @@
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
-import type { AppTheme } from "~/constants/theme";
+import type { AppTheme, ColorName } from "~/constants/theme";
 import { useAppTheme } from "~/hooks/useAppTheme";
-
-export type ColorName = Exclude<keyof AppTheme["colors"], "elevation">;
 
 interface TextProps extends NativeTextProps {
   variant?: Exclude<keyof AppTheme["fonts"], "default">;

@@ -1,0 +1,142 @@
+import { useDeferredValue, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View, useWindowDimensions } from "react-native";
+
+import { AddPhotos } from "~/components/capture/AddPhotos";
+import { IconButton } from "~/components/common/IconButton";
+import { ActionSheet } from "~/components/popups/ActionSheet";
+import { DeletePropSheet } from "~/components/popups/DeletePropSheet";
+import { TextPromptSheet } from "~/components/popups/TextPromptSheet";
+import { LossAndDamage } from "~/components/propDetail/LossAndDamage";
+import { MediaBar } from "~/components/propDetail/MediaBar";
+import { PhotoGallery } from "~/components/propDetail/PhotoGallery";
+import { PropFields } from "~/components/propDetail/PropFields";
+import { PropHeading } from "~/components/propDetail/PropHeading";
+import { PropHistory } from "~/components/propDetail/PropHistory";
+import { PropNote } from "~/components/propDetail/PropNote";
+import { StatusSelector } from "~/components/propDetail/StatusSelector";
+import { UnavailableProp } from "~/components/propDetail/UnavailableProp";
+import { MAX_PROP_NAME_LENGTH } from "~/constants/limits";
+import { MAX_CONTENT_WIDTH, spacing } from "~/constants/theme";
+import { createThemedStyles } from "~/hooks/createThemedStyles";
+import { useBottomClearance } from "~/hooks/useBottomClearance";
+import { useMembership, useProduction, useProp } from "~/hooks/useOpenProduction";
+import { usePropEditor } from "~/hooks/usePropEditor";
+import type { PropChanges } from "~/types/entities";
+import type { ScreenProps } from "~/types/navigation";
+import { canDeleteProp } from "~/utils/permissions";
+import { getPropTitle } from "~/utils/propTitle";
+import { validateText } from "~/utils/textValidation";
+
+type Popup = "menu" | "rename" | "addPhotos" | "delete";
+
+const GALLERY_HEIGHT_FRACTION = 0.42;
+
+export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail">): ReactElement {
+  const { t } = useTranslation();
+  const { propId } = route.params;
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const paddingBottom = useBottomClearance();
+  const prop = useProp(propId);
+  const production = useProduction();
+  const membership = useMembership();
+  const editProps = usePropEditor();
+  const [popup, setPopup] = useState<Popup | null>(null);
+  // The sections below the first screenful render after it is visible.
+  const hasLowerSections = useDeferredValue(true, false);
+
+  if (!prop || !production) return <UnavailableProp />;
+
+  const editProp = (changes: PropChanges): Promise<void> => editProps([propId], changes);
+  const closePopup = (): void => setPopup(null);
+
+  return (
+    <View style={styles.screen}>
+      <MediaBar>
+        <IconButton
+          background="media"
+          icon="arrow-left"
+          label={t("common.back")}
+          onPress={navigation.goBack}
+        />
+        <IconButton
+          background="media"
+          icon="dots-vertical"
+          label={t("common.moreOptions")}
+          onPress={() => setPopup("menu")}
+        />
+      </MediaBar>
+      <ScrollView contentContainerStyle={{ paddingBottom }}>
+        <PhotoGallery
+          photos={prop.photos}
+          height={Math.round(height * GALLERY_HEIGHT_FRACTION)}
+          onOpenPhoto={(photoIndex) => navigation.navigate("PhotoViewer", { propId, photoIndex })}
+          onAddPhotos={() => setPopup("addPhotos")}
+        />
+        <View style={styles.content}>
+          <PropHeading prop={prop} onRename={() => setPopup("rename")} />
+          <StatusSelector status={prop.status} onChange={(status) => editProp({ status })} />
+          <PropFields prop={prop} onEdit={editProp} />
+          {hasLowerSections && (
+            <>
+              <PropNote prop={prop} onEdit={() => navigation.navigate("NoteEditor", { propId })} />
+              <LossAndDamage prop={prop} currency={production.currency} onEdit={editProp} />
+              <PropHistory prop={prop} />
+            </>
+          )}
+        </View>
+      </ScrollView>
+
+      {popup === "menu" && (
+        <ActionSheet
+          title={getPropTitle(prop)}
+          onClose={closePopup}
+          actions={[
+            {
+              icon: "image-plus-outline",
+              title: t("propDetail.photos.add"),
+              onPress: () => setPopup("addPhotos"),
+            },
+            {
+              icon: "printer-outline",
+              title: t("propDetail.createDocument"),
+              onPress: () => navigation.navigate("NewDocument", { propIds: [propId] }),
+            },
+            canDeleteProp(membership, prop) && {
+              icon: "delete-outline",
+              title: t("propDetail.deleteProp.action"),
+              isDestructive: true,
+              onPress: () => setPopup("delete"),
+            },
+          ]}
+        />
+      )}
+      {popup === "rename" && (
+        <TextPromptSheet
+          title={t("propDetail.rename")}
+          field={{ label: t("propDetail.name") }}
+          initialText={prop.name}
+          submitLabel={t("common.save")}
+          validate={(name) => validateText(name, { maxLength: MAX_PROP_NAME_LENGTH })}
+          onSubmit={(name) => editProp({ name })}
+          onClose={closePopup}
+        />
+      )}
+      {popup === "addPhotos" && <AddPhotos propId={propId} onClose={closePopup} />}
+      {popup === "delete" && <DeletePropSheet prop={prop} onClose={closePopup} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: {
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: "center",
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    gap: spacing.lg,
+  },
+}));

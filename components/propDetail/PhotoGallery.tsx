@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, Pressable, View, useWindowDimensions } from "react-native";
+
+import { Button } from "~/components/common/Button";
+import { Icon } from "~/components/common/Icon";
+import { Pill } from "~/components/common/Pill";
+import { Text } from "~/components/common/Text";
+import { FullPhoto } from "~/components/propDetail/FullPhoto";
+import { spacing } from "~/constants/theme";
+import { createThemedStyles } from "~/hooks/createThemedStyles";
+import { useAppTheme } from "~/hooks/useAppTheme";
+import type { Photo } from "~/types/entities";
+
+interface PhotoGalleryProps {
+  photos: Photo[];
+  height: number;
+  onOpenPhoto: (photoIndex: number) => void;
+  onAddPhotos: () => void;
+}
+
+export function PhotoGallery({
+  photos,
+  height,
+  onOpenPhoto,
+  onAddPhotos,
+}: PhotoGalleryProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const [pageIndex, setPageIndex] = useState(0);
+  const total = photos.length;
+
+  return (
+    <View style={[styles.gallery, { height }]}>
+      {total === 0 ? (
+        <View style={styles.placeholder}>
+          <Icon name="cloud-upload-outline" size={40} color={colors.onSurfaceVariant} />
+          <Text color="onSurfaceVariant">{t("propDetail.photos.uploading")}</Text>
+        </View>
+      ) : (
+        <FlatList
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          initialNumToRender={1}
+          windowSize={3}
+          data={photos}
+          getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
+          onScroll={({ nativeEvent }) =>
+            setPageIndex(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)))
+          }
+          renderItem={({ item, index }) => (
+            <Pressable
+              role="button"
+              aria-label={t("propDetail.photos.open", { number: index + 1, total })}
+              onPress={() => onOpenPhoto(index)}
+            >
+              <FullPhoto photo={item} style={{ width, height }} />
+            </Pressable>
+          )}
+        />
+      )}
+      {total > 1 && (
+        <View style={styles.counter}>
+          <Pill
+            tone="media"
+            label={t("propDetail.photos.position", {
+              number: Math.min(pageIndex + 1, total),
+              total,
+            })}
+          />
+        </View>
+      )}
+      <Button
+        variant="media"
+        icon="plus"
+        label={t("propDetail.photos.add")}
+        onPress={onAddPhotos}
+        style={styles.addButton}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  gallery: { backgroundColor: colors.surfaceVariant },
+  placeholder: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
+  counter: { position: "absolute", left: spacing.lg, bottom: spacing.xl },
+  addButton: { position: "absolute", right: spacing.md, bottom: spacing.md, maxWidth: "70%" },
+}));

@@ -1,0 +1,41 @@
+import { darkTheme, lightTheme } from "~/constants/theme";
+import { WAREHOUSE_COLORS } from "~/constants/warehouses";
+
+const MIN_TEXT_CONTRAST = 4.5;
+
+function getLuminance(hexColor) {
+  const [red, green, blue] = [1, 3, 5].map((offset) => {
+    const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
+    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function getContrast(firstColor, secondColor) {
+  const luminances = [getLuminance(firstColor), getLuminance(secondColor)];
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+const TEXT_AND_BACKGROUND_NAMES = [
+  ...["onSurface", "onSurfaceVariant", "link", "pulled", "returned", "missing"].flatMap((text) =>
+    ["background", "surface", "surfaceVariant"].map((background) => [text, background]),
+  ),
+  ...["link", "pulled", "returned", "missing"].map((text) => [text, `${text}Container`]),
+  ["onAccent", "accent"],
+  ["onDestructive", "destructive"],
+  ["inverseOnSurface", "inverseSurface"],
+  ["inversePrimary", "inverseSurface"],
+];
+
+describe.each([
+  ["dark", darkTheme],
+  ["light", lightTheme],
+])("%s theme", (_, { colors }) => {
+  it.each(TEXT_AND_BACKGROUND_NAMES)("has AA contrast for %s on %s", (text, background) => {
+    expect(getContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+});
+
+it.each(WAREHOUSE_COLORS)("has AA contrast for an icon on warehouse colour %s", (color) => {
+  expect(getContrast(darkTheme.colors.onAccent, color)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+});
