@@ -74,7 +74,7 @@ export interface WaitingChangeActions {
 export interface PropHistory {
   /** Resolves to the last fetched events, or to null if there are none. */
   readStoredEvents(propId: string): Promise<PropEvent[] | null>;
-  fetchEvents(productionId: string, propId: string): Promise<PropEvent[]>;
+  fetchEvents(propId: string): Promise<PropEvent[]>;
   /** Returns `events` and the prop's pending changes, newest first. */
   addPendingEvents(propId: string, events: PropEvent[]): PropHistoryEvent[];
 }

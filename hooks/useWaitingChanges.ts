@@ -1,0 +1,36 @@
+import { useSyncState } from "~/hooks/useSyncState";
+import type { WaitingChange } from "~/types/sync";
+
+/** Returns the changes of every production, oldest first, including rejected photos. */
+export function useWaitingChanges(): WaitingChange[] {
+  return useSyncState((state) => state.waitingChanges);
+}
+
+function useChangeCount(isCounted: (change: WaitingChange) => boolean): number {
+  return useSyncState((state) => state.waitingChanges.filter(isCounted).length);
+}
+
+/** Counts the unacknowledged changes of one production, or of all. */
+export function useWaitingCount(productionId?: string): number {
+  return useChangeCount(
+    (change) =>
+      change.state !== "rejected" && (!productionId || change.productionId === productionId),
+  );
+}
+
+export function useFailedCount(): number {
+  return useChangeCount(({ state }) => state === "failed");
+}
+
+export function useRejectedCount(): number {
+  return useChangeCount(({ state }) => state === "rejected");
+}
+
+/** Returns the sent fraction, from 0 to 1, while the change's photo is uploading. */
+export function useUploadProgress(changeId: string): number | undefined {
+  return useSyncState((state) => state.uploadProgress[changeId]);
+}
+
+export function useIsOnline(): boolean {
+  return useSyncState((state) => state.isOnline);
+}

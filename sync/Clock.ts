@@ -1,0 +1,38 @@
+import type { KeyValueStore } from "~/services/types";
+import { readStoredJson, tryWriteJson } from "~/sync/storedJson";
+
+const OFFSET_KEY = "clockOffset";
+/** Smaller differences are network latency, and storing them would make every poll write. */
+const MIN_STORED_CHANGE_MS = 2000;
+
+/** The phone's clock, corrected by the server's. */
+export class Clock {
+  private offsetMs = 0;
+  private storedOffsetMs = 0;
+
+  constructor(
+    private readonly keyValueStore: KeyValueStore,
+    private readonly getLocalTime: () => number,
+  ) {}
+
+  async load(): Promise<void> {
+    this.storedOffsetMs = (await readStoredJson<number>(this.keyValueStore, OFFSET_KEY)) ?? 0;
+    this.offsetMs = this.storedOffsetMs;
+  }
+
+  /** Latency is not compensated, so the corrected time is never ahead of the server's. */
+  async correct(serverTime: string): Promise<void> {
+    this.offsetMs = Date.parse(serverTime) - this.getLocalTime();
+    if (Math.abs(this.offsetMs - this.storedOffsetMs) >= MIN_STORED_CHANGE_MS) {
+      this.storedOffsetMs = this.offsetMs;
+      await tryWriteJson(this.keyValueStore, OFFSET_KEY, this.offsetMs);
+    }
+  }
+
+  /** Returns the corrected time, or 1 ms after the latest of `earlierTimestamps` if that is later. */
+  createTimestamp(earlierTimestamps: string[]): string {
+    const now = new Date(this.getLocalTime() + this.offsetMs).toISOString();
+    const latest = earlierTimestamps.reduce((a, b) => (a > b ? a : b), "");
+    return now > latest ? now : new Date(Date.parse(latest) + 1).toISOString();
+  }
+}

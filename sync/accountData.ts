@@ -1,0 +1,45 @@
+import type { Unsubscribe } from "~/services/types";
+import { Outbox } from "~/sync/outbox/Outbox";
+import { getProductionListKey } from "~/sync/ProductionList";
+import { deleteReplicaDatabase } from "~/sync/replica/ReplicaDatabase";
+import type { SyncServices } from "~/sync/runtime";
+
+export interface DataRemoval {
+  userId: string;
+  /** Null when all data of the account is removed. */
+  productionId: string | null;
+}
+
+type DataRemovalListener = (removal: DataRemoval) => void | Promise<void>;
+
+const listeners = new Set<DataRemovalListener>();
+
+/** Lets a store outside the engine delete what it keeps for an account or a production. */
+export function subscribeToDataRemoval(listener: DataRemovalListener): Unsubscribe {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+export async function announceDataRemoval(removal: DataRemoval): Promise<void> {
+  await Promise.allSettled([...listeners].map(async (listener) => listener(removal)));
+}
+
+/** Deletes everything that the server can send again. The engine must be stopped. */
+export async function clearAccountCache(services: SyncServices, userId: string): Promise<void> {
+  await Promise.allSettled([
+    deleteReplicaDatabase(services.databases, userId),
+    services.keyValueStore.removeItem(getProductionListKey(userId)),
+    services.imageCache.clear(),
+    announceDataRemoval({ userId, productionId: null }),
+  ]);
+}
+
+/** Deletes the unsent changes and photos of an account that no longer exists. */
+export async function clearOutbox(
+  { keyValueStore, files }: SyncServices,
+  userId: string,
+): Promise<void> {
+  const outbox = new Outbox({ keyValueStore, files, userId, onChange: () => undefined });
+  await outbox.load();
+  await outbox.remove(outbox.entries);
+}

@@ -1,0 +1,96 @@
+import type { ChangeQueue } from "~/sync/actions/ChangeQueue";
+import { createCaptureDraft } from "~/sync/actions/propDrafts";
+import type { SyncContext } from "~/sync/context";
+import {
+  getTargetIds,
+  isPhotoEntry,
+  isWaiting,
+  type EntryOf,
+  type OutboxEntry,
+  type PhotoEntry,
+} from "~/sync/outbox/entries";
+import type { Sender } from "~/sync/outbox/Sender";
+import type { WaitingChangeActions } from "~/sync/types";
+
+export function createWaitingChangeActions(
+  context: SyncContext,
+  queue: ChangeQueue,
+  sender: Sender,
+): WaitingChangeActions {
+  const { outbox, services, productions } = context;
+
+  function getEntriesOfProp(propId: string): OutboxEntry[] {
+    return outbox.entries.filter((entry) => getTargetIds(entry).includes(propId));
+  }
+
+  function findOtherPhoto(capture: EntryOf<"capture">): PhotoEntry | undefined {
+    return getEntriesOfProp(capture.propId)
+      .filter(isPhotoEntry)
+      .find((entry) => entry.id !== capture.id && isWaiting(entry));
+  }
+
+  /** Deletes the prop that a withdrawn capture may have left without a photo, and its edits. */
+  async function deleteEmptyProp(capture: EntryOf<"capture">): Promise<void> {
+    const { productionId, propId, subject } = capture;
+    if (findOtherPhoto(capture) || !productions.find(productionId)) {
+      return;
+    }
+    const replica = await context.replicas.load(productionId);
+    if (replica.deletedIds.has(propId) || replica.propIndex.propsById.get(propId)?.photos.length) {
+      return;
+    }
+    await outbox.remove(
+      getEntriesOfProp(propId).filter(
+        (entry) => entry.kind === "editProps" && entry.subject.count === 1,
+      ),
+    );
+    await queue.add(productionId, () => [{ change: { kind: "deleteEmptyProp", propId }, subject }]);
+  }
+
+  async function discardCapture(capture: EntryOf<"capture">): Promise<void> {
+    const otherPhoto = findOtherPhoto(capture);
+    if (otherPhoto && isWaiting(capture) && !capture.isPropCreated) {
+      // The prop is still needed, so the capture continues with the other photo.
+      await outbox.update([capture], { photo: otherPhoto.photo });
+      await outbox.remove([otherPhoto]);
+      await services.files.delete(capture.photo.fileName);
+    } else {
+      await outbox.remove([capture]);
+      await deleteEmptyProp(capture);
+    }
+  }
+
+  return {
+    retryChange: (changeId) => sender.retry(outbox.entries.filter(({ id }) => id === changeId)),
+    retryAllChanges: () => sender.retry(outbox.entries),
+    retryProp: (propId) => sender.retry(getEntriesOfProp(propId)),
+
+    async discardChange(changeId) {
+      const entry = outbox.find(changeId);
+      if (entry && entry.state !== "acknowledged") {
+        await (entry.kind === "capture" ? discardCapture(entry) : outbox.remove([entry]));
+        sender.dispatch();
+      }
+    },
+
+    async saveRejectedPhoto(changeId, productionId, details) {
+      const entry = outbox.find(changeId);
+      if (entry?.state !== "rejected" || !isPhotoEntry(entry)) {
+        return;
+      }
+      // The old ids may have tombstones. Reusing the entry's key makes the replacement atomic.
+      const capture = {
+        propId: services.generateId(),
+        photo: { ...entry.photo, id: services.generateId() },
+      };
+      await queue.add(productionId, () =>
+        outbox.find(changeId) === entry
+          ? [{ ...createCaptureDraft(capture, details), entryId: changeId }]
+          : [],
+      );
+      if (entry.kind === "capture") {
+        await deleteEmptyProp(entry);
+      }
+    },
+  };
+}

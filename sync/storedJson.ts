@@ -1,0 +1,26 @@
+import type { KeyValueStore } from "~/services/types";
+
+/** Returns null for a missing or damaged value. */
+export function parseStoredJson<Value>(text: string | null): Value | null {
+  try {
+    return JSON.parse(text ?? "null") as Value | null;
+  } catch {
+    return null;
+  }
+}
+
+export async function readStoredJson<Value>(
+  store: KeyValueStore,
+  key: string,
+): Promise<Value | null> {
+  return parseStoredJson<Value>(await store.getItem(key));
+}
+
+/** Ignores a failed write. Use it only where the previously stored value is safe to read back. */
+export async function tryWriteJson(
+  store: KeyValueStore,
+  key: string,
+  value: unknown,
+): Promise<void> {
+  await store.setItem(key, JSON.stringify(value)).catch(() => undefined);
+}

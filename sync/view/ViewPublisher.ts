@@ -1,0 +1,109 @@
+import { shallow } from "zustand/vanilla/shallow";
+
+import type { Unsubscribe } from "~/services/types";
+import type { SyncContext } from "~/sync/context";
+import { hasSameItems, reuseIfEqual } from "~/sync/identity";
+import type { OutboxEntry } from "~/sync/outbox/entries";
+import { EMPTY_REPLICA, type Replica } from "~/sync/replica/replica";
+import { buildViewContent, EMPTY_VIEW } from "~/sync/view/productionView";
+import { listWaitingChanges } from "~/sync/view/waitingChanges";
+import type { ProductionLoadState, ProductionView } from "~/types/sync";
+
+/** The outcome of a production's last poll. */
+type FeedState = "current" | "failed" | "removed";
+
+interface CachedView {
+  replica: Replica;
+  entries: OutboxEntry[];
+  view: ProductionView;
+}
+
+function getLoadState(replica: Replica, feedState: FeedState | undefined): ProductionLoadState {
+  if (feedState === "removed") {
+    return "removed";
+  }
+  if (replica.collections) {
+    return replica.isComplete ? "ready" : "syncing";
+  }
+  return feedState === "failed" ? "unavailable" : "loading";
+}
+
+/** Derives what screens read from the replicas and the outbox, and writes it to the store. */
+export class ViewPublisher {
+  private readonly cachedViews = new Map<string, CachedView>();
+  private readonly feedStates = new Map<string, FeedState>();
+  /** Two screens overlap during a transition. The last one is the open production. */
+  private openHandles: { productionId: string }[] = [];
+
+  constructor(private readonly context: SyncContext) {}
+
+  open(productionId: string): Unsubscribe {
+    const handle = { productionId };
+    this.openHandles.push(handle);
+    this.publish();
+    return () => {
+      this.openHandles = this.openHandles.filter((other) => other !== handle);
+      this.publish();
+    };
+  }
+
+  setFeedState(productionId: string, feedState: FeedState): void {
+    if (this.feedStates.get(productionId) !== feedState) {
+      this.feedStates.set(productionId, feedState);
+      this.publish();
+    }
+  }
+
+  /** Lets a production that the account has joined again be opened. */
+  clearRemoval(productionId: string): void {
+    if (this.feedStates.get(productionId) === "removed") {
+      this.setFeedState(productionId, "current");
+    }
+  }
+
+  async loadView(productionId: string): Promise<ProductionView> {
+    await this.context.replicas.load(productionId);
+    return this.getView(productionId);
+  }
+
+  /** Notifies no subscriber if nothing changed. */
+  publish(): void {
+    const { store, outbox, productions, userId } = this.context;
+    const state = store.getState();
+    const openId = this.openHandles.at(-1)?.productionId;
+    const waitingChanges = listWaitingChanges(outbox.entries, userId);
+    const nextState = {
+      ...state,
+      productions: productions.items,
+      openProduction: openId ? this.getView(openId) : null,
+      waitingChanges: hasSameItems(state.waitingChanges, waitingChanges)
+        ? state.waitingChanges
+        : waitingChanges,
+    };
+    if (!shallow(state, nextState)) {
+      store.setState(nextState);
+    }
+  }
+
+  private getView(productionId: string): ProductionView {
+    const { replicas, outbox, productions, userId } = this.context;
+    const replica = replicas.get(productionId) ?? EMPTY_REPLICA;
+    const entries = outbox.entries.filter(
+      (entry) => entry.productionId === productionId && entry.state !== "rejected",
+    );
+    const cached = this.cachedViews.get(productionId);
+    const previous = cached?.view ?? EMPTY_VIEW;
+    const isContentCurrent = cached?.replica === replica && hasSameItems(cached.entries, entries);
+    const production = productions.find(productionId) ?? replica.collections?.production ?? null;
+
+    const next: ProductionView = {
+      ...(isContentCurrent ? previous : buildViewContent(replica, entries, userId, previous)),
+      id: productionId,
+      loadState: getLoadState(replica, this.feedStates.get(productionId)),
+      production: reuseIfEqual(previous.production, production),
+    };
+    const view = shallow(previous, next) ? previous : next;
+    this.cachedViews.set(productionId, { replica, entries, view });
+    return view;
+  }
+}
