@@ -1,0 +1,159 @@
+"""One application and one throw-away database for the whole run.
+
+Requests commit for real. Tests stay independent by creating their own users and productions.
+"""
+
+import asyncio
+import os
+import secrets
+from urllib.parse import urlsplit
+from uuid import uuid4
+
+import asyncpg
+import pytest
+from alembic import command
+from alembic.config import Config
+from fastapi.testclient import TestClient
+from passlib.hash import bcrypt_sha256
+
+from pullsheet.accounts.models import User
+from pullsheet.accounts.sessions import create_session
+from pullsheet.main import create_app
+from pullsheet.productions.models import Membership, Role
+from pullsheet.settings import get_settings
+from tests.helpers import PASSWORD, ApiUser, TestProduction
+
+SERVER_URL = os.environ.get("DATABASE_URL", "postgresql:///postgres")
+REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379")
+# The minimum cost: the default takes 0.3 s for each hash and each verification.
+PASSWORD_HASH = bcrypt_sha256.using(rounds=4).hash(PASSWORD)
+
+
+def build_database_url(database_name):
+    parts = urlsplit(SERVER_URL)
+    return f"{parts.scheme}://{parts.netloc}/{database_name}?{parts.query}".rstrip("?")
+
+
+async def run_statement(database_url, statement, *arguments):
+    connection = await asyncpg.connect(database_url)
+    try:
+        return await connection.fetch(statement, *arguments)
+    finally:
+        await connection.close()
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    database_name = f"pullsheet_test_{secrets.token_hex(6)}"
+    maintenance_url = build_database_url("postgres")
+    asyncio.run(run_statement(maintenance_url, f"CREATE DATABASE {database_name}"))
+    yield build_database_url(database_name)
+    asyncio.run(run_statement(maintenance_url, f"DROP DATABASE {database_name} WITH (FORCE)"))
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, tmp_path_factory, pytestconfig):
+    environment = {
+        "DATABASE_URL": database_url,
+        "REDIS_URL": REDIS_URL,
+        "REDIS_KEY_PREFIX": f"pullsheet-test-{secrets.token_hex(6)}",
+        "SECRET_KEY": secrets.token_hex(32),
+        "MEDIA_DIRECTORY": str(tmp_path_factory.mktemp("media")),
+        "PUBLIC_URL": "https://props.example.com",
+        "LOG_LEVEL": "WARNING",
+    }
+    with pytest.MonkeyPatch.context() as patch:
+        for name, value in environment.items():
+            patch.setenv(name, value)
+        get_settings.cache_clear()
+        command.upgrade(Config(pytestconfig.rootpath / "alembic.ini"), "head")
+        yield get_settings()
+
+
+@pytest.fixture(scope="session")
+def client(settings):
+    """An anonymous client. It can be called from several threads at once."""
+    with TestClient(create_app()) as client:
+        yield client
+
+
+@pytest.fixture(scope="session")
+def run_in_transaction(client):
+    """Call `async function(session)` on the application's database, and commit."""
+
+    async def run_function(function):
+        async with client.app.state.database.begin() as session:
+            return await function(session)
+
+    return lambda function: client.portal.call(run_function, function)
+
+
+@pytest.fixture(scope="session")
+def execute_sql(settings):
+    """Run one statement with `$1`-style arguments, and return its rows."""
+    return lambda *arguments: asyncio.run(run_statement(settings.database_url, *arguments))
+
+
+@pytest.fixture(scope="session")
+def create_user(client, run_in_transaction):
+    """Create a signed-in user, optionally as a member of `production`."""
+
+    def create(display_name="Dresser", production=None, role=Role.MEMBER):
+        user_id = uuid4()
+        email = f"{user_id}@example.com"
+
+        async def insert_user(session):
+            session.add(
+                User(
+                    id=user_id, email=email, display_name=display_name, password_hash=PASSWORD_HASH
+                )
+            )
+            await session.flush()
+            if production:
+                session.add(Membership(production_id=production.id, user_id=user_id, role=role))
+            return create_session(session, user_id)
+
+        return ApiUser(client, str(user_id), email, run_in_transaction(insert_user))
+
+    return create
+
+
+@pytest.fixture
+def admin(create_user):
+    return create_user("Production Designer")
+
+
+@pytest.fixture
+def production(admin):
+    return TestProduction(admin)
+
+
+@pytest.fixture
+def manager(create_user, production):
+    return create_user("Prop Master", production, Role.MANAGER)
+
+
+@pytest.fixture
+def member(create_user, production):
+    return create_user("Set Dresser", production)
+
+
+@pytest.fixture
+def outsider(create_user):
+    return create_user("Outsider")
+
+
+@pytest.fixture
+def other_production(outsider):
+    return TestProduction(outsider, "Day Shift")
+
+
+@pytest.fixture
+def list_new_files(settings):
+    """List the media files that were written since the test began and still exist."""
+
+    def list_files():
+        return {path for path in settings.media_directory.rglob("*") if path.is_file()}
+
+    initial_files = list_files()
+    return lambda: list_files() - initial_files
