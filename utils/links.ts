@@ -1,9 +1,8 @@
 import { INVITE_CODE_LENGTH } from "~/constants/limits";
+import { removeCodeSeparators } from "~/utils/codeSeparators";
 
 const INVITE_LINK = /\/join\/([\w-]+)/gi;
 const PROP_LINK = /^pullsheet:\/\/\/?props\/([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\/?$/i;
-// U+2010 to U+2015 are the dashes that keyboards substitute for a hyphen.
-const CODE_SEPARATORS = /[\s\-\u2010-\u2015]/g;
 // Codes have no 0, O, 1, I or L, which are easily confused.
 const INVITE_CODE = new RegExp(`^[2-9A-HJKMNP-Z]{${INVITE_CODE_LENGTH}}$`);
 
@@ -14,7 +13,7 @@ export function parseInviteLink(text: string): string | null {
 
 /** Returns the canonical code in a typed code, an invite link or a message that contains one. */
 export function parseInviteCode(text: string): string | null {
-  const code = (parseInviteLink(text) ?? text).replace(CODE_SEPARATORS, "").toUpperCase();
+  const code = removeCodeSeparators(parseInviteLink(text) ?? text).toUpperCase();
   return INVITE_CODE.test(code) ? code : null;
 }
 

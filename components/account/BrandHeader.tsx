@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import { Text } from "~/components/common/Text";
+import { LOGO_PATH, LOGO_VIEW_BOX } from "~/constants/logo";
+import { MAX_CONTENT_WIDTH, fixedColors, spacing } from "~/constants/theme";
+
+const LOGO_SIZE = 64;
+const WINDOW_HEIGHT_FRACTION = 0.34;
+
+export function BrandHeader(): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  return (
+    <View style={[styles.header, { minHeight: height * WINDOW_HEIGHT_FRACTION }]}>
+      <View style={styles.content}>
+        <View aria-hidden style={styles.logo}>
+          <Svg width={LOGO_SIZE} height={LOGO_SIZE} viewBox={LOGO_VIEW_BOX}>
+            <Path d={LOGO_PATH} fill={fixedColors.onAccent} fillRule="evenodd" />
+          </Svg>
+        </View>
+        <Text role="heading" variant="displaySmall" color="onAccent" maxFontSizeMultiplier={1.3}>
+          {t("common.appName")}
+        </Text>
+        <Text variant="bodyLarge" color="onAccent">
+          {t("account.tagline")}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: "center",
+    justifyContent: "flex-end",
+    backgroundColor: fixedColors.accent,
+  },
+  content: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, padding: spacing.xl, gap: spacing.xs },
+  // Cancels the view box's left padding, which aligns the tag with the text.
+  logo: { marginLeft: -spacing.md },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+
+import { Icon } from "~/components/common/Icon";
+import { InitialsAvatar } from "~/components/common/InitialsAvatar";
+import { Pill } from "~/components/common/Pill";
+import { Text } from "~/components/common/Text";
+import { RolePill } from "~/components/productions/RolePill";
+import { radius, spacing } from "~/constants/theme";
+import { createThemedStyles } from "~/hooks/createThemedStyles";
+import { useAppTheme } from "~/hooks/useAppTheme";
+import { useWaitingCount } from "~/hooks/useWaitingChanges";
+import type { Production } from "~/types/entities";
+
+interface ProductionCardProps {
+  production: Production;
+  onPress: () => void;
+}
+
+export function ProductionCard({ production, onPress }: ProductionCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const styles = useStyles();
+  const { id, name, role } = production;
+  const waitingCount = useWaitingCount(id);
+  const waitingLabel = waitingCount > 0 && t("productions.waitingCount", { count: waitingCount });
+
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={[name, t(`common.role.${role}`), waitingLabel].filter(Boolean).join(", ")}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <View style={styles.row}>
+        <InitialsAvatar isSquare id={id} name={name} size={56} />
+        <View style={styles.texts}>
+          <Text variant="titleMedium" numberOfLines={2}>
+            {name}
+          </Text>
+          <View style={styles.pills}>
+            <RolePill role={role} />
+            {waitingLabel && <Pill icon="cloud-upload-outline" label={waitingLabel} />}
+          </View>
+        </View>
+        <Icon name="chevron-right" size={22} color={colors.onSurfaceVariant} />
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { borderRadius: radius.card, backgroundColor: colors.surface },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.lg },
+  texts: { flex: 1, gap: spacing.xs },
+  pills: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+}));

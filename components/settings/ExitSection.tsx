@@ -1,0 +1,41 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Card } from "~/components/common/Card";
+import { ListRow } from "~/components/common/ListRow";
+import { DeleteProductionSheet } from "~/components/popups/DeleteProductionSheet";
+import { LeaveProductionSheet } from "~/components/popups/LeaveProductionSheet";
+import { useMembership } from "~/hooks/useOpenProduction";
+import type { Production } from "~/types/entities";
+import { canAdministerProduction } from "~/utils/permissions";
+
+/** Offers leaving the production and, to an Admin, deleting it. */
+export function ExitSection({ production }: { production: Production }): ReactElement {
+  const { t } = useTranslation();
+  const canDelete = canAdministerProduction(useMembership());
+  const [openSheet, setOpenSheet] = useState<"leave" | "delete" | null>(null);
+  const sheetProps = { production, onClose: () => setOpenSheet(null) };
+
+  return (
+    <>
+      <Card>
+        <ListRow
+          isDestructive
+          icon="exit-run"
+          title={t("settings.leave.action")}
+          onPress={() => setOpenSheet("leave")}
+        />
+        {canDelete && (
+          <ListRow
+            isDestructive
+            icon="trash-can-outline"
+            title={t("settings.deletion.action")}
+            onPress={() => setOpenSheet("delete")}
+          />
+        )}
+      </Card>
+      {openSheet === "leave" && <LeaveProductionSheet {...sheetProps} />}
+      {openSheet === "delete" && <DeleteProductionSheet {...sheetProps} />}
+    </>
+  );
+}
