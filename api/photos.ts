@@ -8,6 +8,7 @@ interface PhotoUpload extends Omit<UploadRequest, "url" | "fields"> {
   apiUrl: string;
   propId: string;
   photoId: string;
+  createdAt: string;
 }
 
 export function getPhotoUrl(apiUrl: string, photoId: string, size: PhotoSize): string {
@@ -25,10 +26,14 @@ function parseBody(text: string): { id?: unknown } | null {
 /** Resolves only if the response names the photo, since the caller then deletes its file. */
 export async function uploadPhoto(
   files: FileStore,
-  { apiUrl, propId, photoId, ...request }: PhotoUpload,
+  { apiUrl, propId, photoId, createdAt, ...request }: PhotoUpload,
 ): Promise<void> {
   const response = await files
-    .upload({ ...request, url: `${apiUrl}/props/${propId}/photos`, fields: { id: photoId } })
+    .upload({
+      ...request,
+      url: `${apiUrl}/props/${propId}/photos`,
+      fields: { id: photoId, createdAt },
+    })
     .catch(() => {
       throw new ApiError("unreachable");
     });

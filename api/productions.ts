@@ -17,7 +17,7 @@ export async function createProduction(
 export async function updateProduction(
   client: AxiosInstance,
   productionId: string,
-  body: RequestBody<"/productions/{production_id}", "patch">,
+  body: RequestBody<"/productions/{id}", "patch">,
 ): Promise<void> {
   await client.patch(`/productions/${productionId}`, body);
 }

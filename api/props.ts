@@ -17,9 +17,9 @@ export async function createProp(
 export async function editProp(
   client: AxiosInstance,
   propId: string,
-  body: RequestBody<"/props/{prop_id}", "patch">,
-): Promise<Schemas["EditedProp"]> {
-  return (await client.patch<Schemas["EditedProp"]>(`/props/${propId}`, body)).data;
+  body: RequestBody<"/props/{id}", "patch">,
+): Promise<Schemas["UpdatedProp"]> {
+  return (await client.patch<Schemas["UpdatedProp"]>(`/props/${propId}`, body)).data;
 }
 
 export async function editProps(

@@ -12,7 +12,7 @@ export async function createWarehouse(
 export async function editWarehouse(
   client: AxiosInstance,
   warehouseId: string,
-  body: RequestBody<"/warehouses/{warehouse_id}", "patch">,
+  body: RequestBody<"/warehouses/{id}", "patch">,
 ): Promise<void> {
   await client.patch(`/warehouses/${warehouseId}`, body);
 }

@@ -1,7 +1,7 @@
 import type { KeyValueStore } from "~/services/types";
+import { CLOCK_OFFSET_KEY } from "~/sync/storageKeys";
 import { readStoredJson, tryWriteJson } from "~/sync/storedJson";
 
-const OFFSET_KEY = "clockOffset";
 /** Smaller differences are network latency, and storing them would make every poll write. */
 const MIN_STORED_CHANGE_MS = 2000;
 
@@ -16,7 +16,7 @@ export class Clock {
   ) {}
 
   async load(): Promise<void> {
-    this.storedOffsetMs = (await readStoredJson<number>(this.keyValueStore, OFFSET_KEY)) ?? 0;
+    this.storedOffsetMs = (await readStoredJson<number>(this.keyValueStore, CLOCK_OFFSET_KEY)) ?? 0;
     this.offsetMs = this.storedOffsetMs;
   }
 
@@ -25,7 +25,7 @@ export class Clock {
     this.offsetMs = Date.parse(serverTime) - this.getLocalTime();
     if (Math.abs(this.offsetMs - this.storedOffsetMs) >= MIN_STORED_CHANGE_MS) {
       this.storedOffsetMs = this.offsetMs;
-      await tryWriteJson(this.keyValueStore, OFFSET_KEY, this.offsetMs);
+      await tryWriteJson(this.keyValueStore, CLOCK_OFFSET_KEY, this.offsetMs);
     }
   }
 

@@ -1,11 +1,8 @@
 import type { KeyValueStore } from "~/services/types";
 import { reuseEqualItems } from "~/sync/identity";
+import { getProductionListKey } from "~/sync/storageKeys";
 import { readStoredJson, tryWriteJson } from "~/sync/storedJson";
 import type { Production } from "~/types/entities";
-
-export function getProductionListKey(userId: string): string {
-  return `productions/${userId}`;
-}
 
 /** The account's productions, stored for a cold start without a connection. */
 export class ProductionList {

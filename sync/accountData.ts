@@ -1,10 +1,11 @@
 import type { Unsubscribe } from "~/services/types";
 import { Outbox } from "~/sync/outbox/Outbox";
-import { getProductionListKey } from "~/sync/ProductionList";
 import { deleteReplicaDatabase } from "~/sync/replica/ReplicaDatabase";
 import type { SyncServices } from "~/sync/runtime";
+import { getProductionListKey } from "~/sync/storageKeys";
 
 export interface DataRemoval {
+  services: SyncServices;
   userId: string;
   /** Null when all data of the account is removed. */
   productionId: string | null;
@@ -30,7 +31,7 @@ export async function clearAccountCache(services: SyncServices, userId: string):
     deleteReplicaDatabase(services.databases, userId),
     services.keyValueStore.removeItem(getProductionListKey(userId)),
     services.imageCache.clear(),
-    announceDataRemoval({ userId, productionId: null }),
+    announceDataRemoval({ services, userId, productionId: null }),
   ]);
 }
 

@@ -7,12 +7,10 @@ import { announceDataRemoval, clearAccountCache, clearOutbox } from "~/sync/acco
 import { startSyncEngine } from "~/sync/engine";
 import { systemRuntime, type SyncRuntime, type SyncServices } from "~/sync/runtime";
 import { createSerialQueue } from "~/sync/serialQueue";
+import { getTokenKey, USER_KEY } from "~/sync/storageKeys";
 import { readStoredJson, tryWriteJson } from "~/sync/storedJson";
 import type { SyncEngine } from "~/sync/types";
 import type { Authentication, User } from "~/types/entities";
-
-/** Holds the user whose replica is on the phone. It outlives an expired token. */
-const USER_KEY = "user";
 
 export interface SessionState {
   status: "restoring" | "signedOut" | "signedIn";
@@ -41,10 +39,6 @@ const SIGNED_OUT = {
   lastUser: null,
 } as const;
 
-function getTokenKey(userId: string): string {
-  return `token.${userId}`;
-}
-
 export const createSessionState: StateCreator<SessionState> = (set, get) => {
   // Both are assigned by `restore`, which the app calls before it shows any screen.
   let services: SyncServices;
@@ -62,7 +56,8 @@ export const createSessionState: StateCreator<SessionState> = (set, get) => {
       token,
       userId: user.id,
       onUnauthorized: () => void runTransition(() => expireSession(engine)),
-      onProductionRemoved: (productionId) => announceDataRemoval({ userId: user.id, productionId }),
+      onProductionRemoved: (productionId) =>
+        announceDataRemoval({ services, userId: user.id, productionId }),
     });
     set({ status: "signedIn", user, engine, isExpired: false, lastUser: user });
     // The app works without push messages.

@@ -2,6 +2,7 @@ import { LocalError } from "~/api/errors";
 import type { FileStore, KeyValueStore } from "~/services/types";
 import { isPhotoEntry, type OutboxEntry } from "~/sync/outbox/entries";
 import { createSerialQueue } from "~/sync/serialQueue";
+import { getOutboxKey } from "~/sync/storageKeys";
 import { parseStoredJson, tryWriteJson } from "~/sync/storedJson";
 
 const FORMAT_VERSION = 1;
@@ -132,6 +133,6 @@ export class Outbox {
   }
 
   private getKey(entryId: string): string {
-    return `outbox/${this.options.userId}/${entryId}`;
+    return getOutboxKey(this.options.userId, entryId);
   }
 }

@@ -124,7 +124,7 @@ export class Sender {
       await outbox.update<OutboxEntry>([entry], { state: "uploading" });
       await sendPhoto(this.context, entry, controller);
     } else {
-      await sendWrite(this.context, entry);
+      await sendWrite(this.context, this.poller, entry);
     }
     this.pauseCount = 0;
     if (!this.findCurrent(entry)) {
@@ -151,7 +151,9 @@ export class Sender {
       return;
     }
 
-    if (isPermanentFailure(error)) {
+    // After a restore from a backup, a capture has to create its prop again.
+    const isRestarted = isReadyToUpload(sentEntry) && !isReadyToUpload(entry);
+    if (isPermanentFailure(error) && !isRestarted) {
       await refuseEntry(this.context, entry, errorCode);
     } else if (isApiReachable && !isCancelled) {
       await this.countFailedAttempt(entry, errorCode);

@@ -36,6 +36,7 @@ export async function sendPhoto(
       apiUrl,
       propId: entry.propId,
       photoId: entry.photo.id,
+      createdAt: entry.createdAt,
       name: entry.photo.fileName,
       headers: context.authorizationHeaders,
       signal: controller.signal,

@@ -4,10 +4,8 @@ import { createTag } from "~/api/tags";
 import { createWarehouse, editWarehouse } from "~/api/warehouses";
 import type { SyncContext } from "~/sync/context";
 import { isPhotoEntry, isWaiting, type EntryOf, type OutboxEntry } from "~/sync/outbox/entries";
-import { describeProps } from "~/sync/view/subjects";
-
-/** A bulk edit skips these props without a notice. */
-const ABSENT_PROP_CODES = ["deleted", "not_found"];
+import { sendEdit } from "~/sync/outbox/sendEdit";
+import type { Poller } from "~/sync/Poller";
 
 async function createCapturedProp(context: SyncContext, entry: EntryOf<"capture">): Promise<void> {
   if (!(await context.services.files.exists(entry.photo.fileName))) {
@@ -19,51 +17,6 @@ async function createCapturedProp(context: SyncContext, entry: EntryOf<"capture"
     productionId: entry.productionId,
     updatedAt: entry.createdAt,
   });
-}
-
-async function editManyProps(context: SyncContext, entry: EntryOf<"editProps">): Promise<void> {
-  const { productionId, edits } = entry;
-  const { skipped, superseded } = await propsApi.editProps(context.client, {
-    productionId,
-    edits,
-    operationId: entry.id,
-    updatedAt: entry.createdAt,
-  });
-  const { propsById } = (await context.replicas.load(productionId)).propIndex;
-
-  const refused = skipped.filter(({ code }) => !ABSENT_PROP_CODES.includes(code));
-  if (refused[0]) {
-    const subject = describeProps(
-      propsById,
-      refused.map(({ propId }) => propId),
-    );
-    context.notify({ type: "refused", kind: "editProps", subject, errorCode: refused[0].code });
-  }
-  if (superseded.length > 0) {
-    const subject = describeProps(
-      propsById,
-      superseded.map(({ propId }) => propId),
-    );
-    const fields = [...new Set(superseded.flatMap((prop) => prop.fields))];
-    context.notify({ type: "superseded", subject, fields });
-  }
-}
-
-async function editProps(context: SyncContext, entry: EntryOf<"editProps">): Promise<void> {
-  const [edit] = entry.edits;
-  const propId = edit?.propIds[0];
-  if (!propId || entry.subject.count > 1) {
-    return editManyProps(context, entry);
-  }
-  const { supersededFields } = await propsApi.editProp(context.client, propId, {
-    ...edit.changes,
-    previousStatus: edit.previousStatus,
-    operationId: entry.id,
-    updatedAt: entry.createdAt,
-  });
-  if (supersededFields.length > 0) {
-    context.notify({ type: "superseded", subject: entry.subject, fields: supersededFields });
-  }
 }
 
 /** Drops the props' suspended uploads only now, so that a refused deletion loses no photo. */
@@ -97,14 +50,18 @@ async function deleteEmptyProp(
 }
 
 /** Sends the JSON request of an entry. */
-export async function sendWrite(context: SyncContext, entry: OutboxEntry): Promise<void> {
+export async function sendWrite(
+  context: SyncContext,
+  poller: Poller,
+  entry: OutboxEntry,
+): Promise<void> {
   const { client } = context;
   const { productionId } = entry;
   switch (entry.kind) {
     case "capture":
       return createCapturedProp(context, entry);
     case "editProps":
-      return editProps(context, entry);
+      return sendEdit(context, poller, entry);
     case "deleteProps":
       return deleteProps(context, entry);
     case "deleteEmptyProp":

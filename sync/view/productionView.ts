@@ -27,8 +27,16 @@ type ViewContent = Omit<ProductionView, "id" | "loadState" | "production">;
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
-function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
-  return items.sort((first, second) => nameCollator.compare(first.name, second.name));
+/** Sorts only when an item has changed, since each comparison is a native call on a phone. */
+function sortByName<Item extends { id: string; name: string }>(
+  previous: Item[],
+  next: Item[],
+): Item[] {
+  const items = reuseEqualItems(previous, next);
+  const previousItems = new Set(previous);
+  return items.length === previous.length && items.every((item) => previousItems.has(item))
+    ? previous
+    : items.sort((first, second) => nameCollator.compare(first.name, second.name));
 }
 
 function countProps(props: Prop[], previous: Counts): Counts {
@@ -72,8 +80,8 @@ export function buildViewContent(
   return {
     members: reuseIfEqual(previous.members, replica.collections?.members ?? []),
     warehouses: reuseEqualItems(previous.warehouses, warehouses),
-    actors: reuseEqualItems(previous.actors, sortByName(actors)),
-    decors: reuseEqualItems(previous.decors, sortByName(decors)),
+    actors: sortByName(previous.actors, actors),
+    decors: sortByName(previous.decors, decors),
     ...buildProps({ replica, entries, linkableIds, userId }, previous),
   };
 }

@@ -33,7 +33,7 @@ function describeEntry(
     case "capture":
       return [{ type: "created", from: null, to: null }];
     case "addPhoto":
-      return entry.state === "acknowledged" ? [] : [{ type: "photo_added", from: null, to: null }];
+      return [{ type: "photo_added", from: null, to: entry.photo.id }];
     case "editProps":
       return entry.edits
         .filter(({ propIds }) => propIds.includes(propId))
@@ -45,11 +45,12 @@ function describeEntry(
   }
 }
 
-function isRecorded(pendingEvent: PropEvent, events: PropEvent[]): boolean {
+/** Matches creations and photos without their time, which the server may have clamped. */
+function isRecorded(pending: PropEvent, events: PropEvent[]): boolean {
+  const isUnique = pending.type === "created" || pending.type === "photo_added";
   return events.some(
-    ({ type, at, userId }) =>
-      type === pendingEvent.type &&
-      (type === "created" || (at === pendingEvent.at && userId === pendingEvent.userId)),
+    ({ type, at, to }) =>
+      type === pending.type && (isUnique ? to === pending.to : at === pending.at),
   );
 }
 
@@ -92,9 +93,9 @@ export function createPropHistory({
 
     addPendingEvents(propId, events) {
       const pendingEvents = listPendingEvents(propId).filter((event) => !isRecorded(event, events));
-      return [...events, ...pendingEvents].sort(
-        (first, second) => Date.parse(second.at) - Date.parse(first.at),
-      );
+      return [...events, ...pendingEvents]
+        .reverse()
+        .sort((first, second) => Date.parse(second.at) - Date.parse(first.at));
     },
   };
 }

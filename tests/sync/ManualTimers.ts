@@ -1,0 +1,40 @@
+import { setImmediate } from "node:timers/promises";
+
+import type { StartTimer } from "~/sync/runtime";
+
+interface Timer {
+  dueMs: number;
+  callback: () => void;
+}
+
+/** Resolves when every promise callback that needs no I/O has run. */
+export function flushPromises(): Promise<void> {
+  return setImmediate();
+}
+
+/** Timers that fire only when a test advances them. */
+export class ManualTimers {
+  elapsedMs = 0;
+  private readonly timers = new Set<Timer>();
+
+  readonly startTimer: StartTimer = (callback, delayMs) => {
+    const timer = { dueMs: this.elapsedMs + delayMs, callback };
+    this.timers.add(timer);
+    return () => void this.timers.delete(timer);
+  };
+
+  async advance(durationMs: number): Promise<void> {
+    const endMs = this.elapsedMs + durationMs;
+    for (;;) {
+      await flushPromises();
+      const [timer] = [...this.timers].sort((first, second) => first.dueMs - second.dueMs);
+      if (!timer || timer.dueMs > endMs) {
+        this.elapsedMs = endMs;
+        return;
+      }
+      this.elapsedMs = timer.dueMs;
+      this.timers.delete(timer);
+      timer.callback();
+    }
+  }
+}
