@@ -1,0 +1,93 @@
+import { useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { FloatingButton } from "~/components/common/FloatingButton";
+import { PropBrowser } from "~/components/props/PropBrowser";
+import { DeletedWarehouseNotice } from "~/components/warehouses/DeletedWarehouseNotice";
+import { EmptyTabNotice } from "~/components/warehouses/EmptyTabNotice";
+import { StatusTabs } from "~/components/warehouses/StatusTabs";
+import { WarehouseDetails } from "~/components/warehouses/WarehouseDetails";
+import {
+  useMembership,
+  useProps,
+  useWarehouse,
+  useWarehouseCounts,
+} from "~/hooks/useOpenProduction";
+import { usePropSelection } from "~/hooks/usePropSelection";
+import type { PropStatus } from "~/types/entities";
+import type { ScreenProps } from "~/types/navigation";
+import { canManageProduction } from "~/utils/permissions";
+import { getTotalCount } from "~/utils/propCounts";
+
+export function WarehouseScreen({ navigation, route }: ScreenProps<"Warehouse">): ReactElement {
+  const { t } = useTranslation();
+  const { warehouseId } = route.params;
+  const warehouse = useWarehouse(warehouseId);
+  const counts = useWarehouseCounts(warehouseId);
+  const canManage = canManageProduction(useMembership());
+  const allProps = useProps();
+  const [status, setStatus] = useState<PropStatus>("pulled");
+  const props = useMemo(
+    () => allProps.filter((prop) => prop.warehouseId === warehouseId && prop.status === status),
+    [allProps, warehouseId, status],
+  );
+  const selection = usePropSelection(props);
+  const totalCount = getTotalCount(counts);
+
+  if (warehouseId !== null && !warehouse) return <DeletedWarehouseNotice />;
+
+  function selectTab(newStatus: PropStatus): void {
+    if (newStatus !== status) selection.exitSelectMode();
+    setStatus(newStatus);
+  }
+
+  function showNewDocument(): void {
+    if (warehouseId !== null) return navigation.navigate("NewDocument", { warehouseId });
+    const propIds = allProps.filter((prop) => prop.warehouseId === null).map((prop) => prop.id);
+    navigation.navigate("NewDocument", { propIds });
+  }
+
+  return (
+    <PropBrowser
+      scope="warehouse"
+      title={warehouse?.name ?? t("common.unassigned")}
+      subtitle={
+        totalCount > 0
+          ? t("common.returnedOfTotal", { returnedCount: counts.returned, totalCount })
+          : undefined
+      }
+      props={props}
+      queryKey={status}
+      selection={selection}
+      emptyState={<EmptyTabNotice status={status} counts={counts} />}
+      menuActions={[
+        {
+          icon: "qrcode-scan",
+          title: t("props.scanToReturn"),
+          onPress: () => navigation.navigate("Scanner", { warehouseId }),
+        },
+        totalCount > 0 && {
+          icon: "file-document-outline",
+          title: t("props.createDocument"),
+          onPress: showNewDocument,
+        },
+        canManage &&
+          warehouseId !== null && {
+            icon: "pencil-outline",
+            title: t("warehouses.edit"),
+            onPress: () => navigation.navigate("WarehouseForm", { warehouseId }),
+          },
+      ]}
+      mainButton={
+        <FloatingButton
+          icon="camera"
+          label={t("props.pull")}
+          onPress={() => navigation.navigate("Capture", { warehouseId })}
+        />
+      }
+    >
+      {warehouse && <WarehouseDetails warehouse={warehouse} />}
+      <StatusTabs counts={counts} selectedStatus={status} onSelect={selectTab} />
+    </PropBrowser>
+  );
+}

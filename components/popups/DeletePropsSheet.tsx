@@ -1,0 +1,76 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "~/components/common/Button";
+import { Text } from "~/components/common/Text";
+import { ConfirmSheet } from "~/components/popups/ConfirmSheet";
+import { Sheet } from "~/components/popups/Sheet";
+import { useMembership } from "~/hooks/useOpenProduction";
+import { useProductionId } from "~/hooks/useProductionId";
+import { getSyncEngine } from "~/hooks/useSessionStore";
+import { showToast } from "~/hooks/useToastStore";
+import type { Prop } from "~/types/entities";
+import { canDeleteProp } from "~/utils/permissions";
+import { getPropTitle } from "~/utils/propTitle";
+
+interface DeletePropsSheetProps {
+  props: readonly Prop[];
+  onDeleted: () => void;
+  onClose: () => void;
+}
+
+const MAX_LISTED_TITLE_COUNT = 5;
+
+/** Confirms deleting those of `props` that the user may delete, and names the others. */
+export function DeletePropsSheet({
+  props,
+  onDeleted,
+  onClose,
+}: DeletePropsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const productionId = useProductionId();
+  const membership = useMembership();
+  const deletableProps = props.filter((prop) => canDeleteProp(membership, prop));
+  const keptProps = props.filter((prop) => !canDeleteProp(membership, prop));
+  const count = deletableProps.length;
+
+  function describeProps(textKey: "message" | "kept", listedProps: Prop[]): string {
+    if (listedProps.length === 0) return "";
+    const titles = listedProps.slice(0, MAX_LISTED_TITLE_COUNT).map(getPropTitle).join(", ");
+    const remainingCount = listedProps.length - MAX_LISTED_TITLE_COUNT;
+    return t(`props.delete.${textKey}`, {
+      count: listedProps.length,
+      titles:
+        remainingCount > 0 ? t("props.delete.titlesAndMore", { titles, remainingCount }) : titles,
+    });
+  }
+
+  async function deleteProps(): Promise<void> {
+    await getSyncEngine().deleteProps(
+      productionId,
+      deletableProps.map((prop) => prop.id),
+    );
+    showToast({ message: t("props.delete.done", { count }) });
+    onDeleted();
+  }
+
+  const keptMessage = describeProps("kept", keptProps);
+  if (count === 0) {
+    return (
+      <Sheet title={t("props.delete.notAllowedTitle")} onClose={onClose}>
+        <Text color="onSurfaceVariant">{keptMessage}</Text>
+        <Button variant="secondary" label={t("common.done")} onPress={onClose} />
+      </Sheet>
+    );
+  }
+  return (
+    <ConfirmSheet
+      isDestructive
+      title={t("props.delete.title", { count })}
+      message={`${describeProps("message", deletableProps)}\n\n${keptMessage}`.trim()}
+      confirmLabel={t("props.delete.confirm", { count })}
+      onConfirm={deleteProps}
+      onClose={onClose}
+    />
+  );
+}

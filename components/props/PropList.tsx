@@ -1,0 +1,110 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+
+import { PropRow } from "~/components/props/PropRow";
+import { PropTile } from "~/components/props/PropTile";
+import { SlidingCell } from "~/components/props/SlidingCell";
+import type { PropItemActions, PropItemProps } from "~/components/props/types";
+import { ProductionRefreshControl } from "~/components/warehouses/ProductionRefreshControl";
+import { useBottomClearance } from "~/hooks/useBottomClearance";
+import { usePreferencesStore } from "~/hooks/usePreferencesStore";
+import { usePropEditor } from "~/hooks/usePropEditor";
+import type { PropSelection } from "~/hooks/usePropSelection";
+import type { Prop } from "~/types/entities";
+
+export interface PropListProps extends Pick<PropItemProps, "scope"> {
+  props: readonly Prop[];
+  /** Identifies the tab or query that produced `props`. A new key scrolls to the top. */
+  queryKey: string;
+  selection: PropSelection;
+  emptyState: ReactElement;
+}
+
+const MIN_TILE_COLUMN_COUNT = 3;
+const PREFERRED_TILE_WIDTH = 150;
+// Anchoring the first visible row would hide a prop that a capture or Undo adds at the top.
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+function getPropId(prop: Prop): string {
+  return prop.id;
+}
+
+/** A recycling list or photo grid, as the user prefers. */
+export function PropList({
+  props,
+  scope,
+  queryKey,
+  selection: { selectedIds, toggleProp },
+  emptyState,
+}: PropListProps): ReactElement {
+  const navigation = useNavigation();
+  const editProps = usePropEditor();
+  const bottomClearance = useBottomClearance();
+  const { width } = useWindowDimensions();
+  const isGrid = usePreferencesStore((state) => state.propLayout === "grid");
+  const listRef = useRef<FlashListRef<Prop>>(null);
+  const [swipedPropId, setSwipedPropId] = useState<string | null>(null);
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    return () => setSwipedPropId(null);
+  }, [queryKey, isGrid]);
+
+  const actions = useMemo(
+    (): PropItemActions => ({
+      openProp: (propId) => {
+        setSwipedPropId(null);
+        navigation.navigate("PropDetail", { propId });
+      },
+      toggleSelection: (propId) => {
+        setSwipedPropId(null);
+        toggleProp(propId);
+      },
+      changeStatus: (propId, status) => {
+        setSwipedPropId(null);
+        void editProps([propId], { status });
+      },
+      setSwipedPropId,
+    }),
+    [editProps, navigation, toggleProp],
+  );
+
+  const renderItem = useCallback<ListRenderItem<Prop>>(
+    ({ item: prop }) => {
+      const itemProps = { prop, scope, actions, isSelected: selectedIds?.has(prop.id) };
+      if (isGrid) return <PropTile {...itemProps} />;
+      return <PropRow {...itemProps} isSwiped={prop.id === swipedPropId} />;
+    },
+    [actions, isGrid, scope, selectedIds, swipedPropId],
+  );
+
+  const tileColumnCount = Math.max(MIN_TILE_COLUMN_COUNT, Math.floor(width / PREFERRED_TILE_WIDTH));
+
+  return (
+    <FlashList
+      key={isGrid ? "grid" : "list"}
+      ref={listRef}
+      data={props}
+      keyExtractor={getPropId}
+      renderItem={renderItem}
+      numColumns={isGrid ? tileColumnCount : 1}
+      CellRendererComponent={isGrid ? undefined : SlidingCell}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      ListEmptyComponent={emptyState}
+      refreshControl={<ProductionRefreshControl />}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onScroll={() => setSwipedPropId(null)}
+      contentContainerStyle={[
+        props.length === 0 && styles.emptyContent,
+        { paddingBottom: bottomClearance },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+});

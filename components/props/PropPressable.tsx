@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+
+import type { PropItemProps } from "~/components/props/types";
+
+interface PropPressableProps extends Omit<PropItemProps, "scope"> {
+  title: string;
+  spokenDetails: string;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+// Keeps the pressed state from flashing at the start of a scroll or swipe.
+const PRESS_DELAY_MS = 60;
+
+/** Opens the prop, or toggles it in select mode. Screen readers get the gestures as actions. */
+export function PropPressable({
+  prop,
+  isSelected,
+  actions,
+  title,
+  spokenDetails,
+  style,
+  children,
+}: PropPressableProps): ReactElement {
+  const { t } = useTranslation();
+  const isSelecting = isSelected !== undefined;
+  const gestureActions = [
+    { name: "longpress", label: t("props.selection.start") },
+    ...(prop.status === "pulled" ? [{ name: "markMissing", label: t("props.markMissing") }] : []),
+  ];
+
+  return (
+    <Pressable
+      role={isSelecting ? "checkbox" : "button"}
+      aria-label={title}
+      aria-checked={isSelected}
+      accessibilityHint={spokenDetails}
+      accessibilityActions={isSelecting ? undefined : gestureActions}
+      onAccessibilityAction={({ nativeEvent }) =>
+        nativeEvent.actionName === "markMissing"
+          ? actions.changeStatus(prop.id, "missing")
+          : actions.toggleSelection(prop.id)
+      }
+      unstable_pressDelay={PRESS_DELAY_MS}
+      onPress={() => (isSelecting ? actions.toggleSelection(prop.id) : actions.openProp(prop.id))}
+      onLongPress={() => actions.toggleSelection(prop.id)}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+});

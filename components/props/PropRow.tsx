@@ -1,0 +1,108 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { DuePill } from "~/components/common/DuePill";
+import { Pill } from "~/components/common/Pill";
+import { PropPhoto } from "~/components/common/PropPhoto";
+import { StatusPill } from "~/components/common/StatusPill";
+import { Text } from "~/components/common/Text";
+import { SyncBadge } from "~/components/outbox/SyncBadge";
+import { CheckMark } from "~/components/props/CheckMark";
+import { PropPressable } from "~/components/props/PropPressable";
+import { RetryButton } from "~/components/props/RetryButton";
+import { ReturnCheckbox } from "~/components/props/ReturnCheckbox";
+import { SwipeToMarkMissing } from "~/components/props/SwipeToMarkMissing";
+import type { PropItemProps } from "~/components/props/types";
+import { radius, spacing } from "~/constants/theme";
+import { createThemedStyles } from "~/hooks/createThemedStyles";
+import { usePropSummary } from "~/hooks/usePropSummary";
+
+export const PropRow = memo(function PropRow({
+  prop,
+  scope,
+  isSelected,
+  isSwiped,
+  actions,
+}: PropItemProps & { isSwiped: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { title, details, dueDate, spokenDetails, canRetry } = usePropSummary(
+    prop,
+    scope === "production",
+  );
+  const isSelecting = isSelected !== undefined;
+  const canSwipe = prop.status === "pulled" && !isSelecting;
+
+  return (
+    <SwipeToMarkMissing
+      propId={prop.id}
+      isEnabled={canSwipe}
+      isSwiped={isSwiped && canSwipe}
+      actions={actions}
+    >
+      <View style={[styles.row, isSelected && styles.selectedRow]}>
+        <PropPressable
+          prop={prop}
+          isSelected={isSelected}
+          actions={actions}
+          title={title}
+          spokenDetails={spokenDetails}
+          style={styles.content}
+        >
+          <PropPhoto photo={prop.photos[0]} style={styles.photo} />
+          <View style={styles.texts}>
+            <Text variant="titleMedium" numberOfLines={1}>
+              {title}
+            </Text>
+            {details !== "" && (
+              <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+                {details}
+              </Text>
+            )}
+            <View style={styles.pills}>
+              <StatusPill status={prop.status} />
+              {dueDate && <DuePill dueDate={dueDate} />}
+              {prop.isDamaged && <Pill tone="warning" label={t("props.damaged")} />}
+              {prop.currentLocation !== "" && (
+                <Pill icon="map-marker" label={prop.currentLocation} />
+              )}
+              {prop.syncState && <SyncBadge isReadOnly prop={prop} />}
+            </View>
+          </View>
+          {isSelecting && (
+            <View style={styles.check}>
+              <CheckMark purpose="select" isChecked={isSelected} />
+            </View>
+          )}
+        </PropPressable>
+        {canRetry && !isSelecting && <RetryButton propId={prop.id} title={title} />}
+        {!isSelecting && (
+          <ReturnCheckbox prop={prop} actions={actions} title={title} style={styles.check} />
+        )}
+      </View>
+    </SwipeToMarkMissing>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outlineVariant,
+    backgroundColor: colors.background,
+  },
+  selectedRow: { backgroundColor: colors.surface },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  photo: { width: 76, height: 76, borderRadius: radius.control },
+  texts: { flex: 1, gap: 2, paddingLeft: spacing.md },
+  pills: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, marginTop: spacing.xs },
+  check: { width: 58, alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
+}));

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, type StyleProp, type ViewStyle } from "react-native";
+
+import { CheckMark } from "~/components/props/CheckMark";
+import type { PropItemProps } from "~/components/props/types";
+
+interface ReturnCheckboxProps extends Pick<PropItemProps, "prop" | "actions"> {
+  title: string;
+  isOverPhoto?: boolean;
+  /** Sets the touch area. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** Returns the prop, or pulls a returned one again. */
+export function ReturnCheckbox({
+  prop,
+  actions,
+  title,
+  isOverPhoto,
+  style,
+}: ReturnCheckboxProps): ReactElement {
+  const { t } = useTranslation();
+  const isReturned = prop.status === "returned";
+
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={t("props.returnNamed", { title })}
+      aria-checked={isReturned}
+      onPress={() => actions.changeStatus(prop.id, isReturned ? "pulled" : "returned")}
+      style={style}
+    >
+      {({ pressed }) => (
+        <CheckMark purpose="return" isChecked={isReturned !== pressed} isOverPhoto={isOverPhoto} />
+      )}
+    </Pressable>
+  );
+}

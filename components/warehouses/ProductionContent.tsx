@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "~/components/common/Button";
+import { EmptyState } from "~/components/common/EmptyState";
+import { ScrollBody } from "~/components/common/ScrollBody";
+import { Skeleton, type SkeletonRow } from "~/components/common/Skeleton";
+import { useAsyncAction } from "~/hooks/useAsyncAction";
+import { useProductionLoadState } from "~/hooks/useOpenProduction";
+import { useProductionId } from "~/hooks/useProductionId";
+import { getSyncEngine } from "~/hooks/useSessionStore";
+
+interface ProductionContentProps {
+  skeletonRows: readonly SkeletonRow[];
+  children: ReactNode;
+}
+
+/** Shows `children` once the open production has data, and its loading or error state until then. */
+export function ProductionContent({
+  skeletonRows,
+  children,
+}: ProductionContentProps): ReactElement {
+  const { t } = useTranslation();
+  const productionId = useProductionId();
+  const loadState = useProductionLoadState();
+  const retry = useAsyncAction(() => getSyncEngine().pollProduction(productionId));
+
+  if (loadState === "ready" || loadState === "syncing") return <>{children}</>;
+  return (
+    <ScrollBody>
+      {loadState === "unavailable" ? (
+        <EmptyState
+          icon="cloud-off-outline"
+          title={t("common.productionUnavailable.title")}
+          message={t("common.productionUnavailable.message")}
+        >
+          <Button label={t("common.retry")} isLoading={retry.isPending} onPress={retry.run} />
+        </EmptyState>
+      ) : (
+        <Skeleton rows={skeletonRows} />
+      )}
+    </ScrollBody>
+  );
+}

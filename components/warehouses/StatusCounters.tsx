@@ -1,0 +1,67 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+
+import { Text } from "~/components/common/Text";
+import { radius, spacing } from "~/constants/theme";
+import { createThemedStyles } from "~/hooks/createThemedStyles";
+import { useStatusCounts } from "~/hooks/useOpenProduction";
+import type { PropStatus } from "~/types/entities";
+
+const STATUSES = ["pulled", "returned", "missing"] as const;
+
+export function StatusCounters({
+  onPress,
+}: {
+  onPress: (status: PropStatus) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const counts = useStatusCounts();
+
+  return (
+    <View style={styles.counters}>
+      {STATUSES.map((status) => {
+        const count = t("props.count", { value: counts[status] });
+        const label = t(`common.status.${status}`);
+        return (
+          <TouchableRipple
+            key={status}
+            borderless
+            role="button"
+            aria-label={`${count} ${label}`}
+            onPress={() => onPress(status)}
+            style={styles.counter}
+          >
+            <View>
+              <Text variant="headlineSmall" color={status} numberOfLines={1} adjustsFontSizeToFit>
+                {count}
+              </Text>
+              <Text
+                variant="bodySmall"
+                color="onSurfaceVariant"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {label}
+              </Text>
+            </View>
+          </TouchableRipple>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  counters: { flexDirection: "row", gap: spacing.sm },
+  counter: {
+    flex: 1,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,78 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { DuePill } from "~/components/common/DuePill";
+import { ProgressBar } from "~/components/common/ProgressBar";
+import { Text } from "~/components/common/Text";
+import { WarehouseIcon } from "~/components/common/WarehouseIcon";
+import { radius, spacing } from "~/constants/theme";
+import { createThemedStyles } from "~/hooks/createThemedStyles";
+import type { StatusCounts, WarehouseFields } from "~/types/entities";
+import { getTotalCount } from "~/utils/propCounts";
+import { getWarehouseAppearance } from "~/utils/warehouseAppearance";
+
+interface WarehouseCardProps {
+  /** Null for the Unassigned section. */
+  warehouse: Pick<WarehouseFields, "name" | "colorIndex" | "iconIndex"> | null;
+  counts: StatusCounts;
+  dueDate: string | null;
+}
+
+const ICON_SIZE = 44;
+
+export function WarehouseCard({ warehouse, counts, dueDate }: WarehouseCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const totalCount = getTotalCount(counts);
+
+  return (
+    <View style={styles.card}>
+      <WarehouseIcon warehouse={warehouse} size={ICON_SIZE} />
+      <View>
+        <Text variant={warehouse ? "titleSmall" : "labelMedium"} numberOfLines={warehouse ? 1 : 3}>
+          {warehouse?.name ?? t("warehouses.unassigned")}
+        </Text>
+        <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+          {t("common.propCount", { count: totalCount })}
+        </Text>
+        {warehouse && (
+          <View style={styles.progress}>
+            <View style={styles.progressBar}>
+              <ProgressBar
+                progress={totalCount === 0 ? 0 : counts.returned / totalCount}
+                color={getWarehouseAppearance(warehouse).color}
+              />
+            </View>
+            <Text variant="labelSmall" color="onSurfaceVariant">
+              {t("warehouses.returnedCount", { returnedCount: counts.returned })}
+            </Text>
+          </View>
+        )}
+      </View>
+      {/* Last in the tree, so that a screen reader says the name first. */}
+      <View style={styles.due}>
+        <DuePill dueDate={dueDate} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  progress: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginTop: spacing.xs },
+  progressBar: { flex: 1 },
+  due: {
+    position: "absolute",
+    top: spacing.md,
+    left: spacing.md + ICON_SIZE + spacing.xs,
+    right: spacing.sm,
+    alignItems: "flex-end",
+  },
+}));

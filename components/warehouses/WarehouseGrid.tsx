@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+
+import { WarehouseGridCell } from "~/components/warehouses/WarehouseGridCell";
+import { spacing } from "~/constants/theme";
+import { useProps, useWarehouses } from "~/hooks/useOpenProduction";
+import { getEarliestDueDates } from "~/utils/openDueDates";
+
+const PREFERRED_CARD_WIDTH = 190;
+
+export function WarehouseGrid(): ReactElement {
+  const warehouses = useWarehouses();
+  const dueDates = getEarliestDueDates(useProps(), warehouses);
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = Math.max(1, Math.round(width / (PREFERRED_CARD_WIDTH * fontScale)));
+
+  return (
+    <View style={styles.grid}>
+      {[...warehouses, null].map((warehouse) => (
+        <WarehouseGridCell
+          key={warehouse?.id ?? "unassigned"}
+          warehouse={warehouse}
+          earliestDueDate={dueDates.get(warehouse?.id ?? null) ?? null}
+          columnCount={columnCount}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.md / 2 },
+});
