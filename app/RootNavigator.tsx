@@ -51,7 +51,11 @@ export function RootNavigator(): ReactElement {
             <>
               <Stack.Screen name="Productions" component={ProductionsScreen} />
               <Stack.Screen name="Production" component={ProductionNavigator} />
-              <Stack.Screen name="ShareReceiver" component={ShareReceiverScreen} />
+              <Stack.Screen
+                name="ShareReceiver"
+                component={ShareReceiverScreen}
+                options={{ animation: "slide_from_bottom", gestureEnabled: false }}
+              />
               <Stack.Screen name="WaitingChanges" component={WaitingChangesScreen} />
               <Stack.Screen name="Profile" component={ProfileScreen} />
               <Stack.Screen name="Language" component={LanguageScreen} />

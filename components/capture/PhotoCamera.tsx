@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { CameraNotice } from "~/components/capture/CameraNotice";
+import { CameraPermissionNotice } from "~/components/capture/CameraPermissionNotice";
+import { Viewfinder, type ViewfinderProps } from "~/components/capture/Viewfinder";
+import { Button } from "~/components/common/Button";
+import { fixedColors } from "~/constants/theme";
+import { useCameraAccess } from "~/hooks/useCameraAccess";
+
+/** The viewfinder, or the reason why there is none, with the library available either way. */
+export function PhotoCamera(viewfinderProps: Omit<ViewfinderProps, "onMountError">): ReactElement {
+  const { t } = useTranslation();
+  const access = useCameraAccess();
+  const [hasFailed, setHasFailed] = useState(false);
+  const { onClose, onOpenLibrary } = viewfinderProps;
+
+  const libraryButton = (
+    <Button
+      variant="secondary"
+      label={t("capture.permission.useLibrary")}
+      onPress={onOpenLibrary}
+    />
+  );
+
+  if (access === "pending") return <View style={styles.blank} />;
+  if (access === "denied") {
+    return <CameraPermissionNotice onClose={onClose}>{libraryButton}</CameraPermissionNotice>;
+  }
+  if (hasFailed) {
+    return (
+      <CameraNotice
+        icon="camera-off-outline"
+        title={t("capture.unavailable.title")}
+        message={t("capture.unavailable.message")}
+        onClose={onClose}
+      >
+        <Button label={t("common.retry")} onPress={() => setHasFailed(false)} />
+        {libraryButton}
+      </CameraNotice>
+    );
+  }
+  return <Viewfinder {...viewfinderProps} onMountError={() => setHasFailed(true)} />;
+}
+
+const styles = StyleSheet.create({
+  blank: { flex: 1, backgroundColor: fixedColors.media },
+});
