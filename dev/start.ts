@@ -1,0 +1,145 @@
+import type { ChildProcess } from "node:child_process";
+import { randomBytes } from "node:crypto";
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { networkInterfaces } from "node:os";
+import path from "node:path";
+import { createInterface } from "node:readline";
+import { parseArgs } from "node:util";
+
+import { DEMO_PASSWORD } from "~/dev/seed/Account";
+import { createDirectorySource, renderPicture, type PictureSource } from "~/dev/seed/pictures";
+import { DEMO_USERS, seedDemo, signUpCrew } from "~/dev/seed/seedDemo";
+import { DEV_DIRECTORY } from "~/scripts/paths";
+import { getFreePort, spawnExpo, stopProcess, waitUntilHealthy } from "~/scripts/processes";
+import {
+  DATABASE_URL,
+  getLocalEnvironment,
+  prepareStorage,
+  spawnApi,
+  spawnCelery,
+  spawnSmtpServer,
+  type Environment,
+  type Mail,
+} from "~/scripts/serverCommands";
+
+const DATA_DIRECTORY = path.join(DEV_DIRECTORY, ".data");
+const API_PORT = Number(process.env.API_PORT ?? 8000);
+const METRO_PORT = Number(process.env.METRO_PORT ?? 8081);
+
+const children: ChildProcess[] = [];
+let isStopping = false;
+
+async function stopAll(errorMessage?: string): Promise<void> {
+  if (isStopping) {
+    return;
+  }
+  isStopping = true;
+  if (errorMessage) {
+    console.error(errorMessage);
+  }
+  await Promise.all(children.map(stopProcess));
+  process.exit(errorMessage ? 1 : 0);
+}
+
+/** Registers `child`, so that everything stops when it exits. */
+function supervise(name: string, child: ChildProcess): ChildProcess {
+  children.push(child);
+  child.on("exit", (code) => void stopAll(code ? `${name} exited with code ${code}.` : undefined));
+  return child;
+}
+
+async function requireFreePort(port: number, settingName: string): Promise<void> {
+  await getFreePort(port).catch(() => {
+    throw new Error(`Port ${port} is in use: stop its process or set ${settingName}.`);
+  });
+}
+
+function getLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return (
+    addresses.find((info) => info?.family === "IPv4" && !info.internal)?.address ?? "localhost"
+  );
+}
+
+function readOrCreateSecretKey(): string {
+  const keyPath = path.join(DATA_DIRECTORY, "secret-key");
+  if (!existsSync(keyPath)) {
+    writeFileSync(keyPath, randomBytes(32).toString("hex"), { mode: 0o600 });
+  }
+  return readFileSync(keyPath, "utf8");
+}
+
+function getEnvironment(smtpPort: number): Environment {
+  return {
+    ...getLocalEnvironment(smtpPort),
+    DATABASE_URL,
+    REDIS_KEY_PREFIX: "pullsheet_dev",
+    SECRET_KEY: readOrCreateSecretKey(),
+    MEDIA_DIRECTORY: path.join(DATA_DIRECTORY, "media"),
+    PUBLIC_URL: `http://${getLanAddress()}:${API_PORT}`,
+  };
+}
+
+function startMailPrinter(smtpPort: number): void {
+  const { stdout } = supervise("SMTP", spawnSmtpServer(smtpPort, ["ignore", "pipe", "inherit"]));
+  createInterface(stdout as NodeJS.ReadableStream).on("line", (line) => {
+    const { to, subject, text }: Mail = JSON.parse(line);
+    console.log(`\nMail to ${to}: ${subject}\n${text}`);
+  });
+}
+
+async function seedOnce(apiUrl: string, getPicture: PictureSource): Promise<void> {
+  const crew = await signUpCrew(apiUrl).catch((error: Error) => {
+    if (error.message.includes("email_taken")) {
+      return null;
+    }
+    throw error;
+  });
+  if (crew) {
+    console.log("Seeding the demo production...");
+    await seedDemo(crew, { getPicture });
+  }
+}
+
+function printSummary(publicUrl: string | undefined): void {
+  console.log(`\nAPI: ${publicUrl}\nBrowser preview: http://localhost:${METRO_PORT}`);
+  console.log(`Demo logins, password ${DEMO_PASSWORD}:`);
+  Object.values(DEMO_USERS).forEach(({ email, displayName }) =>
+    console.log(`  ${email} (${displayName})`),
+  );
+  console.log();
+}
+
+async function startAll(): Promise<void> {
+  const { values: options } = parseArgs({ options: { photos: { type: "string" } } });
+  const getPicture = options.photos ? createDirectorySource(options.photos) : renderPicture;
+  await requireFreePort(API_PORT, "API_PORT");
+  await requireFreePort(METRO_PORT, "METRO_PORT");
+  mkdirSync(DATA_DIRECTORY, { recursive: true });
+  const smtpPort = await getFreePort();
+  const environment = getEnvironment(smtpPort);
+  await prepareStorage(environment);
+
+  const stdio = ["ignore", "inherit", "inherit"] as const;
+  const address = { host: "0.0.0.0", port: API_PORT };
+  const reloadArguments = ["--reload", "--reload-dir", "pullsheet"];
+  const api = supervise("The API", spawnApi(address, environment, [...stdio], reloadArguments));
+  supervise("The worker", spawnCelery(["worker", "--pool", "solo"], environment, [...stdio]));
+  const beatArguments = ["beat", "--schedule", path.join(DATA_DIRECTORY, "schedule")];
+  supervise("The scheduler", spawnCelery(beatArguments, environment, [...stdio]));
+  startMailPrinter(smtpPort);
+
+  const apiUrl = `http://127.0.0.1:${API_PORT}`;
+  await waitUntilHealthy(`${apiUrl}/health`, api);
+  await seedOnce(apiUrl, getPicture);
+  printSummary(environment.PUBLIC_URL);
+
+  const env = { ...process.env, EXPO_PUBLIC_DEV_API_PORT: String(API_PORT) };
+  const metroArguments = ["start", "--go", "--port", String(METRO_PORT)];
+  supervise("Metro", spawnExpo(metroArguments, { cwd: DEV_DIRECTORY, stdio: "inherit", env }));
+}
+
+for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
+  process.on(signal, () => void stopAll());
+}
+startAll().catch((error: Error) => stopAll(error.message));

@@ -1,0 +1,13 @@
+import type { Page } from "@playwright/test";
+
+/** Opens "Night Shift" from the list of productions, then one of its warehouses. */
+export async function openWarehouse(page: Page, name: string) {
+  await page.getByRole("button", { name: "Night Shift" }).click();
+  await page.getByRole("button", { name }).click();
+}
+
+export async function selectAllProps(page: Page) {
+  await page.getByRole("button", { name: "More options" }).click();
+  await page.getByRole("button", { name: "Select props" }).click();
+  await page.getByRole("button", { name: "Select all" }).click();
+}

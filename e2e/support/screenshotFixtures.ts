@@ -1,0 +1,71 @@
+import AxeBuilder from "@axe-core/playwright";
+import type { Page } from "@playwright/test";
+import path from "node:path";
+
+import { seedDemo, type Demo } from "~/dev/seed/seedDemo";
+import { test as base, expect } from "~/e2e/support/fixtures";
+import { SCREENSHOT_DIRECTORY } from "~/e2e/support/screenshotSetup";
+
+export * from "~/e2e/support/fixtures";
+
+export interface ScreenshotOptions {
+  hasLongNames: boolean;
+  safeAreaInsets: { top: number; bottom: number };
+}
+
+interface ScreenshotFixtures {
+  /** The seeded demo production, with its own accounts. */
+  demo: Demo;
+  /** Returns `name`, lengthened to `maxLength` in the variant with the longest names. */
+  formatName: (name: string, maxLength: number) => string;
+  /** Saves a screenshot of `page`, by default the latest phone's, and checks it with axe. */
+  capture: (name: string, page?: Page) => Promise<void>;
+}
+
+const NAME_FILLER =
+  " from the Weatherington-Woolworth estate, west wing, second mezzanine storeroom";
+
+/** Waits until two consecutive screenshots are equal, or about 3 seconds for endless animations. */
+async function takeStableScreenshot(page: Page, imagePath: string) {
+  const deadline = Date.now() + 3000;
+  let previous: Buffer | undefined;
+  for (;;) {
+    await page.waitForTimeout(200);
+    const current = await page.screenshot({ path: imagePath, animations: "disabled" });
+    if (previous && (previous.equals(current) || Date.now() > deadline)) {
+      return;
+    }
+    previous = current;
+  }
+}
+
+async function findSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ["violations"] })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
+    );
+}
+
+export const test = base.extend<ScreenshotFixtures & Pick<ScreenshotOptions, "hasLongNames">>({
+  hasLongNames: [false, { option: true }],
+
+  formatName: async ({ hasLongNames }, provide) =>
+    provide((name, maxLength) =>
+      hasLongNames ? (name + NAME_FILLER).slice(0, maxLength).replace(/ $/, "s") : name,
+    ),
+
+  demo: async ({ crew, formatName }, provide) => provide(await seedDemo(crew, { formatName })),
+
+  capture: async ({ browser }, provide, { file, project }) => {
+    const directory = path.join(SCREENSHOT_DIRECTORY, path.parse(file).name, project.name);
+    await provide(async (name, page = browser.contexts().at(-1)!.pages()[0]!) => {
+      await takeStableScreenshot(page, path.join(directory, `${name}.png`));
+      expect.soft(await findSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
+    });
+  },
+});

@@ -1,0 +1,64 @@
+import { spawn, type ChildProcess, type SpawnOptions } from "node:child_process";
+import { once } from "node:events";
+import { createServer, type AddressInfo } from "node:net";
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { ROOT_DIRECTORY } from "~/scripts/paths";
+
+const STOP_TIMEOUT_MS = 5000;
+
+export function hasExited(child: ChildProcess): boolean {
+  return child.exitCode !== null || child.signalCode !== null;
+}
+
+/** Sends SIGTERM, then SIGKILL after `STOP_TIMEOUT_MS`, and resolves when `child` has exited. */
+export async function stopProcess(child: ChildProcess): Promise<void> {
+  if (hasExited(child)) {
+    return;
+  }
+  const killTimer = setTimeout(() => child.kill("SIGKILL"), STOP_TIMEOUT_MS);
+  child.kill("SIGTERM");
+  await once(child, "exit");
+  clearTimeout(killTimer);
+}
+
+/** Resolves when `child`, whose output is piped, succeeds. Otherwise rejects with its output. */
+export async function waitForSuccess(child: ChildProcess): Promise<void> {
+  let output = "";
+  child.stdout?.on("data", (chunk) => (output += chunk));
+  child.stderr?.on("data", (chunk) => (output += chunk));
+  const [exitCode] = await once(child, "close");
+  if (exitCode !== 0) {
+    throw new Error(output.trim() || `${child.spawnargs.join(" ")} exited with ${exitCode}`);
+  }
+}
+
+export function spawnExpo(commandArguments: string[], options: SpawnOptions): ChildProcess {
+  const cliPath = require.resolve("expo/bin/cli", { paths: [ROOT_DIRECTORY] });
+  return spawn(process.execPath, [cliPath, ...commandArguments], {
+    ...options,
+    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...process.env, ...options.env },
+  });
+}
+
+/** Returns `port` if it is free, or any free port by default. Rejects if `port` is in use. */
+export async function getFreePort(port = 0): Promise<number> {
+  const server = createServer().listen(port, "127.0.0.1");
+  await once(server, "listening");
+  const address = server.address() as AddressInfo;
+  await once(server.close(), "close");
+  return address.port;
+}
+
+/** Resolves when `url` answers with 2xx. Rejects if `child`, which serves it, exits first. */
+export async function waitUntilHealthy(url: string, child: ChildProcess): Promise<void> {
+  const deadline = Date.now() + 120_000;
+  while (!hasExited(child) && Date.now() < deadline) {
+    const response = await fetch(url).catch(() => null);
+    if (response?.ok) {
+      return;
+    }
+    await sleep(100);
+  }
+  throw new Error(`${url} did not answer; exit code of its process: ${child.exitCode}`);
+}
