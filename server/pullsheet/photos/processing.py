@@ -7,11 +7,12 @@ from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
 
-from PIL import ExifTags, Image, ImageOps
+from PIL import Image
 
 from pullsheet.errors import ApiError
 from pullsheet.photos.colors import convert_to_srgb, find_foreign_profile, flatten_image
 from pullsheet.photos.jpeg_metadata import strip_jpeg_metadata
+from pullsheet.photos.orientation import find_upright_transposition
 from pullsheet.settings import get_settings
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
@@ -72,7 +73,7 @@ def pass_photo_through(file: IO[bytes]) -> ProcessedPhoto | None:
     is_storable = (
         image.format in ("JPEG", "MPO")
         and image.mode == "RGB"
-        and image.getexif().get(ExifTags.Base.Orientation, 1) == 1
+        and find_upright_transposition(image) is None
         and find_foreign_profile(image) is None
     )
     file.seek(0)
@@ -90,11 +91,14 @@ def convert_photo(file: IO[bytes]) -> ProcessedPhoto:
     factor = compute_reduction_factor(image)
     # Only JPEG can be reduced while it is decoded.
     image.draft(None, (max(image.width // factor, 1), max(image.height // factor, 1)))
-    ImageOps.exif_transpose(image, in_place=True)
+    image.load()
+    transposition = find_upright_transposition(image)
     image = flatten_image(image)
     if (factor := compute_reduction_factor(image)) > 1:
         image = image.reduce(factor)
     image = convert_to_srgb(image, profile)
+    if transposition is not None:
+        image = image.transpose(transposition)
     content = encode_jpeg(image, JPEG_QUALITY)
     return ProcessedPhoto(content, image.width, image.height, create_thumbnail(image))
 
@@ -113,8 +117,7 @@ def create_thumbnail(image: Image.Image) -> bytes:
 
 
 def encode_jpeg(image: Image.Image, quality: int) -> bytes:
-    # Pillow copies some of `info`, such as a comment, into the file.
-    image.info.clear()
     output = BytesIO()
-    image.save(output, "JPEG", quality=quality)
+    # Pillow copies the comment of the source unless one is given.
+    image.save(output, "JPEG", quality=quality, comment=None)
     return output.getvalue()
