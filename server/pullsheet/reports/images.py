@@ -6,8 +6,8 @@ from PIL import Image, ImageOps
 from pullsheet.reports.records import PropRecord
 from pullsheet.reports.schemas import DocumentKind
 
-# Both sizes print at about 300 dpi.
-TILE_SIZE = (200, 200)
+# Half a stored thumbnail, which the JPEG decoder yields without resampling. About 280 dpi.
+TILE_SIZE = (192, 192)
 MAX_EVIDENCE_SIZE = (320, 320)
 RESAMPLING = Image.Resampling.HAMMING
 JPEG_QUALITY = 72
