@@ -1,4 +1,4 @@
-import type { ChildProcess } from "node:child_process";
+import type { ChildProcess, SpawnOptions } from "node:child_process";
 import { randomBytes } from "node:crypto";
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { networkInterfaces } from "node:os";
@@ -25,6 +25,8 @@ import {
 const DATA_DIRECTORY = path.join(DEV_DIRECTORY, ".data");
 const API_PORT = Number(process.env.API_PORT ?? 8000);
 const METRO_PORT = Number(process.env.METRO_PORT ?? 8081);
+// Detached, so that Ctrl-C reaches each process once, through stopAll, and not from the terminal too.
+const SPAWN_OPTIONS: SpawnOptions = { stdio: ["ignore", "inherit", "inherit"], detached: true };
 
 const children: ChildProcess[] = [];
 let isStopping = false;
@@ -81,7 +83,11 @@ function getEnvironment(smtpPort: number): Environment {
 }
 
 function startMailPrinter(smtpPort: number): void {
-  const { stdout } = supervise("SMTP", spawnSmtpServer(smtpPort, ["ignore", "pipe", "inherit"]));
+  const smtpServer = spawnSmtpServer(smtpPort, {
+    ...SPAWN_OPTIONS,
+    stdio: ["ignore", "pipe", "inherit"],
+  });
+  const { stdout } = supervise("The SMTP server", smtpServer);
   createInterface(stdout as NodeJS.ReadableStream).on("line", (line) => {
     const { to, subject, text }: Mail = JSON.parse(line);
     console.log(`\nMail to ${to}: ${subject}\n${text}`);
@@ -120,13 +126,12 @@ async function startAll(): Promise<void> {
   const environment = getEnvironment(smtpPort);
   await prepareStorage(environment);
 
-  const stdio = ["ignore", "inherit", "inherit"] as const;
   const address = { host: "0.0.0.0", port: API_PORT };
   const reloadArguments = ["--reload", "--reload-dir", "pullsheet"];
-  const api = supervise("The API", spawnApi(address, environment, [...stdio], reloadArguments));
-  supervise("The worker", spawnCelery(["worker", "--pool", "solo"], environment, [...stdio]));
+  const api = supervise("The API", spawnApi(address, environment, SPAWN_OPTIONS, reloadArguments));
+  supervise("The worker", spawnCelery(["worker", "--pool", "solo"], environment, SPAWN_OPTIONS));
   const beatArguments = ["beat", "--schedule", path.join(DATA_DIRECTORY, "schedule")];
-  supervise("The scheduler", spawnCelery(beatArguments, environment, [...stdio]));
+  supervise("The scheduler", spawnCelery(beatArguments, environment, SPAWN_OPTIONS));
   startMailPrinter(smtpPort);
 
   const apiUrl = `http://127.0.0.1:${API_PORT}`;

@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess, type StdioOptions } from "node:child_process";
+import { spawn, type ChildProcess, type SpawnOptions } from "node:child_process";
 import { existsSync } from "node:fs";
 
 import { PYTHON_PATH, SERVER_DIRECTORY } from "~/scripts/paths";
@@ -33,7 +33,7 @@ export function getLocalEnvironment(smtpPort: number): Environment {
 function spawnModule(
   commandArguments: string[],
   environment: Environment,
-  stdio: StdioOptions = "pipe",
+  options: SpawnOptions = {},
 ): ChildProcess {
   if (!existsSync(PYTHON_PATH)) {
     throw new Error("The server's packages are not installed: run `poetry -C server install`.");
@@ -41,7 +41,7 @@ function spawnModule(
   return spawn(PYTHON_PATH, ["-m", ...commandArguments], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, ...environment, PYTHONPATH: __dirname },
-    stdio,
+    ...options,
   });
 }
 
@@ -63,26 +63,26 @@ export function removeStorage(environment: Environment): Promise<void> {
 export function spawnApi(
   { host, port }: { host: string; port: number },
   environment: Environment,
-  stdio: StdioOptions,
+  options: SpawnOptions,
   extraArguments: string[] = [],
 ): ChildProcess {
   const address = ["--host", host, "--port", String(port)];
   const command = ["uvicorn", "pullsheet.main:create_app", "--factory", "--log-level", "warning"];
-  return spawnModule([...command, ...address, ...extraArguments], environment, stdio);
+  return spawnModule([...command, ...address, ...extraArguments], environment, options);
 }
 
 export function spawnCelery(
   commandArguments: string[],
   environment: Environment,
-  stdio: StdioOptions,
+  options: SpawnOptions,
 ): ChildProcess {
   const command = ["celery", "--quiet", "--app", "pullsheet.worker"];
-  return spawnModule([...command, ...commandArguments], environment, stdio);
+  return spawnModule([...command, ...commandArguments], environment, options);
 }
 
 /** Starts an SMTP server that writes each `Mail` to its standard output. */
-export function spawnSmtpServer(port: number, stdio: StdioOptions): ChildProcess {
+export function spawnSmtpServer(port: number, options: SpawnOptions): ChildProcess {
   const address = ["--listen", `127.0.0.1:${port}`];
   const command = ["aiosmtpd", "--nosetuid", "--class", "print_mail.PrintMail"];
-  return spawnModule([...command, ...address], {}, stdio);
+  return spawnModule([...command, ...address], {}, options);
 }

@@ -1,4 +1,4 @@
-import type { ChildProcess } from "node:child_process";
+import type { ChildProcess, SpawnOptions } from "node:child_process";
 import { randomBytes } from "node:crypto";
 import { closeSync, mkdtempSync, openSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
@@ -68,14 +68,14 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
 
   try {
     await prepareStorage(environment);
-    const stdio = ["ignore", "inherit", "inherit"] as const;
-    const apiProcess = spawnApi({ host: "127.0.0.1", port }, environment, [...stdio]);
+    const spawnOptions: SpawnOptions = { stdio: ["ignore", "inherit", "inherit"] };
+    const apiProcess = spawnApi({ host: "127.0.0.1", port }, environment, spawnOptions);
     children.push(apiProcess);
     if (options.hasWorker) {
       const mailLog = openSync(mailLogPath, "w");
       children.push(
-        spawnSmtpServer(smtpPort, ["ignore", mailLog, "inherit"]),
-        spawnCelery(["worker", "--pool", "solo"], environment, [...stdio]),
+        spawnSmtpServer(smtpPort, { stdio: ["ignore", mailLog, "inherit"] }),
+        spawnCelery(["worker", "--pool", "solo"], environment, spawnOptions),
       );
       closeSync(mailLog);
     }

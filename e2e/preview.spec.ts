@@ -1,0 +1,17 @@
+import { expect, test } from "~/e2e/support/fixtures";
+
+test("a phone opened for an account starts signed in", async ({ crew, production, openPhone }) => {
+  const { page } = await openPhone({ account: crew.member });
+
+  await expect(page.getByRole("button", { name: production.name })).toBeVisible();
+});
+
+test("the app starts offline with its stored data", async ({ crew, production, openPhone }) => {
+  const phone = await openPhone({ account: crew.member });
+  await phone.page.getByRole("button", { name: production.name }).waitFor();
+  await phone.setOffline(true);
+
+  await phone.launch();
+
+  await expect(phone.page.getByRole("button", { name: production.name })).toBeVisible();
+});
