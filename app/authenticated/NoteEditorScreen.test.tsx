@@ -1,0 +1,107 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { NoteEditorScreen } from "~/app/authenticated/NoteEditorScreen";
+import { saveNoteDraft, useNoteDraftStore } from "~/hooks/useNoteDraftStore";
+import { useSessionStore } from "~/hooks/useSessionStore";
+import { buildProp } from "~/tests/factories";
+import { createFakeServices } from "~/tests/fakeServices";
+import { openTestProduction } from "~/tests/openTestProduction";
+import { renderScreen } from "~/tests/renderScreen";
+
+async function renderNoteEditor(note = "") {
+  const prop = buildProp({ note });
+  const services = createFakeServices();
+  const { api, engine, productionId } = await openTestProduction(services, { props: [prop] });
+  const navigation = await renderScreen(NoteEditorScreen, {
+    services,
+    productionId,
+    params: { propId: prop.id },
+  });
+
+  async function receivePage(page) {
+    api.addPage(page);
+    await act(() => engine.pollProduction(productionId));
+  }
+
+  return {
+    ...navigation,
+    getNote: () => engine.store.getState().openProduction.propsById.get(prop.id).note,
+    receiveNote: (newNote) => receivePage({ props: [{ ...prop, note: newNote }] }),
+    receiveDeletion: () => receivePage({ deletedPropIds: [prop.id] }),
+  };
+}
+
+const getField = () => screen.getByLabelText("Your note");
+
+it("saves the note without surrounding spaces", async () => {
+  const { getNote } = await renderNoteEditor();
+
+  await fireEvent.changeText(getField(), " Needle is loose \n");
+  await fireEvent.press(screen.getByRole("button", { name: "Save note" }));
+
+  await waitFor(() => expect(getNote()).toBe("Needle is loose"));
+});
+
+it("R7 shows a toast when another member changes the note", async () => {
+  const { receiveNote } = await renderNoteEditor();
+  await fireEvent.changeText(getField(), "Mine");
+
+  await receiveNote("Theirs");
+
+  expect(await screen.findByText("Note changed by another member")).toBeOnTheScreen();
+});
+
+it("R7 keeps the typed text when another member changes the note", async () => {
+  const { receiveNote } = await renderNoteEditor();
+  await fireEvent.changeText(getField(), "Mine");
+
+  await receiveNote("Theirs");
+
+  expect(getField()).toHaveDisplayValue("Mine");
+});
+
+it("joins both notes on Keep both", async () => {
+  const { receiveNote } = await renderNoteEditor();
+  await fireEvent.changeText(getField(), "Mine");
+  await receiveNote("Theirs");
+
+  await fireEvent.press(screen.getByRole("button", { name: "Keep both" }));
+
+  expect(getField().props.value).toBe("Theirs\n\nMine");
+});
+
+it("does not overwrite a newer note with untouched text", async () => {
+  const { getNote, receiveNote, hasGoneBack } = await renderNoteEditor("Old");
+  await receiveNote("Theirs");
+
+  await fireEvent.press(screen.getByRole("button", { name: "Save note" }));
+  await waitFor(() => expect(hasGoneBack()).toBe(true));
+
+  expect(getNote()).toBe("Theirs");
+});
+
+it("keeps the typed text when the prop is deleted", async () => {
+  const { receiveDeletion } = await renderNoteEditor();
+  await fireEvent.changeText(getField(), "Mine");
+
+  await receiveDeletion();
+
+  expect(getField()).toHaveDisplayValue("Mine");
+});
+
+it("refuses to save a note past the limit", async () => {
+  await renderNoteEditor();
+
+  await fireEvent.changeText(getField(), "a".repeat(2001));
+
+  expect(screen.getByRole("button", { name: "Save note" })).toBeDisabled();
+});
+
+it("deletes drafts at sign-out", async () => {
+  const { productionId } = await openTestProduction(createFakeServices());
+  saveNoteDraft("prop", { productionId, text: "Mine", baseNote: "" });
+
+  await useSessionStore.getState().signOut();
+
+  expect(useNoteDraftStore.getState().draftsByPropId).toEqual({});
+});

@@ -1,0 +1,34 @@
+import { act, screen } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
+
+import { Sheet } from "~/components/popups/Sheet";
+import { useSheetStore } from "~/hooks/useSheetStore";
+import { renderComponent } from "~/tests/renderScreen";
+
+it("closes on the hardware back button, which only Android has", async () => {
+  const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+  const onClose = jest.fn();
+  await renderComponent(
+    <Sheet title="Title" onClose={onClose}>
+      {null}
+    </Sheet>,
+  );
+
+  // BackHandler calls the latest listener first and stops at the first that returns true.
+  const listeners = addEventListener.mock.calls.map(([, listener]) => listener).reverse();
+  await act(() => listeners.some((listener) => listener()));
+
+  expect(onClose).toHaveBeenCalledTimes(Platform.OS === "android" ? 1 : 0);
+});
+
+it("stops hiding the screen from screen readers once it is closed", async () => {
+  await renderComponent(
+    <Sheet title="Title" onClose={jest.fn()}>
+      {null}
+    </Sheet>,
+  );
+
+  await screen.unmount();
+
+  expect(useSheetStore.getState().openCount).toBe(0);
+});
