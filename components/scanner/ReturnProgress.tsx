@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { Icon } from "~/components/common/Icon";
+import { ProgressBar } from "~/components/common/ProgressBar";
+import { Text } from "~/components/common/Text";
+import { MIN_TOUCH_SIZE, spacing } from "~/constants/theme";
+import { useAppTheme } from "~/hooks/useAppTheme";
+import type { StatusCounts } from "~/types/entities";
+
+interface ReturnProgressProps {
+  counts: StatusCounts;
+  warehouseName: string;
+  onChangeWarehouse: () => void;
+}
+
+export function ReturnProgress({
+  counts,
+  warehouseName,
+  onChangeWarehouse,
+}: ReturnProgressProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const totalCount = counts.pulled + counts.returned + counts.missing;
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <Text variant="titleLarge" style={styles.count}>
+          {t("common.returnedOfTotal", { returnedCount: counts.returned, totalCount })}
+        </Text>
+        <Pressable
+          role="button"
+          aria-label={t("scanner.returningToNamed", { name: warehouseName })}
+          onPress={onChangeWarehouse}
+          style={({ pressed }) => [styles.warehouse, pressed && styles.pressed]}
+        >
+          <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1} style={styles.name}>
+            {warehouseName}
+          </Text>
+          <Icon name="chevron-down" size={18} color={colors.onSurfaceVariant} />
+        </Pressable>
+      </View>
+      <ProgressBar progress={counts.returned / Math.max(totalCount, 1)} color={colors.returned} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.md, marginTop: -spacing.sm },
+  count: { maxWidth: "70%" },
+  warehouse: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  name: { flexShrink: 1 },
+  pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Text } from "~/components/common/Text";
+import { radius, spacing } from "~/constants/theme";
+import { useAnnouncement } from "~/hooks/useAnnouncement";
+
+interface ScanResultRowProps {
+  /** Fills the row's square. */
+  picture: ReactNode;
+  title: string;
+  /** What a screen reader says after `title`. */
+  announcement: string;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function ScanResultRow({
+  picture,
+  title,
+  announcement,
+  action,
+  children,
+}: ScanResultRowProps): ReactElement {
+  useAnnouncement(`${title}. ${announcement}`);
+  return (
+    <View style={styles.row}>
+      <View style={styles.picture}>{picture}</View>
+      <View style={styles.texts}>
+        <Text variant="titleMedium" numberOfLines={2}>
+          {title}
+        </Text>
+        {children}
+      </View>
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  picture: { width: 72, height: 72, borderRadius: radius.control, overflow: "hidden" },
+  texts: { flex: 1, alignItems: "flex-start", gap: spacing.xs },
+  action: { maxWidth: "34%", marginEnd: -spacing.sm },
+});
