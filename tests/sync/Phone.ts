@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { setTimeout } from "node:timers/promises";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { REQUEST_TIMEOUT_MS } from "~/constants/limits";
@@ -22,8 +21,9 @@ import type { Capture, SyncState } from "~/types/sync";
 
 interface PhoneOptions {
   apiUrl: string;
-  /** With manual timers nothing polls or retries until `timers.advance`, and there is no socket. */
+  /** With manual timers nothing polls or retries until `timers.advance`. */
   hasManualTimers?: boolean;
+  /** Defaults to true with real timers. */
   hasSocket?: boolean;
 }
 
@@ -46,7 +46,7 @@ export class Phone {
   operationsUntilCrash = Infinity;
   private sessionStore: StoreApi<SessionState> = createStore(createSessionState);
   private process = new AbortController();
-  private requestCount = 0;
+  private readonly requests = new Set<Promise<UploadResponse>>();
 
   constructor(private readonly options: PhoneOptions) {}
 
@@ -110,8 +110,8 @@ export class Phone {
   /** Resolves when no request is in flight and none follows without a timer. */
   async waitUntilIdle(): Promise<void> {
     await flushPromises();
-    while (this.requestCount > 0) {
-      await setTimeout(1);
+    while (this.requests.size > 0) {
+      await Promise.allSettled(this.requests);
       await flushPromises();
     }
   }
@@ -132,12 +132,9 @@ export class Phone {
       if (signal.aborted) {
         return new Promise(() => undefined);
       }
-      this.requestCount += 1;
-      try {
-        return await this.intercept(request, sendRequest);
-      } finally {
-        this.requestCount -= 1;
-      }
+      const response = this.intercept(request, sendRequest);
+      this.requests.add(response);
+      return response.finally(() => this.requests.delete(response));
     };
   }
 

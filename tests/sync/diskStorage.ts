@@ -52,6 +52,8 @@ export function createDiskDatabaseStore(
     open: (name) =>
       run(() => {
         const connection = new DatabaseSync(path.join(directory, name));
+        // A simulated crash loses no buffers of the operating system.
+        connection.exec("PRAGMA synchronous = OFF");
         signal.addEventListener("abort", () => connection.isOpen && connection.close());
         return wrapConnection(connection, run);
       }),

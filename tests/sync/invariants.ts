@@ -1,0 +1,72 @@
+import assert from "node:assert/strict";
+import fs from "node:fs";
+
+import { normalizeContent, readServerContent } from "~/tests/sync/serverSupport";
+import type { Simulation } from "~/tests/sync/Simulation";
+import type { Prop, PropEvent } from "~/types/entities";
+
+async function checkPhotos({ model, admin }: Simulation, props: Prop[]): Promise<void> {
+  const storedPhotos = props.flatMap(({ photos }) => photos);
+  for (const { id } of storedPhotos) {
+    assert.ok(model.attemptedPhotoIds.has(id), `Photo ${id} is a duplicate: no user took it`);
+  }
+
+  for (const { propId, photo, phone } of model.photos.values()) {
+    const isStored = storedPhotos.some(
+      (stored) => stored.id === photo.id && stored.propId === propId,
+    );
+    const rejection = phone.state.waitingChanges.find((change) => change.photo?.id === photo.id);
+    if (rejection) {
+      const isPropAbsent = props.every(({ id }) => id !== propId);
+      const isJustified =
+        model.removedPhones.has(phone) ||
+        (isPropAbsent && ["deleted", "not_found"].includes(rejection.errorCode!));
+      assert.ok(isJustified, `Photo ${photo.id} was rejected with ${rejection.errorCode}`);
+      assert.ok(
+        fs.existsSync(phone.getFilePath(photo.fileName)),
+        `Rejected photo ${photo.id} lost its file`,
+      );
+    } else if (!isStored) {
+      const { code } = await (await admin.send("GET", `/props/${propId}`)).json();
+      const wasDeleted =
+        model.deletedPropIds.has(propId) || (code === "deleted" && model.hasDeletedWarehouse);
+      assert.ok(wasDeleted, `Photo ${photo.id} of prop ${propId} is lost`);
+    }
+  }
+}
+
+async function checkNotes({ model, admin }: Simulation, props: Prop[]): Promise<void> {
+  for (const { propId, text, phone } of model.notes) {
+    if (props.some(({ id }) => id === propId)) {
+      const events = await admin.request<PropEvent[]>("GET", `/props/${propId}/events`);
+      const eventCount = events.filter(({ to }) => to === text).length;
+      const mayBeDropped = model.removedPhones.has(phone) || model.abandonedPropIds.has(propId);
+      assert.ok(
+        eventCount === 1 || (eventCount === 0 && mayBeDropped),
+        `A note on prop ${propId} was applied ${eventCount} times`,
+      );
+    }
+  }
+}
+
+/** Checks the state after every fault has ended and every outbox has drained. */
+export async function checkInvariants(simulation: Simulation): Promise<void> {
+  const { model, admin, phones, production } = simulation;
+  const serverContent = await readServerContent(admin, production.id);
+
+  for (const phone of phones) {
+    assert.deepEqual(normalizeContent(phone.state.openProduction!), serverContent);
+  }
+  for (const { id } of serverContent.props) {
+    assert.ok(!model.deletedPropIds.has(id), `Deleted prop ${id} has returned`);
+  }
+  await checkPhotos(simulation, serverContent.props);
+  await checkNotes(simulation, serverContent.props);
+
+  for (const phone of phones) {
+    phone.connection = "dropRequest";
+    await phone.start();
+    const storedView = await phone.engine.readProduction(production.id);
+    assert.deepEqual(normalizeContent(storedView), serverContent);
+  }
+}

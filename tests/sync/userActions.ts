@@ -1,0 +1,137 @@
+import { randomUUID } from "node:crypto";
+
+import { NO_CAPTURE_DETAILS } from "~/tests/factories";
+import type { UserAction } from "~/tests/sync/faultSteps";
+import type { Phone } from "~/tests/sync/Phone";
+import type { Capture, WaitingChange } from "~/types/sync";
+import { canDeleteProp, canManageProduction } from "~/utils/permissions";
+
+const WAREHOUSE_FIELDS = {
+  name: "Stage B",
+  colorIndex: 3,
+  iconIndex: 7,
+  dueDate: null,
+  contactPhone: "",
+  address: "",
+};
+
+/** What the users did and what the app confirmed, against which the outcome is checked. */
+export class Model {
+  /** Confirmed photos that their user has not discarded, by file name. */
+  readonly photos = new Map<string, Capture & { phone: Phone }>();
+  readonly notes: { propId: string; text: string; phone: Phone }[] = [];
+  /** Includes those whose confirmation a crash interrupted. */
+  readonly attemptedPhotoIds = new Set<string>();
+  /** Props that a user asked to delete, or whose capture was discarded or saved elsewhere. */
+  readonly abandonedPropIds = new Set<string>();
+  /** Props whose deletion the server committed. */
+  readonly deletedPropIds = new Set<string>();
+  readonly removedPhones = new Set<Phone>();
+  hasDeletedWarehouse = false;
+
+  forgetPhoto({ photo, kind }: WaitingChange): void {
+    this.photos.delete(photo!.localFileName!);
+    if (kind === "capture") {
+      this.abandonedPropIds.add(photo!.propId);
+    }
+  }
+}
+
+/** Returns one item, or none from an empty list. */
+function pickItem<Item>(items: Item[], index: number): Item[] {
+  return items.slice(index % items.length).slice(0, 1);
+}
+
+/** Acts on what the phone shows, as a user would, and records it in `model`. */
+export async function runUserAction(
+  model: Model,
+  phone: Phone,
+  action: UserAction,
+  jpeg: Buffer,
+): Promise<void> {
+  const { engine } = phone;
+  const { openProduction: view, waitingChanges } = phone.state;
+  if (!view?.production || view.loadState === "removed") {
+    return;
+  }
+  const membership = { userId: phone.session.user!.id, role: view.production.role };
+  const index = "index" in action ? action.index : 0;
+  const props = ("indexes" in action ? action.indexes : [index]).flatMap((item) =>
+    pickItem(view.props, item),
+  );
+  const propIds = props.map(({ id }) => id);
+  const [propId] = propIds;
+  const warehouseId = pickItem(view.warehouses, index)[0]?.id ?? null;
+  const details = { ...NO_CAPTURE_DETAILS, warehouseId, actorId: view.actors[0]?.id ?? null };
+
+  async function savePhotos(captures: Capture[], save: () => Promise<void>): Promise<void> {
+    captures.forEach(({ photo }) => model.attemptedPhotoIds.add(photo.id));
+    await save();
+    captures.forEach((capture) => model.photos.set(capture.photo.fileName, { ...capture, phone }));
+  }
+
+  switch (action.type) {
+    case "capture": {
+      const captures = Array.from({ length: action.count }, () => phone.takePhoto(jpeg));
+      return savePhotos(captures, () => engine.createCaptures(view.id, captures, details));
+    }
+    case "addPhoto":
+      if (propId) {
+        const { photo } = phone.takePhoto(jpeg);
+        await savePhotos([{ propId, photo }], () => engine.addPhotos(view.id, propId, [photo]));
+      }
+      return;
+    case "writeNote": {
+      const text = randomUUID();
+      if (propId && (await engine.editProp(view.id, propId, { note: text })).editedCount > 0) {
+        model.notes.push({ propId, text, phone });
+      }
+      return;
+    }
+    case "setStatus": {
+      const { undo } = await engine.editProps(view.id, propIds, { status: action.status });
+      return action.isUndone ? undo() : undefined;
+    }
+    case "changeWarehouse":
+      return void (await engine.editProps(view.id, propIds, { warehouseId }));
+    case "deleteProps": {
+      const ownIds = props.filter((prop) => canDeleteProp(membership, prop)).map(({ id }) => id);
+      ownIds.forEach((id) => model.abandonedPropIds.add(id));
+      return engine.deleteProps(view.id, ownIds);
+    }
+    case "discardPhoto":
+      for (const change of pickItem(
+        waitingChanges.filter(({ photo }) => photo),
+        index,
+      )) {
+        model.forgetPhoto(change);
+        await engine.discardChange(change.id);
+      }
+      return;
+    case "saveRejectedPhoto":
+      for (const change of waitingChanges.filter(({ state }) => state === "rejected")) {
+        model.forgetPhoto(change);
+        await engine.saveRejectedPhoto(change.id, view.id, details);
+        const { id, propId, localFileName, width, height } = phone.state.waitingChanges.find(
+          (other) => other.id === change.id,
+        )!.photo!;
+        const photo = { id, fileName: localFileName!, width, height };
+        await savePhotos([{ propId, photo }], async () => undefined);
+      }
+      return;
+  }
+
+  if (!canManageProduction(membership)) {
+    return;
+  }
+  if (action.type === "createWarehouse") {
+    await engine.createWarehouse(view.id, WAREHOUSE_FIELDS);
+  } else if (action.type === "createActor") {
+    await engine.createActor(view.id, randomUUID());
+  } else if (warehouseId && action.type === "renameWarehouse") {
+    await engine.editWarehouse(view.id, warehouseId, { name: randomUUID() });
+  } else if (warehouseId) {
+    const propCount = view.props.filter((prop) => prop.warehouseId === warehouseId).length;
+    await engine.deleteWarehouse(view.id, warehouseId, propCount);
+  }
+}
