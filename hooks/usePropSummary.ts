@@ -12,8 +12,6 @@ interface PropSummary {
   /** The number, warehouse, decor and actor on one line. */
   details: string;
   dueDate: string | null;
-  /** What a screen reader says after the title. */
-  spokenDetails: string;
   canRetry: boolean;
 }
 
@@ -33,18 +31,12 @@ export function usePropSummary(prop: Prop, showsWarehouse: boolean): PropSummary
     decor?.name,
     actor?.name,
   ].filter(Boolean);
-  const conditions = [
-    t(`common.status.${prop.status}`),
-    prop.isDamaged && t("props.damaged"),
-    prop.currentLocation,
-  ].filter(Boolean);
 
   return {
     title: getPropTitle(prop),
     numberLabel,
     details: details.join(" · "),
     dueDate: getOpenDueDate(prop, warehouse),
-    spokenDetails: [...conditions, ...details].join(", "),
     canRetry: prop.syncState === "retrying" || prop.syncState === "failed",
   };
 }

@@ -19,7 +19,7 @@ interface DeletePropsSheetProps {
   onClose: () => void;
 }
 
-const MAX_LISTED_TITLE_COUNT = 5;
+const MAX_LISTED_TITLE_COUNT = 3;
 
 /** Confirms deleting those of `props` that the user may delete, and names the others. */
 export function DeletePropsSheet({
@@ -36,7 +36,10 @@ export function DeletePropsSheet({
 
   function describeProps(textKey: "message" | "kept", listedProps: Prop[]): string {
     if (listedProps.length === 0) return "";
-    const titles = listedProps.slice(0, MAX_LISTED_TITLE_COUNT).map(getPropTitle).join(", ");
+    const titles = listedProps
+      .slice(0, MAX_LISTED_TITLE_COUNT)
+      .map((prop) => t("props.delete.quotedTitle", { title: getPropTitle(prop) }))
+      .join(", ");
     const remainingCount = listedProps.length - MAX_LISTED_TITLE_COUNT;
     return t(`props.delete.${textKey}`, {
       count: listedProps.length,

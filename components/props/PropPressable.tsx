@@ -5,8 +5,8 @@ import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from "react-nat
 import type { PropItemProps } from "~/components/props/types";
 
 interface PropPressableProps extends Omit<PropItemProps, "scope"> {
-  title: string;
-  spokenDetails: string;
+  /** For an item that holds no text of its own. */
+  label?: string;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -19,8 +19,7 @@ export function PropPressable({
   prop,
   isSelected,
   actions,
-  title,
-  spokenDetails,
+  label,
   style,
   children,
 }: PropPressableProps): ReactElement {
@@ -34,9 +33,8 @@ export function PropPressable({
   return (
     <Pressable
       role={isSelecting ? "checkbox" : "button"}
-      aria-label={title}
+      aria-label={label}
       aria-checked={isSelected}
-      accessibilityHint={spokenDetails}
       accessibilityActions={isSelecting ? undefined : gestureActions}
       onAccessibilityAction={({ nativeEvent }) =>
         nativeEvent.actionName === "markMissing"

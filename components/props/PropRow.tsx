@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { DuePill } from "~/components/common/DuePill";
+import { Icon } from "~/components/common/Icon";
 import { Pill } from "~/components/common/Pill";
 import { PropPhoto } from "~/components/common/PropPhoto";
 import { StatusPill } from "~/components/common/StatusPill";
@@ -16,6 +17,7 @@ import { SwipeToMarkMissing } from "~/components/props/SwipeToMarkMissing";
 import type { PropItemProps } from "~/components/props/types";
 import { radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
+import { useAppTheme } from "~/hooks/useAppTheme";
 import { usePropSummary } from "~/hooks/usePropSummary";
 
 export const PropRow = memo(function PropRow({
@@ -26,11 +28,9 @@ export const PropRow = memo(function PropRow({
   actions,
 }: PropItemProps & { isSwiped: boolean }): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const styles = useStyles();
-  const { title, details, dueDate, spokenDetails, canRetry } = usePropSummary(
-    prop,
-    scope === "production",
-  );
+  const { title, details, dueDate, canRetry } = usePropSummary(prop, scope === "production");
   const isSelecting = isSelected !== undefined;
   const canSwipe = prop.status === "pulled" && !isSelecting;
 
@@ -42,14 +42,7 @@ export const PropRow = memo(function PropRow({
       actions={actions}
     >
       <View style={[styles.row, isSelected && styles.selectedRow]}>
-        <PropPressable
-          prop={prop}
-          isSelected={isSelected}
-          actions={actions}
-          title={title}
-          spokenDetails={spokenDetails}
-          style={styles.content}
-        >
+        <PropPressable prop={prop} isSelected={isSelected} actions={actions} style={styles.content}>
           <PropPhoto photo={prop.photos[0]} style={styles.photo} />
           <View style={styles.texts}>
             <Text variant="titleMedium" numberOfLines={1}>
@@ -60,13 +53,18 @@ export const PropRow = memo(function PropRow({
                 {details}
               </Text>
             )}
+            {prop.currentLocation !== "" && prop.status !== "returned" && (
+              <View style={styles.location}>
+                <Icon name="map-marker" size={14} color={colors.onSurfaceVariant} />
+                <Text variant="bodySmall" numberOfLines={1} style={styles.locationText}>
+                  {prop.currentLocation}
+                </Text>
+              </View>
+            )}
             <View style={styles.pills}>
               <StatusPill status={prop.status} />
               {dueDate && <DuePill dueDate={dueDate} />}
               {prop.isDamaged && <Pill tone="warning" label={t("props.damaged")} />}
-              {prop.currentLocation !== "" && (
-                <Pill icon="map-marker" label={prop.currentLocation} />
-              )}
               {prop.syncState && <SyncBadge isReadOnly prop={prop} />}
             </View>
           </View>
@@ -98,11 +96,13 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
     paddingLeft: spacing.lg,
   },
-  photo: { width: 76, height: 76, borderRadius: radius.control },
-  texts: { flex: 1, gap: 2, paddingLeft: spacing.md },
+  photo: { width: 84, height: 84, borderRadius: radius.control },
+  texts: { flex: 1, paddingLeft: spacing.md },
+  location: { flexDirection: "row", alignItems: "center", gap: 2, marginLeft: -2 },
+  locationText: { flex: 1 },
   pills: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, marginTop: spacing.xs },
-  check: { width: 58, alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
+  check: { width: 56, alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
 }));

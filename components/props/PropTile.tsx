@@ -2,10 +2,8 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { DuePill } from "~/components/common/DuePill";
-import { Pill } from "~/components/common/Pill";
+import { Pill, type PillTone } from "~/components/common/Pill";
 import { PropPhoto } from "~/components/common/PropPhoto";
-import { StatusPill } from "~/components/common/StatusPill";
 import { CheckMark } from "~/components/props/CheckMark";
 import { PropPressable } from "~/components/props/PropPressable";
 import { RetryButton } from "~/components/props/RetryButton";
@@ -13,6 +11,8 @@ import { ReturnCheckbox } from "~/components/props/ReturnCheckbox";
 import type { PropItemProps } from "~/components/props/types";
 import { MIN_TOUCH_SIZE, fixedColors, spacing } from "~/constants/theme";
 import { usePropSummary } from "~/hooks/usePropSummary";
+import { useToday } from "~/hooks/useToday";
+import { getDueState } from "~/utils/dueDates";
 
 export const PropTile = memo(function PropTile({
   prop,
@@ -21,11 +21,21 @@ export const PropTile = memo(function PropTile({
   actions,
 }: PropItemProps): ReactElement {
   const { t } = useTranslation();
-  const { title, numberLabel, dueDate, spokenDetails, canRetry } = usePropSummary(
-    prop,
-    scope === "production",
-  );
+  const today = useToday();
+  const { title, numberLabel, dueDate, canRetry } = usePropSummary(prop, false);
   const isSelecting = isSelected !== undefined;
+
+  /** Returns the one most important fact, since more pills would hide the photo. */
+  function getNotice(): { tone: PillTone; label: string } | null {
+    if (scope === "production" && prop.status !== "pulled") {
+      return { tone: prop.status, label: t(`common.status.${prop.status}`) };
+    }
+    if (prop.isDamaged) return { tone: "warning", label: t("props.damaged") };
+    const isOverdue = dueDate !== null && getDueState(dueDate, today) === "overdue";
+    return isOverdue ? { tone: "missing", label: t("propFields.due.overdue") } : null;
+  }
+
+  const notice = getNotice();
 
   return (
     <View style={styles.tile}>
@@ -33,26 +43,25 @@ export const PropTile = memo(function PropTile({
         prop={prop}
         isSelected={isSelected}
         actions={actions}
-        title={title}
-        spokenDetails={spokenDetails}
+        label={[title, numberLabel, notice?.label].filter(Boolean).join(", ")}
         style={styles.content}
       >
-        <PropPhoto photo={prop.photos[0]} style={StyleSheet.absoluteFill} />
+        <PropPhoto photo={prop.photos[0]} style={styles.content} />
         {isSelected && <View style={styles.selectionFrame} />}
-        {prop.isDamaged && <Pill tone="warning" label={t("props.damaged")} />}
-        {prop.status === "pulled" && dueDate && <DuePill dueDate={dueDate} />}
-        {prop.status !== "pulled" && scope === "production" && <StatusPill status={prop.status} />}
-        <Pill
-          tone="media"
-          icon={prop.syncState && "cloud-upload-outline"}
-          label={numberLabel ?? title}
-        />
         {isSelecting && (
           <View style={styles.check}>
             <CheckMark isOverPhoto purpose="select" isChecked={isSelected} />
           </View>
         )}
       </PropPressable>
+      <View aria-hidden style={styles.pills}>
+        {notice && <Pill {...notice} />}
+        <Pill
+          tone="media"
+          icon={prop.syncState && "cloud-upload-outline"}
+          label={numberLabel ?? title}
+        />
+      </View>
       {canRetry && !isSelecting && (
         <View style={styles.retry}>
           <RetryButton background="media" propId={prop.id} title={title} />
@@ -73,15 +82,17 @@ export const PropTile = memo(function PropTile({
 
 const styles = StyleSheet.create({
   tile: { aspectRatio: 1, padding: 1 },
-  content: {
-    flex: 1,
-    alignItems: "flex-start",
-    justifyContent: "flex-end",
-    gap: 2,
-    overflow: "hidden",
-    padding: spacing.xs,
-  },
+  content: { flex: 1 },
   selectionFrame: { ...StyleSheet.absoluteFill, borderWidth: 3, borderColor: fixedColors.accent },
+  pills: {
+    position: "absolute",
+    right: 6,
+    bottom: 6,
+    left: 6,
+    alignItems: "flex-start",
+    gap: 2,
+    pointerEvents: "none",
+  },
   check: {
     position: "absolute",
     top: 0,

@@ -1,7 +1,9 @@
 import { memo, useRef, type ComponentRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { Searchbar } from "react-native-paper";
 
+import { Icon } from "~/components/common/Icon";
 import { CONTROL_HEIGHT, radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
@@ -20,7 +22,7 @@ export const SearchField = memo(function SearchField({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
-  const inputRef = useRef<ComponentRef<typeof Searchbar>>(null);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
 
   return (
     <Searchbar
@@ -31,6 +33,8 @@ export const SearchField = memo(function SearchField({
       placeholderTextColor={colors.onSurfaceVariant}
       searchAccessibilityLabel={t("common.search")}
       clearAccessibilityLabel={t("search.clear")}
+      icon={({ color }) => <Icon name="magnify" color={color} />}
+      clearIcon={({ color }) => <Icon name="close" color={color} />}
       value={query}
       onChangeText={onChangeQuery}
       onIconPress={() => inputRef.current?.focus()}

@@ -22,34 +22,29 @@ export function StatusCounters({
 
   return (
     <View style={styles.counters}>
-      {STATUSES.map((status) => {
-        const count = t("props.count", { value: counts[status] });
-        const label = t(`common.status.${status}`);
-        return (
-          <TouchableRipple
-            key={status}
-            borderless
-            role="button"
-            aria-label={`${count} ${label}`}
-            onPress={() => onPress(status)}
-            style={styles.counter}
-          >
-            <View>
-              <Text variant="headlineSmall" color={status} numberOfLines={1} adjustsFontSizeToFit>
-                {count}
-              </Text>
-              <Text
-                variant="bodySmall"
-                color="onSurfaceVariant"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {label}
-              </Text>
-            </View>
-          </TouchableRipple>
-        );
-      })}
+      {STATUSES.map((status) => (
+        <TouchableRipple
+          key={status}
+          borderless
+          role="button"
+          onPress={() => onPress(status)}
+          style={styles.counter}
+        >
+          <View>
+            <Text variant="headlineSmall" color={status} numberOfLines={1} adjustsFontSizeToFit>
+              {t("props.count", { value: counts[status] })}
+            </Text>
+            <Text
+              variant="bodySmall"
+              color="onSurfaceVariant"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {t(`common.status.${status}`)}
+            </Text>
+          </View>
+        </TouchableRipple>
+      ))}
     </View>
   );
 }
