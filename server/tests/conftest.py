@@ -15,6 +15,7 @@ from alembic import command
 from alembic.config import Config
 from fastapi.testclient import TestClient
 from passlib.hash import bcrypt_sha256
+from sqlalchemy import Engine, event
 
 from pullsheet.accounts.models import User
 from pullsheet.accounts.sessions import create_session
@@ -157,3 +158,16 @@ def list_new_files(settings):
 
     initial_files = list_files()
     return lambda: list_files() - initial_files
+
+
+@pytest.fixture
+def statements():
+    """The SQL statements that the application executes during the test."""
+    executed_statements = []
+
+    def record_statement(_connection, _cursor, statement, *_):
+        executed_statements.append(statement)
+
+    event.listen(Engine, "before_cursor_execute", record_statement)
+    yield executed_statements
+    event.remove(Engine, "before_cursor_execute", record_statement)

@@ -3,7 +3,6 @@ from collections import Counter
 from uuid import UUID
 
 import pytest
-from sqlalchemy import Engine, event
 
 from tests.helpers import PASSWORD, read_error, read_json, run_concurrently
 
@@ -31,18 +30,6 @@ class Replica:
         while self.apply_page()["hasMore"]:
             pass
         return sorted(self.props.values(), key=lambda prop: prop["serialNumber"])
-
-
-@pytest.fixture
-def statements():
-    executed_statements = []
-
-    def record_statement(_connection, _cursor, statement, *_):
-        executed_statements.append(statement)
-
-    event.listen(Engine, "before_cursor_execute", record_statement)
-    yield executed_statements
-    event.remove(Engine, "before_cursor_execute", record_statement)
 
 
 @pytest.fixture

@@ -104,6 +104,15 @@ def test_form_without_a_file_is_refused(admin, prop):
     assert read_error(response) == (422, "invalid_input")
 
 
+@pytest.mark.parametrize("content_type", ["multipart/form-data", "multipart/form-data; boundary=b"])
+def test_malformed_form_is_refused(admin, prop, content_type):
+    response = admin.post(
+        f"/props/{prop['id']}/photos", content=b"no parts", headers={"Content-Type": content_type}
+    )
+
+    assert read_error(response) == (400, "malformed_request")
+
+
 def test_photo_may_exceed_the_limit_of_json_requests(admin, prop, settings):
     content = create_jpeg() + bytes(2 * settings.max_request_bytes)
 

@@ -130,6 +130,21 @@ def test_replacement_value_is_exact(production, member, amount):
     assert read_json(member.edit_prop(prop, replacementValue=amount))["replacementValue"] == amount
 
 
+def test_edit_leaves_the_other_fields_as_they_were(production, member):
+    prop = production.create_prop(
+        name='Étagère "古" \\ 🎬',
+        status="returned",
+        decorId=production.create_decor()["id"],
+        dueDate="2027-02-01",
+        isDamaged=True,
+        replacementValue="9.90",
+    )
+
+    member.edit_prop(prop, note="Wet")
+
+    assert production.get_prop(prop) == prop | {"note": "Wet", "updatedAt": build_timestamp(1)}
+
+
 def test_due_date_is_a_calendar_date(production):
     assert production.create_prop(dueDate="2027-02-01")["dueDate"] == "2027-02-01"
 

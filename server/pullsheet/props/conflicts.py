@@ -7,7 +7,8 @@ from functools import cached_property
 from typing import Any
 from uuid import UUID
 
-from pullsheet.props.models import Prop, PropStatus
+from pullsheet.props.batches import Record
+from pullsheet.props.models import PropStatus
 
 
 @dataclass(frozen=True)
@@ -33,28 +34,28 @@ class FieldChange:
     is_superseded: bool
 
 
-def is_transition_allowed(prop: Prop, edit: Edit) -> bool:
-    transition = (edit.previous_status or prop.status, edit.values.get("status"))
+def is_transition_allowed(prop: Record, edit: Edit) -> bool:
+    transition = (edit.previous_status or prop["status"], edit.values.get("status"))
     return transition != (PropStatus.RETURNED, PropStatus.MISSING)
 
 
-def apply_edit(prop: Prop, edit: Edit) -> list[FieldChange]:
+def apply_edit(prop: Record, edit: Edit) -> list[FieldChange]:
     """Set the fields of `prop` that no newer edit has set, and describe every field of `edit`."""
     changes = []
     for column_name, new_value in edit.values.items():
-        old_value = getattr(prop, column_name)
+        old_value = prop[column_name]
         if column_name == "status":
             old_value = edit.previous_status or old_value
-        is_superseded = edit.version < prop.field_versions.get(column_name, "")
+        is_superseded = edit.version < prop["field_versions"].get(column_name, "")
         changes.append(FieldChange(column_name, old_value, new_value, is_superseded))
 
     values = {
         change.column_name: change.new_value for change in changes if not change.is_superseded
     }
     if values:
-        prop.assign_values(values)
-        prop.field_versions = prop.field_versions | dict.fromkeys(values, edit.version)
-        prop.updated_at = max(prop.updated_at, edit.occurred_at)
+        prop.update(values)
+        prop["field_versions"].update(dict.fromkeys(values, edit.version))
+        prop["updated_at"] = max(prop["updated_at"], edit.occurred_at)
     if "status" in values:
-        prop.returned_at = edit.occurred_at if prop.status == PropStatus.RETURNED else None
+        prop["returned_at"] = edit.occurred_at if prop["status"] == PropStatus.RETURNED else None
     return changes

@@ -1,6 +1,6 @@
 """Applies single and bulk edits through the same conflict rules."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from pullsheet.database import get_current_time, match_ids
 from pullsheet.errors import ApiError
+from pullsheet.props.batches import load_props, save_props
 from pullsheet.props.conflicts import Edit, FieldChange, apply_edit, is_transition_allowed
 from pullsheet.props.history import record_changes
 from pullsheet.props.models import Prop
@@ -22,7 +23,8 @@ from pullsheet.props.schemas import (
 )
 from pullsheet.sync.models import Tombstone
 from pullsheet.sync.operations import find_operation_result, record_operation
-from pullsheet.sync.writes import ProductionWrite, build_foreign_id_error
+from pullsheet.sync.tombstones import build_missing_error
+from pullsheet.sync.writes import ProductionWrite
 
 
 def clamp_timestamp(timestamp: datetime) -> datetime:
@@ -34,9 +36,12 @@ def list_superseded_fields(changes: Sequence[FieldChange]) -> list[str]:
     return [to_camel(change.column_name) for change in changes if change.is_superseded]
 
 
-async def edit_prop(write: ProductionWrite, prop: Prop, body: PropUpdate) -> list[str]:
-    """Apply `body` to `prop`, and return the JSON names of the superseded fields."""
-    result = await find_operation_result(write, prop.id, body.operation_id)
+async def edit_prop(write: ProductionWrite, prop_id: UUID, body: PropUpdate) -> list[str]:
+    """Apply `body` to one prop, and return the JSON names of the superseded fields."""
+    prop = (await load_props(write, [prop_id])).get(prop_id)
+    if prop is None:
+        raise await build_missing_error(write.session, Prop, prop_id)
+    result = await find_operation_result(write, prop_id, body.operation_id)
     if result is not None:
         return list(result["supersededFields"])
 
@@ -46,11 +51,11 @@ async def edit_prop(write: ProductionWrite, prop: Prop, body: PropUpdate) -> lis
     if not is_transition_allowed(prop, edit):
         raise ApiError(409, "invalid_transition", "status cannot change from returned to missing.")
     changes = apply_edit(prop, edit)
-    prop.revision = write.revision
-    await record_changes(write, [(prop.id, change) for change in changes], edit.occurred_at)
+    await save_props(write, [prop])
+    await record_changes(write, [(prop_id, change) for change in changes], edit.occurred_at)
 
     superseded_fields = list_superseded_fields(changes)
-    record_operation(write, prop.id, body.operation_id, {"supersededFields": superseded_fields})
+    record_operation(write, prop_id, body.operation_id, {"supersededFields": superseded_fields})
     return superseded_fields
 
 
@@ -71,28 +76,21 @@ async def edit_props(write: ProductionWrite, body: BulkEdit) -> BulkEditResult:
     prop_changes: list[tuple[UUID, FieldChange]] = []
     for group, values in zip(body.edits, value_sets, strict=True):
         edit = Edit(values, occurred_at, body.operation_id, group.previous_status)
-        for prop in (props[id] for id in dict.fromkeys(group.prop_ids) if id in props):
+        for prop_id in dict.fromkeys(id for id in group.prop_ids if id in props):
+            prop = props[prop_id]
             if not is_transition_allowed(prop, edit):
-                skipped.append(SkippedProp(prop_id=prop.id, code="invalid_transition"))
+                skipped.append(SkippedProp(prop_id=prop_id, code="invalid_transition"))
                 continue
             changes = apply_edit(prop, edit)
-            prop.revision = write.revision
-            prop_changes.extend((prop.id, change) for change in changes)
+            prop_changes.extend((prop_id, change) for change in changes)
             if fields := list_superseded_fields(changes):
-                superseded.append(SupersededProp(prop_id=prop.id, fields=fields))
+                superseded.append(SupersededProp(prop_id=prop_id, fields=fields))
+    await save_props(write, props.values())
     await record_changes(write, prop_changes, occurred_at)
 
     result = BulkEditResult(skipped=skipped, superseded=superseded)
     record_operation(write, write.production_id, body.operation_id, result.model_dump(mode="json"))
     return result
-
-
-async def load_props(write: ProductionWrite, prop_ids: set[UUID]) -> Mapping[UUID, Prop]:
-    props = list(await write.session.scalars(select(Prop).where(match_ids(Prop.id, prop_ids))))
-    for prop in props:
-        if prop.production_id != write.production_id:
-            raise build_foreign_id_error(Prop, prop.id)
-    return {prop.id: prop for prop in props}
 
 
 async def describe_missing_props(write: ProductionWrite, prop_ids: set[UUID]) -> list[SkippedProp]:

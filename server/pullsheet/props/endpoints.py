@@ -13,7 +13,7 @@ from pullsheet.productions.dependencies import ReadableProductionId
 from pullsheet.props import creation, deletion, editing, history, schemas
 from pullsheet.props.models import Prop
 from pullsheet.props.serialization import PROP_JSON, build_page_response, load_prop
-from pullsheet.sync.writes import begin_edit, begin_write, get_production_id
+from pullsheet.sync.writes import begin_write, get_production_id
 
 MAX_PAGE_SIZE = 2000
 
@@ -80,8 +80,8 @@ async def get_prop(id: UUID, session: DatabaseSession, user: CurrentUser) -> sch
 async def update_prop(
     id: UUID, body: schemas.PropUpdate, session: DatabaseSession, user: CurrentUser
 ) -> schemas.UpdatedProp:
-    write, prop = await begin_edit(session, Prop, id, user.id)
-    superseded_fields = await editing.edit_prop(write, prop, body)
+    write = await begin_write(session, await get_production_id(session, Prop, id), user.id)
+    superseded_fields = await editing.edit_prop(write, id, body)
     return schemas.UpdatedProp(
         **dict(await load_prop(session, id)), superseded_fields=superseded_fields
     )

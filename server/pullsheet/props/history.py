@@ -5,11 +5,12 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pullsheet.accounts.models import User
 from pullsheet.props import schemas
+from pullsheet.props.batches import insert_events
 from pullsheet.props.conflicts import FieldChange
 from pullsheet.props.models import PropEvent, PropEventType
 from pullsheet.sync.writes import ProductionWrite
@@ -69,7 +70,7 @@ async def record_changes(
     if any(change.column_name == "warehouse_id" for _, change in recorded_changes):
         query = select(Warehouse.id, Warehouse.name).filter_by(production_id=write.production_id)
         warehouse_names = dict((await write.session.execute(query)).all())
-    rows = [
+    events = [
         {
             "prop_id": prop_id,
             "user_id": write.user_id,
@@ -81,7 +82,7 @@ async def record_changes(
         }
         for prop_id, change in recorded_changes
     ]
-    await write.session.execute(insert(PropEvent).execution_options(render_nulls=True), rows)
+    await insert_events(write, events)
 
 
 async def list_events(session: AsyncSession, prop_id: UUID) -> list[schemas.PropEvent]:

@@ -23,7 +23,7 @@ class Cursor(NamedTuple):
         return f"{self.epoch.hex}.{self.revision}.{last_id}"
 
 
-def parse_cursor(text: str | None, head: Cursor) -> Cursor:
+def parse_cursor(text: str, head: Cursor) -> Cursor:
     """Parse `text`, or raise 410 unless it is a position in the feed that ends at `head`."""
     if not text:
         return Cursor(head.epoch, 0)

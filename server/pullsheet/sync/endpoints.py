@@ -35,8 +35,8 @@ async def list_changes(
     id: UUID,
     session_id: CurrentSessionId,
     database: AppDatabase,
-    cursor: str | None = None,
-    limit: Annotated[int | None, Query(ge=1, le=MAX_PAGE_SIZE)] = None,
+    cursor: str = "",
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
 ) -> ChangePage | Response:
     """List the changes after `cursor`. If there are none, this costs one query."""
     async with database.autocommit_engine.connect() as connection:

@@ -59,8 +59,8 @@ async def read_page(
     session: AsyncSession,
     production_id: UUID,
     user_id: UUID,
-    cursor_text: str | None,
-    page_size: int | None,
+    cursor_text: str,
+    limit: int,
 ) -> Response:
     """Read the changes after `cursor_text`. `session` must not have begun a transaction."""
     await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
@@ -68,7 +68,7 @@ async def read_page(
     production = await session.get_one(Production, production_id)
     head = Cursor(production.epoch, production.revision)
     cursor = parse_cursor(cursor_text, head)
-    page_size = page_size or (MAX_PAGE_SIZE if cursor_text else FIRST_PAGE_SIZE)
+    page_size = limit if cursor_text else min(limit, FIRST_PAGE_SIZE)
 
     parameters = {
         "production_id": production_id,
