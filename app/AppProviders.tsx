@@ -3,7 +3,7 @@ import { I18nextProvider } from "react-i18next";
 import { StyleSheet, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { PaperProvider } from "react-native-paper";
+import { PaperProvider, Portal } from "react-native-paper";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 
 import { ToastHost } from "~/components/popups/ToastHost";
@@ -30,7 +30,8 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <PaperProvider theme={scheme === "light" ? lightTheme : darkTheme}>
-                {children}
+                {/* Sheets render into this host, so toasts stay above them. */}
+                <Portal.Host>{children}</Portal.Host>
                 <ToastHost />
               </PaperProvider>
             </KeyboardProvider>

@@ -3,13 +3,12 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View, useWindowDimensions } from "react-native";
 
 import { AddPhotos } from "~/components/capture/AddPhotos";
-import { IconButton } from "~/components/common/IconButton";
 import { ActionSheet } from "~/components/popups/ActionSheet";
 import { DeletePropSheet } from "~/components/popups/DeletePropSheet";
 import { TextPromptSheet } from "~/components/popups/TextPromptSheet";
 import { LossAndDamage } from "~/components/propDetail/LossAndDamage";
-import { MediaBar } from "~/components/propDetail/MediaBar";
 import { PhotoGallery } from "~/components/propDetail/PhotoGallery";
+import { PropDetailBar } from "~/components/propDetail/PropDetailBar";
 import { PropFields } from "~/components/propDetail/PropFields";
 import { PropHeading } from "~/components/propDetail/PropHeading";
 import { PropHistory } from "~/components/propDetail/PropHistory";
@@ -36,13 +35,14 @@ export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail"
   const { t } = useTranslation();
   const { propId } = route.params;
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const galleryHeight = Math.round(useWindowDimensions().height * GALLERY_HEIGHT_FRACTION);
   const paddingBottom = useBottomClearance();
   const prop = useProp(propId);
   const production = useProduction();
   const membership = useMembership();
   const editProps = usePropEditor();
   const [popup, setPopup] = useState<Popup | null>(null);
+  const [isPhotoVisible, setIsPhotoVisible] = useState(true);
   // The sections below the first screenful render after it is visible.
   const hasLowerSections = useDeferredValue(true, false);
 
@@ -53,24 +53,21 @@ export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail"
 
   return (
     <View style={styles.screen}>
-      <MediaBar>
-        <IconButton
-          background="media"
-          icon="arrow-left"
-          label={t("common.back")}
-          onPress={navigation.goBack}
-        />
-        <IconButton
-          background="media"
-          icon="dots-vertical"
-          label={t("common.moreOptions")}
-          onPress={() => setPopup("menu")}
-        />
-      </MediaBar>
-      <ScrollView contentContainerStyle={{ paddingBottom }}>
+      <PropDetailBar
+        title={getPropTitle(prop)}
+        isOverPhoto={isPhotoVisible}
+        onOpenMenu={() => setPopup("menu")}
+      />
+      <ScrollView
+        contentContainerStyle={{ paddingBottom }}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsPhotoVisible(nativeEvent.contentOffset.y < galleryHeight / 2)
+        }
+      >
         <PhotoGallery
           photos={prop.photos}
-          height={Math.round(height * GALLERY_HEIGHT_FRACTION)}
+          height={galleryHeight}
           onOpenPhoto={(photoIndex) => navigation.navigate("PhotoViewer", { propId, photoIndex })}
           onAddPhotos={() => setPopup("addPhotos")}
         />

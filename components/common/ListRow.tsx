@@ -67,6 +67,7 @@ export function ListRow({
   return (
     <TouchableRipple
       role={isSelected === undefined ? "button" : "radio"}
+      aria-label={trailing ? undefined : [title, description].filter(Boolean).join(", ")}
       aria-checked={isSelected}
       onPress={() => onPress()}
     >

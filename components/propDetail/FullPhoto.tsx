@@ -17,7 +17,7 @@ interface FullPhotoProps {
 export function FullPhoto({ photo, isZoomable = false, style }: FullPhotoProps): ReactElement {
   const source = usePhotoSource(photo, "full");
   return (
-    <View style={style}>
+    <View aria-hidden style={style}>
       <PropPhoto photo={photo} style={StyleSheet.absoluteFill} />
       <Image
         source={source}
