@@ -11,6 +11,7 @@ from pydantic import (
     Field,
     HttpUrl,
     PositiveInt,
+    RedisDsn,
     SecretStr,
     field_validator,
 )
@@ -33,7 +34,7 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
-    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
+    redis_url: str = Field(repr=False)
     secret_key: SecretStr
     media_directory: Path
     public_url: str
@@ -76,6 +77,12 @@ class Settings(BaseSettings):
                 "generate one with `openssl rand -hex 32`"
             )
         return secret_key
+
+    @field_validator("redis_url")
+    @classmethod
+    def normalize_redis_url(cls, redis_url: str) -> str:
+        """Add the default port, without which the `limits` package rejects the URL."""
+        return str(RedisDsn(redis_url))
 
     @field_validator("public_url")
     @classmethod

@@ -3,6 +3,7 @@
 Job state is stored in PostgreSQL and Redis only carries triggers, so there is no result backend.
 """
 
+import ssl
 from typing import Any
 
 import structlog
@@ -27,8 +28,11 @@ logger = structlog.get_logger()
 
 def _build_celery_configuration() -> dict[str, Any]:
     settings = get_settings()
+    is_tls = settings.redis_url.startswith("rediss:")
     return {
         "broker_url": settings.redis_url,
+        # Celery verifies no certificate by default.
+        "broker_use_ssl": {"ssl_cert_reqs": ssl.CERT_REQUIRED} if is_tls else None,
         "broker_transport_options": {
             "global_keyprefix": f"{settings.redis_key_prefix}:",
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,

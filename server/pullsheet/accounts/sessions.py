@@ -35,9 +35,7 @@ def create_session(database_session: AsyncSession, user_id: UUID) -> str:
     """Add a session for `user_id` and return its token."""
     session = UserSession(id=uuid4(), user_id=user_id, expires_at=_compute_expiry())
     database_session.add(session)
-    return jwt.encode(
-        {"sid": str(session.id)}, get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM
-    )
+    return jwt.encode({"sid": str(session.id)}, _load_signing_key(), TOKEN_ALGORITHM)
 
 
 @lru_cache(maxsize=10_000)
@@ -46,7 +44,7 @@ def decode_session_id(token: str) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            get_settings().secret_key.get_secret_value(),
+            _load_signing_key(),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["sid"]},
         )
@@ -84,6 +82,10 @@ async def revoke_sessions(
     await database_session.execute(
         delete(UserSession).where(UserSession.user_id == user_id, UserSession.id != kept_session_id)
     )
+
+
+def _load_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def _compute_expiry() -> datetime:
