@@ -1,0 +1,42 @@
+import pytest
+
+from pullsheet.settings import Settings
+from tests.deployment.processes import wait_until
+
+
+@pytest.mark.parametrize("secret_key", ["", "changeme", "ab" * 32])
+def test_api_refuses_to_start_with_a_weak_secret_key(deployment, secret_key):
+    api = deployment.start_api(SECRET_KEY=secret_key)
+
+    wait_until(lambda: not api.is_running())
+
+    assert "secret_key" in api.read_log()
+
+
+def test_redis_url_gets_the_default_port(settings):
+    assert Settings(redis_url="redis://localhost").redis_url == "redis://localhost:6379/0"
+
+
+@pytest.mark.parametrize("method", ["GET", "HEAD"])
+def test_health_route_answers(api, method):
+    assert api.client.request(method, "/health").status_code == 200
+
+
+def test_cross_origin_requests_are_not_allowed_by_default(api):
+    response = api.client.get("/health", headers={"Origin": "https://other.example.com"})
+
+    assert "Access-Control-Allow-Origin" not in response.headers
+
+
+def test_json_is_compressed(api):
+    assert api.client.get("/openapi.json").headers["Content-Encoding"] == "gzip"
+
+
+def test_photo_is_not_compressed(account):
+    photo = account.upload_photo(account.create_production().create_prop()).json()
+
+    assert "Content-Encoding" not in account.get(f"/photos/{photo['id']}").headers
+
+
+def test_migrations_from_an_empty_database_match_the_models(deployment):
+    assert "No new upgrade operations detected" in deployment.run_script("alembic check")
