@@ -27,7 +27,8 @@ export default defineConfig({
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: findChromium(),
-      args: ["--use-fake-device-for-media-stream"],
+      // Without a GPU, Chromium emulates one, which is slower than its software compositor.
+      args: ["--disable-gpu", "--use-fake-device-for-media-stream"],
     },
   },
 });

@@ -15,3 +15,14 @@ test("the app starts offline with its stored data", async ({ crew, production, o
 
   await expect(phone.page.getByRole("button", { name: production.name })).toBeVisible();
 });
+
+test("the app reaches the API again after an offline start", async ({ crew, openPhone }) => {
+  const phone = await openPhone({ account: crew.member });
+  await phone.setOffline(true);
+  await phone.launch();
+  await crew.member.createProduction("Day Shift");
+
+  await phone.setOffline(false);
+
+  await expect(phone.page.getByRole("button", { name: "Day Shift" })).toBeVisible();
+});

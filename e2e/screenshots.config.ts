@@ -22,11 +22,11 @@ export default defineConfig<ScreenshotOptions>({
   timeout: 300_000,
   use: {
     ...baseConfig.use,
-    deviceScaleFactor: 2,
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
     launchOptions: {
       ...baseConfig.use?.launchOptions,
       args: [
-        "--use-fake-device-for-media-stream",
+        ...(baseConfig.use?.launchOptions?.args ?? []),
         `--use-file-for-fake-video-capture=${CAMERA_FRAME_PATH}`,
       ],
     },

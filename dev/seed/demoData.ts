@@ -46,7 +46,7 @@ export const WAREHOUSES: DemoWarehouse[] = [
       { artwork: "bellhop-bell", name: "Brass desk bell", decor: LOBBY, actor: CONCIERGE, currentLocation: CART, replacementValue: "95.00", photoCount: 2 },
       { artwork: "telephone", name: "Red desk telephone", decor: LOBBY, actor: CONCIERGE, currentLocation: STAGE, replacementValue: "220.00" },
       { artwork: "mirror", name: "Gilt oval mirror", decor: ROOM, currentLocation: TRUCK, replacementValue: "780.00", isDamaged: true, photoCount: 2, note: "Corner of the frame chipped during the company move. The house has been told." },
-      { artwork: "framed-picture", name: "Landscape in oils", decor: LOBBY, currentLocation: STAGE, replacementValue: "640.00", dueInDays: -1 },
+      { artwork: "framed-picture", name: "Landscape in oils", decor: LOBBY, currentLocation: STAGE, replacementValue: "640.00", dueInDays: 9 },
       { artwork: "amphora", name: "Terracotta amphora", decor: LOBBY, status: "missing", replacementValue: "410.00", note: "Last seen by the loading dock after the night shoot." },
       { artwork: "radio", name: "Transistor radio", decor: ROOM, currentLocation: TRUCK, replacementValue: "340.00" },
       { artwork: "television", name: "Portable television", decor: ROOM, status: "returned" },

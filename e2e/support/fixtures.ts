@@ -15,6 +15,9 @@ export { createPhotos } from "~/e2e/support/photos";
 export { createEmail, createProp } from "~/e2e/support/Server";
 export type { Phone };
 
+// A page that Phone.setOffline served has no address, so it needs permission to reach the API.
+const PERMISSIONS = ["local-network-access", "clipboard-read", "clipboard-write"];
+
 interface PhoneOptions extends LaunchOptions {
   /** Starts signed in as this account. */
   account?: Account;
@@ -58,7 +61,7 @@ export const test = base.extend<Fixtures>({
       const localStorage = account ? getSessionStorage(account) : [];
       const context = await browser.newContext({
         storageState: { cookies: [], origins: [{ origin: server.webUrl, localStorage }] },
-        permissions: ["clipboard-read", "clipboard-write", ...(isCameraDenied ? [] : ["camera"])],
+        permissions: isCameraDenied ? PERMISSIONS : [...PERMISSIONS, "camera"],
       });
       contexts.push(context);
       const page = await context.newPage();

@@ -4,7 +4,7 @@ import path from "node:path";
 
 import { seedDemo, type Demo } from "~/dev/seed/seedDemo";
 import { test as base, expect } from "~/e2e/support/fixtures";
-import { SCREENSHOT_DIRECTORY } from "~/e2e/support/screenshotSetup";
+import { addToContactSheet, SCREENSHOT_DIRECTORY } from "~/e2e/support/screenshotSetup";
 
 export * from "~/e2e/support/fixtures";
 
@@ -64,7 +64,9 @@ export const test = base.extend<ScreenshotFixtures & Pick<ScreenshotOptions, "ha
   capture: async ({ browser }, provide, { file, project }) => {
     const directory = path.join(SCREENSHOT_DIRECTORY, path.parse(file).name, project.name);
     await provide(async (name, page = browser.contexts().at(-1)!.pages()[0]!) => {
-      await takeStableScreenshot(page, path.join(directory, `${name}.png`));
+      const imagePath = path.join(directory, `${name}.png`);
+      await takeStableScreenshot(page, imagePath);
+      addToContactSheet(imagePath);
       expect.soft(await findSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
     });
   },

@@ -1,4 +1,4 @@
-import { globSync, mkdirSync, statSync } from "node:fs";
+import { appendFileSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import sharp from "sharp";
 
@@ -12,14 +12,22 @@ const COLUMN_COUNT = 5;
 const TILES_PER_SHEET = 10;
 const CAPTION_HEIGHT = 26;
 
-/** Returns the screenshot at half its size, under a caption with its name. */
+/** Returns the path of the file that lists this run's screenshots, one on each line. */
+function getIndexPath() {
+  return path.join(process.env.E2E_OUTPUT_DIRECTORY!, "screenshots.txt");
+}
+
+export function addToContactSheet(imagePath: string) {
+  appendFileSync(getIndexPath(), `${imagePath}\n`);
+}
+
+/** Returns the screenshot under a caption with its name. */
 async function renderTile(imagePath: string) {
-  const width = (await sharp(imagePath).metadata()).width / 2;
+  const { width } = await sharp(imagePath).metadata();
   const caption = `<svg width="${width}" height="${CAPTION_HEIGHT}">
     <text x="2" y="18" font-family="sans-serif" font-size="15" fill="#FFF">${path.parse(imagePath).name}</text>
   </svg>`;
   return sharp(imagePath)
-    .resize(width)
     .extend({ top: CAPTION_HEIGHT, background: "#555" })
     .composite([{ input: Buffer.from(caption), gravity: "northwest" }])
     .toBuffer();
@@ -40,18 +48,16 @@ async function writeContactSheets(directory: string, imagePaths: string[]) {
 
 /** Writes the fake camera's picture, and returns the teardown that builds the contact sheets. */
 export default async function prepareScreenshots() {
-  const startTime = Date.now();
   mkdirSync(SCREENSHOT_DIRECTORY, { recursive: true });
+  mkdirSync(path.dirname(getIndexPath()), { recursive: true });
+  writeFileSync(getIndexPath(), "");
   await sharp(await renderPicture("mantelpiece-clock", 1))
     .extend({ top: 350, bottom: 350, extendWith: "copy" })
     .jpeg()
     .toFile(CAMERA_FRAME_PATH);
 
   return async () => {
-    const getTime = (imagePath: string) => statSync(imagePath).mtimeMs;
-    const imagePaths = globSync(path.join(SCREENSHOT_DIRECTORY, "*", "*", "*.png"))
-      .filter((imagePath) => getTime(imagePath) >= startTime)
-      .sort((first, second) => getTime(first) - getTime(second));
+    const imagePaths = readFileSync(getIndexPath(), "utf8").split("\n").slice(0, -1);
     for (const [directory, paths] of Map.groupBy(imagePaths, path.dirname)) {
       await writeContactSheets(directory, paths);
     }
