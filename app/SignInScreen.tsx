@@ -47,7 +47,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
       >
         <BrandHeader />
         <View style={styles.form}>
-          {isExpired && <Notice icon="lock-clock" message={t("account.sessionExpired")} />}
+          {isExpired && <Notice icon="clock-alert-outline" message={t("account.sessionExpired")} />}
           <PendingTaskNotices />
           <EmailField
             isLabelHidden

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { ApiError } from "~/api/errors";
+import { isRefusal } from "~/api/errors";
 import { getProp } from "~/api/props";
 import { showInvite } from "~/hooks/useInviteStore";
 import { useServices } from "~/hooks/useServices";
@@ -18,7 +18,7 @@ async function showLinkedProp(propId: string): Promise<void> {
     showProduction(productionId, { name: "PropDetail", params: { propId } });
   } catch (error) {
     // One message for both statuses, so that a label reveals nothing to a non-member.
-    if (error instanceof ApiError && (error.status === 403 || error.status === 404)) {
+    if (isRefusal(error, 403, 404)) {
       showToast({ message: i18n.t("productions.unknownLabel") });
     } else {
       showErrorToast(error);

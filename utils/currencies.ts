@@ -6,7 +6,7 @@ export function getPhoneCurrency(): string | undefined {
   return getLocales()[0].currencyCode ?? undefined;
 }
 
-/** Returns the code and name of `currency` in the active language, such as "EUR · euros". */
+/** Returns the code and name of `currency` in the active language, such as "EUR · Euros". */
 export function describeCurrency(currency: string): string {
   // Hermes has no Intl.DisplayNames, so the name is taken from a formatted amount.
   const amount = new Intl.NumberFormat(getLanguage(), {
@@ -14,5 +14,6 @@ export function describeCurrency(currency: string): string {
     currency,
     currencyDisplay: "name",
   }).format(2);
-  return `${currency} · ${amount.replace(/2([.,]0+)?/, "").trim()}`;
+  const name = amount.replace(/2([.,]0+)?/, "").trim();
+  return `${currency} · ${name.charAt(0).toUpperCase()}${name.slice(1)}`;
 }

@@ -5,16 +5,29 @@ import { Icon } from "~/components/common/Icon";
 import { Text } from "~/components/common/Text";
 import { radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
+import { useAnnouncement } from "~/hooks/useAnnouncement";
 import { useAppTheme } from "~/hooks/useAppTheme";
 import type { IconName } from "~/types/icons";
 
-/** A tinted line of information within a page. */
-export function Notice({ icon, message }: { icon: IconName; message: string }): ReactElement {
+interface NoticeProps {
+  message: string;
+  icon?: IconName;
+  isError?: boolean;
+}
+
+/** A tinted message within a page, which screen readers announce when it appears. */
+export function Notice({ message, icon, isError = false }: NoticeProps): ReactElement {
   const { colors } = useAppTheme();
   const styles = useStyles();
+  useAnnouncement(message);
+
   return (
-    <View role="status" style={styles.notice}>
-      <Icon name={icon} size={20} color={colors.link} />
+    <View role="alert" aria-live="polite" style={[styles.notice, isError && styles.error]}>
+      <Icon
+        name={icon ?? (isError ? "alert-circle-outline" : "information-outline")}
+        size={20}
+        color={isError ? colors.error : colors.link}
+      />
       <Text variant="bodySmall" style={styles.message}>
         {message}
       </Text>
@@ -32,5 +45,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.linkContainer,
   },
+  error: { backgroundColor: colors.errorContainer },
   message: { flex: 1 },
 }));

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Sheet } from "~/components/popups/Sheet";
@@ -24,25 +24,30 @@ export function JoinSheet({ initialCode, onClose }: JoinSheetProps): ReactElemen
     showProduction(productionId);
   }
 
-  function showMatch(code: string, invite: Invite): void {
-    if (invite.isMember) {
-      showToast({ message: t("productions.join.alreadyMember") });
-      enterProduction(invite.productionId);
-    } else {
-      setMatch({ code, invite });
-    }
-  }
+  const enterAsMember = useEffectEvent((productionId: string) => {
+    showToast({ message: t("productions.join.alreadyMember") });
+    enterProduction(productionId);
+  });
 
+  // An effect, so that an answer that arrives after the sheet was closed navigates nowhere.
+  useEffect(() => {
+    if (match?.invite.isMember) enterAsMember(match.invite.productionId);
+  }, [match]);
+
+  const isConfirming = match !== null && !match.invite.isMember;
   return (
     <Sheet
-      hasInput={!match}
-      title={t(match ? "productions.join.confirmTitle" : "productions.join.title")}
+      hasInput={!isConfirming}
+      title={t(isConfirming ? "productions.join.confirmTitle" : "productions.join.title")}
       onClose={onClose}
     >
-      {match ? (
+      {isConfirming ? (
         <InviteConfirmation {...match} onJoined={enterProduction} onCancel={onClose} />
       ) : (
-        <InviteCodeForm initialCode={initialCode} onFound={showMatch} />
+        <InviteCodeForm
+          initialCode={initialCode}
+          onFound={(code, invite) => setMatch({ code, invite })}
+        />
       )}
     </Sheet>
   );

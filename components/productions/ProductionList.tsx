@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, type ReactElement } from "react";
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, RefreshControl, StyleSheet } from "react-native";
+import { RefreshControl, ScrollView, StyleSheet } from "react-native";
 
 import { Button } from "~/components/common/Button";
 import { EmptyState } from "~/components/common/EmptyState";
@@ -36,7 +36,16 @@ export function ProductionList({ onProductionPress }: ProductionListProps): Reac
     if (isFocused) void startRefresh();
   }, [isFocused, isOnline]);
 
-  function renderPlaceholder(): ReactElement {
+  function renderContent(): ReactNode {
+    if (productions?.length) {
+      return productions.map((production) => (
+        <ProductionCard
+          key={production.id}
+          production={production}
+          onPress={() => onProductionPress(production.id)}
+        />
+      ));
+    }
     if (productions) {
       return (
         <EmptyState
@@ -59,12 +68,7 @@ export function ProductionList({ onProductionPress }: ProductionListProps): Reac
   }
 
   return (
-    <FlatList
-      data={productions}
-      renderItem={({ item }) => (
-        <ProductionCard production={item} onPress={() => onProductionPress(item.id)} />
-      )}
-      ListEmptyComponent={renderPlaceholder()}
+    <ScrollView
       refreshControl={
         <RefreshControl
           refreshing={pull.isPending}
@@ -75,7 +79,9 @@ export function ProductionList({ onProductionPress }: ProductionListProps): Reac
         />
       }
       contentContainerStyle={styles.content}
-    />
+    >
+      {renderContent()}
+    </ScrollView>
   );
 }
 

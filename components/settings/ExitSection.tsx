@@ -21,7 +21,7 @@ export function ExitSection({ production }: { production: Production }): ReactEl
       <Card>
         <ListRow
           isDestructive
-          icon="exit-run"
+          icon="logout"
           title={t("settings.leave.action")}
           onPress={() => setOpenSheet("leave")}
         />

@@ -1,0 +1,31 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { ChangePasswordScreen } from "~/app/authenticated/ChangePasswordScreen";
+import { createFakeServices } from "~/tests/fakeServices";
+import { fillField, pressButton } from "~/tests/formSteps";
+import { openTestProduction } from "~/tests/openTestProduction";
+import { renderScreen } from "~/tests/renderScreen";
+import { replyWithError, replyWithJson, type StubReply } from "~/tests/sync/StubApi";
+
+async function submitPasswords(reply: StubReply) {
+  const services = createFakeServices();
+  const { api } = await openTestProduction(services);
+  api.respond(/^POST \/me\/password$/, reply);
+  const result = await renderScreen(ChangePasswordScreen, { services });
+  await fillField("Current password", "the old password");
+  await fillField("New password", "the new password");
+  await pressButton("Save new password");
+  return result;
+}
+
+it("goes back once the password is changed", async () => {
+  const { hasGoneBack } = await submitPasswords(replyWithJson());
+
+  await waitFor(() => expect(hasGoneBack()).toBe(true));
+});
+
+it("shows a wrong current password inline", async () => {
+  await submitPasswords(replyWithError(403, "wrong_password"));
+
+  expect(await screen.findByText("That is not your current password")).toBeOnTheScreen();
+});

@@ -1,0 +1,49 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+
+import { DeleteAccountScreen } from "~/app/authenticated/DeleteAccountScreen";
+import { useSessionStore } from "~/hooks/useSessionStore";
+import { createFakeServices } from "~/tests/fakeServices";
+import { fillField, pressButton } from "~/tests/formSteps";
+import { openTestProduction } from "~/tests/openTestProduction";
+import { renderScreen } from "~/tests/renderScreen";
+import { replyWithError, replyWithJson, type StubReply } from "~/tests/sync/StubApi";
+
+async function renderDeletion() {
+  const services = createFakeServices();
+  const session = await openTestProduction(services);
+  await renderScreen(DeleteAccountScreen, { services });
+  return session;
+}
+
+async function submitDeletion(reply: StubReply) {
+  const { api } = await renderDeletion();
+  api.respond(/^POST \/me\/delete$/, reply);
+  await fillField("Current password", "a long password");
+  await pressButton("Delete my account");
+}
+
+it("signs out once the account is deleted", async () => {
+  await submitDeletion(replyWithJson());
+
+  await waitFor(() => expect(useSessionStore.getState().status).toBe("signedOut"));
+});
+
+it("shows a wrong password inline", async () => {
+  await submitDeletion(replyWithError(403, "wrong_password"));
+
+  expect(await screen.findByText("That is not your current password")).toBeOnTheScreen();
+});
+
+it("names the productions of which the user is the sole Admin", async () => {
+  await submitDeletion(replyWithError(409, "sole_admin", { productionNames: ["Night Shift"] }));
+
+  expect(await screen.findByRole("button", { name: "Night Shift" })).toBeOnTheScreen();
+});
+
+it("warns that waiting changes will be lost", async () => {
+  const { engine, productionId } = await renderDeletion();
+
+  await act(() => engine.createDecor(productionId, "Diner"));
+
+  expect(await screen.findByText(/^1 change .* will be lost/)).toBeOnTheScreen();
+});
