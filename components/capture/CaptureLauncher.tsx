@@ -7,6 +7,7 @@ import { ProductionIdProvider } from "~/hooks/useProductionId";
 import { useProductions } from "~/hooks/useProductions";
 import { useSessionStore } from "~/hooks/useSessionStore";
 import { useSignedInRouteName } from "~/hooks/useSignedInRouteName";
+import { useSyncState } from "~/hooks/useSyncState";
 import { showToast } from "~/hooks/useToastStore";
 import type { CaptureDraft } from "~/types/capture";
 import { i18n } from "~/utils/i18n";
@@ -27,15 +28,21 @@ export function CaptureLauncher(): ReactElement | null {
   const userId = useSessionStore((state) => state.user?.id ?? null);
   const routeName = useSignedInRouteName();
   const productions = useProductions();
+  // The open production is marked as removed a moment before it leaves the list.
+  const removedProductionId = useSyncState(({ openProduction }) =>
+    openProduction?.loadState === "removed" ? openProduction.id : null,
+  );
   const wasInboxShownRef = useRef(false);
   useIncomingPhotos(() => (wasInboxShownRef.current = false));
 
   const drafts = useDraftStore((state) => state.drafts).filter(
     (draft) => needsAttention(draft) && [userId, null].includes(draft.key.userId),
   );
+  const isLost = (id: string): boolean =>
+    id === removedProductionId ||
+    (productions !== null && !productions.some((other) => other.id === id));
   const isOrphaned = ({ key }: CaptureDraft): boolean =>
-    key.userId === null ||
-    (key.productionId !== null && productions?.every(({ id }) => id !== key.productionId) === true);
+    key.userId === null || (key.productionId !== null && isLost(key.productionId));
   const orphanedDraft = drafts.find(isOrphaned);
   const ownedDrafts = drafts.filter((draft) => !isOrphaned(draft));
   const inbox = ownedDrafts.find(({ key }) => key.productionId === null);

@@ -1,0 +1,112 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { useKeepAwake } from "expo-keep-awake";
+
+import { WaitingChangesScreen } from "~/app/authenticated/WaitingChangesScreen";
+import { openOutbox } from "~/tests/capture/openOutbox";
+import { renderScreen } from "~/tests/renderScreen";
+import { UPLOAD_ROUTE } from "~/tests/sync/StubApi";
+
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
+
+let outbox: Awaited<ReturnType<typeof openOutbox>>;
+
+beforeEach(async () => {
+  jest.mocked(useKeepAwake).mockClear();
+  outbox = await openOutbox();
+});
+
+const renderList = () => renderScreen(WaitingChangesScreen, { services: outbox.services });
+const pressButton = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole("button", { name }));
+
+it("says when everything is sent", async () => {
+  await renderList();
+
+  expect(screen.getByText("Everything is sent")).toBeOnTheScreen();
+});
+
+it("shows the progress of an upload", async () => {
+  await outbox.queuePhoto();
+  await renderList();
+
+  await act(async () => outbox.api.findRequests(UPLOAD_ROUTE)[0]!.onProgress!(0.4));
+
+  expect(screen.getByRole("progressbar", { name: "Clock" })).toHaveAccessibilityValue({ now: 40 });
+});
+
+it("keeps the screen awake while uploading", async () => {
+  await outbox.queuePhoto();
+
+  await renderList();
+
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+it("lets the screen sleep when only failed changes are left", async () => {
+  await outbox.queueFailedPhoto();
+
+  await renderList();
+
+  expect(useKeepAwake).not.toHaveBeenCalled();
+});
+
+it("R12 gives the reason for a failed upload", async () => {
+  await outbox.queueFailedPhoto();
+
+  await renderList();
+
+  expect(screen.getByText(/The server is having trouble/)).toBeOnTheScreen();
+});
+
+it("R12 retries one failed upload", async () => {
+  await outbox.queueFailedPhoto("Clock");
+  await outbox.queueFailedPhoto("Chair");
+  await renderList();
+
+  await pressButton("Retry Clock");
+
+  expect(await screen.findAllByText("Uploading")).toHaveLength(1);
+});
+
+it("R12 retries every failed upload", async () => {
+  await outbox.queueFailedPhoto("Clock");
+  await outbox.queueFailedPhoto("Chair");
+  await renderList();
+
+  await pressButton("Retry all");
+
+  await waitFor(() => expect(screen.getAllByText("Uploading")).toHaveLength(2));
+});
+
+it("keeps a photo until its discard is confirmed", async () => {
+  const { photo } = await outbox.queueFailedPhoto();
+  await renderList();
+
+  await pressButton("Discard Clock");
+
+  expect(await screen.findByText("Discard this photo?")).toBeOnTheScreen();
+  expect(await outbox.services.files.exists(photo.fileName)).toBe(true);
+});
+
+it("discards a photo", async () => {
+  await outbox.queueFailedPhoto();
+  await renderList();
+
+  await pressButton("Discard Clock");
+  await pressButton("Discard");
+
+  expect(await screen.findByText("Everything is sent")).toBeOnTheScreen();
+});
+
+it("saves rejected photos to another warehouse", async () => {
+  await outbox.queueRejectedPhoto("Clock");
+  await outbox.queueRejectedPhoto("Chair");
+  await renderList();
+
+  await pressButton("Save all 2 photos elsewhere");
+  await pressButton(/Stage B/);
+
+  await screen.findByText("2 props are now in Stage B.");
+  const { warehouseCounts } = outbox.engine.store.getState().openProduction!;
+  expect(warehouseCounts.get(outbox.warehouse.id)?.pulled).toBe(2);
+});

@@ -1,0 +1,78 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { SyncBanner } from "~/components/outbox/SyncBanner";
+import { openOutbox } from "~/tests/capture/openOutbox";
+import { renderComponent } from "~/tests/renderScreen";
+
+async function renderBanner() {
+  const outbox = await openOutbox();
+  const rendered = await renderComponent(<SyncBanner />, { services: outbox.services });
+
+  async function goOffline() {
+    outbox.api.isReachable = false;
+    await act(async () => outbox.services.setOnline(false));
+  }
+
+  return { ...outbox, ...rendered, goOffline };
+}
+
+afterEach(() => jest.useRealTimers());
+
+it("R6 counts the changes that wait offline", async () => {
+  const { goOffline, queuePhoto } = await renderBanner();
+  await goOffline();
+
+  await queuePhoto();
+  await queuePhoto();
+
+  expect(screen.getByText("Offline – 2 changes waiting")).toBeOnTheScreen();
+});
+
+it("opens the waiting changes", async () => {
+  const { goOffline, onNavigate } = await renderBanner();
+  await goOffline();
+
+  await fireEvent.press(screen.getByRole("button", { name: "Offline" }));
+
+  expect(onNavigate).toHaveBeenCalledWith("WaitingChanges", undefined);
+});
+
+describe("online", () => {
+  async function renderWaitingEdit() {
+    const { engine, productionId, prop } = await renderBanner();
+    jest.useFakeTimers({ doNotFake: ["setImmediate"] });
+    await act(() => engine.editProp(productionId, prop.id, { status: "returned" }));
+  }
+
+  it("stays hidden for a quick edit", async () => {
+    await renderWaitingEdit();
+
+    await act(async () => jest.advanceTimersByTime(1900));
+
+    expect(screen.queryByRole("button")).toBeNull();
+  });
+
+  it("appears when changes keep waiting", async () => {
+    await renderWaitingEdit();
+
+    await act(async () => jest.advanceTimersByTime(2000));
+
+    expect(screen.getByText("Uploading – 1 change waiting")).toBeOnTheScreen();
+  });
+});
+
+it("R12 reports a failed change", async () => {
+  const { queueFailedPhoto } = await renderBanner();
+
+  await queueFailedPhoto();
+
+  expect(screen.getByText("1 change could not be sent")).toBeOnTheScreen();
+});
+
+it("reports a rejected photo", async () => {
+  const { queueRejectedPhoto } = await renderBanner();
+
+  await queueRejectedPhoto();
+
+  expect(screen.getByText("1 photo was not saved")).toBeOnTheScreen();
+});

@@ -1,0 +1,54 @@
+import { getButton } from "~/e2e/support/captureSteps";
+import { createPhotos, createProp, test } from "~/e2e/support/screenshotFixtures";
+
+test("waiting changes", async ({ server, crew, production, openPhone, capture, formatName, t }) => {
+  const { id: warehouseId, name: warehouse } = await crew.admin.createWarehouse(production.id, {
+    name: formatName("Stage B", 40),
+  });
+  const prop = await createProp(crew.admin, production.id, {
+    name: formatName("Mantel clock", 80),
+    warehouseId,
+  });
+  const phone = await openPhone({ account: crew.member });
+  const { page } = phone;
+  const tap = (name: string) => getButton(page, name).last().click();
+  await page.getByRole("button", { name: production.name }).click();
+  await page.getByRole("button", { name: warehouse }).click();
+
+  await phone.setOffline(true);
+  await tap(t("outbox.banner.offline"));
+  await capture("empty");
+  await tap(t("common.back"));
+  await page.getByRole("checkbox", { name: prop.name }).click();
+  await tap(t("props.pull"));
+  await phone.pickPhotos(getButton(page, t("capture.library")), await createPhotos(4));
+  await tap(t("capture.saveTo", { count: 4, warehouse }));
+  await getButton(page, t("common.done")).waitFor();
+  await capture("saved-offline");
+  await tap(t("common.done"));
+  await capture("banner-offline");
+  await tap(t("outbox.banner.offlineWaiting", { count: 5 }));
+  await capture("offline");
+  await tap(t("outbox.discardNamed", { title: prop.name }));
+  await capture("discard");
+  await tap(t("common.cancel"));
+
+  // The first photo fails, the next two are refused, and the last one keeps uploading.
+  const photoUrls: string[] = [];
+  await page.route(`${server.apiUrl}/props/*/photos`, async (route) => {
+    const url = route.request().url();
+    if (!photoUrls.includes(url)) photoUrls.push(url);
+    const index = photoUrls.indexOf(url);
+    if (index === 0) await route.fulfill({ status: 503, json: { code: "service_unavailable" } });
+    else if (index < 3) await route.fulfill({ status: 422, json: { code: "invalid_image" } });
+  });
+  await phone.setOffline(false);
+  await getButton(page, t("outbox.saveElsewhere.all", { total: 2 })).waitFor();
+  await capture("failures");
+  await tap(t("outbox.saveElsewhere.all", { total: 2 }));
+  await getButton(page, t("capture.decideLater")).waitFor();
+  await capture("save-elsewhere");
+  await tap(t("common.close"));
+  await tap(t("common.back"));
+  await capture("banner-rejected");
+});
