@@ -79,7 +79,7 @@ it("deletes the account's documents at sign-out", async () => {
 it("downloads the spreadsheet with the session's token", async () => {
   const services = await setUp({ role: "member" });
 
-  await pressButton(/^Spreadsheet/);
+  await pressButton(/CSV file/);
 
   expect(services.files.download).toHaveBeenCalledWith(
     expect.objectContaining({
@@ -95,7 +95,7 @@ it("deletes a download that finishes after the screen has closed", async () => {
   jest
     .mocked(services.files.download)
     .mockReturnValue(new Promise((resolve) => (finishDownload = resolve)));
-  await pressButton(/^Spreadsheet/);
+  await pressButton(/CSV file/);
   await screen.unmount();
 
   await act(async () => finishDownload());

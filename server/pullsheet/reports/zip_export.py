@@ -20,7 +20,7 @@ from pullsheet.reports.paging import read_pages
 Item = TypeVar("Item")
 
 FILE_MODE = stat.S_IFREG | 0o644
-CHUNK_BYTE_COUNT = 512 * 1024
+MIN_CHUNK_BYTE_COUNT = 512 * 1024
 # At four bytes a character, this keeps a file name under the usual limit of 255 bytes.
 MAX_NAME_LENGTH = 50
 
@@ -65,7 +65,18 @@ def stream_archive(
             content = "\n".join(missing_names).encode()
             yield "missing-photos.txt", modified_at, FILE_MODE, NO_COMPRESSION_64, [content]
 
-    return stream_zip(list_members(), chunk_size=CHUNK_BYTE_COUNT)
+    return _merge_chunks(stream_zip(list_members()))
+
+
+def _merge_chunks(chunks: Iterable[bytes]) -> Iterator[bytes]:
+    """`stream_zip` ends a chunk at every member, and each chunk costs a switch of threads."""
+    buffer = bytearray()
+    for chunk in chunks:
+        buffer += chunk
+        if len(buffer) >= MIN_CHUNK_BYTE_COUNT:
+            yield bytes(buffer)
+            buffer.clear()
+    yield bytes(buffer)
 
 
 def _list_photos(database: Database, production_id: UUID) -> Iterator[tuple[str, str]]:
