@@ -40,6 +40,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
   server: async ({}, provide) => provide(new Server()),
 
   crew: async ({ server }, provide) =>

@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 import path from "node:path";
 
@@ -6,7 +6,7 @@ import { seedDemo, type Demo } from "~/dev/seed/seedDemo";
 import { test as base, expect } from "~/e2e/support/fixtures";
 import { addToContactSheet, SCREENSHOT_DIRECTORY } from "~/e2e/support/screenshotSetup";
 
-export * from "~/e2e/support/fixtures";
+export { createEmail, createPhotos, createProp, expect, type Phone } from "~/e2e/support/fixtures";
 
 export interface ScreenshotOptions {
   hasLongNames: boolean;
