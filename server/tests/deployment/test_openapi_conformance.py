@@ -1,5 +1,6 @@
 """Schemathesis sends generated requests to every operation in openapi.json, as an Admin."""
 
+import json
 import random
 import re
 
@@ -35,8 +36,17 @@ BOUNDARY_STRINGS = [
 ]
 EXISTING_ID_PROBABILITY = 0.8
 BOUNDARY_STRING_PROBABILITY = 0.1
+CONFIGURATION = {
+    "phases": {"coverage": {"unexpected-methods": []}},
+    # The coverage phase needs minutes to build these operations' arrays of 5,000 items.
+    "operations": [
+        {"include-path-regex": "bulk-|/documents$", "phases": {"coverage": {"enabled": False}}}
+    ],
+}
 
-schema = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")
+schema = schemathesis.openapi.from_path(
+    SERVER_DIRECTORY / "openapi.json", config=schemathesis.Config.from_dict(CONFIGURATION)
+)
 
 
 class SeededProduction:
@@ -67,8 +77,10 @@ class SeededProduction:
             for name, value in case.path_parameters.items()
         }
         case.query = self._replace_values("", case.query)
-        if case.media_type == "application/json":
-            case.body = self._replace_values("", case.body, BOUNDARY_STRING_PROBABILITY)
+        if case.media_type == "application/json" and isinstance(case.body, dict):
+            body = self._replace_values("", case.body, BOUNDARY_STRING_PROBABILITY)
+            # Schemathesis cannot process a lone surrogate, but sends bytes as they are.
+            case.body = json.dumps(body).encode()
         elif isinstance(case.body, dict) and "file" in case.body and self._random.random() < 0.5:
             case.body["file"] = create_jpeg()
 
