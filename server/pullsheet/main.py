@@ -17,17 +17,21 @@ from pullsheet.live.server import LiveUpdateServer
 from pullsheet.operations.body_limit import BodyLimitResponseMiddleware
 from pullsheet.operations.endpoints import router as operations_router
 from pullsheet.operations.logs import RequestLogMiddleware, configure_logging
+from pullsheet.photos.endpoints import router as photos_router
 from pullsheet.productions.endpoints import router as productions_router
 from pullsheet.props.endpoints import router as props_router
 from pullsheet.rate_limits import RateLimiter
 from pullsheet.reports.endpoints import router as reports_router
 from pullsheet.settings import get_settings
+from pullsheet.sync.endpoints import router as sync_router
 from pullsheet.tags.endpoints import router as tags_router
 from pullsheet.warehouses.endpoints import router as warehouses_router
 
 # Routes are matched in this order, so the polled ones come first.
 ROUTERS = [
     operations_router,
+    sync_router,
+    photos_router,
     props_router,
     productions_router,
     warehouses_router,
