@@ -2,7 +2,7 @@ import { useEffectEvent, useLayoutEffect, type ReactElement } from "react";
 
 import { CaptureFlow } from "~/components/capture/CaptureFlow";
 import { useCaptureDraft } from "~/hooks/useCaptureDraft";
-import { countDraftPhotos, createEmptyDraft } from "~/hooks/useDraftStore";
+import { countDraftPhotos } from "~/hooks/useDraftStore";
 import { useProductionId } from "~/hooks/useProductionId";
 import { useSyncState } from "~/hooks/useSyncState";
 import type { ScreenProps } from "~/types/navigation";
@@ -13,12 +13,12 @@ export function CaptureScreen({ navigation, route }: ScreenProps<"Capture">): Re
   const [draft, actions] = useCaptureDraft(productionId, null);
   const isEmpty = countDraftPhotos(draft) === 0;
 
-  const preselectWarehouse = useEffectEvent(() => {
+  const startNewDraft = useEffectEvent(() => {
     if (!isEmpty) return;
-    const { details } = createEmptyDraft(draft.key);
-    actions.setDetails({ ...details, warehouseId: route.params?.warehouseId });
+    void actions.discard();
+    actions.setDetails({ warehouseId: route.params?.warehouseId });
   });
-  useLayoutEffect(() => preselectWarehouse(), []);
+  useLayoutEffect(() => startNewDraft(), []);
 
   return (
     <CaptureFlow

@@ -106,7 +106,7 @@ it("saves rejected photos to another warehouse", async () => {
   await pressButton("Save all 2 photos elsewhere");
   await pressButton(/Stage B/);
 
-  await screen.findByText("2 props are now in Stage B.");
+  await screen.findByText("2 props added to Stage B.");
   const { warehouseCounts } = outbox.engine.store.getState().openProduction!;
   expect(warehouseCounts.get(outbox.warehouse.id)?.pulled).toBe(2);
 });

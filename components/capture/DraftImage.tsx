@@ -1,18 +1,31 @@
-import { Image, type ImageStyle } from "expo-image";
+import { Image } from "expo-image";
 import type { ReactElement } from "react";
-import type { StyleProp } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useServices } from "~/hooks/useServices";
 import type { DraftPhoto } from "~/types/capture";
 
 interface DraftImageProps {
   photo: DraftPhoto;
-  style: StyleProp<ImageStyle>;
+  /** Sets the size and corners. */
+  style: StyleProp<ViewStyle>;
 }
 
+/** A decorative thumbnail of an unsaved photo. */
 export function DraftImage({ photo, style }: DraftImageProps): ReactElement {
   const { files } = useServices();
   return (
-    <Image source={{ uri: files.getUri(photo.fileName) }} cachePolicy="none" alt="" style={style} />
+    <View aria-hidden style={[styles.frame, style]}>
+      <Image
+        source={{ uri: files.getUri(photo.fileName) }}
+        cachePolicy="none"
+        style={styles.image}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden" },
+  image: { flex: 1 },
+});

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Notice } from "~/components/capture/Notice";
 import { PhotoStrip } from "~/components/capture/PhotoStrip";
 import { Button } from "~/components/common/Button";
+import { Notice } from "~/components/common/Notice";
 import { MAX_BATCH_PHOTO_COUNT } from "~/constants/limits";
 import { spacing } from "~/constants/theme";
 import type { CaptureDraft, DraftPhoto } from "~/types/capture";

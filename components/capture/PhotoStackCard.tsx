@@ -41,7 +41,7 @@ export function PhotoStackCard({
           .slice(0, STACK_TRANSFORMS.length)
           .map((uri, index) => (
             <View key={index} style={[styles.frame, { transform: STACK_TRANSFORMS[index] }]}>
-              <Image source={{ uri }} cachePolicy="none" alt="" style={styles.photo} />
+              <Image source={{ uri }} cachePolicy="none" style={styles.photo} />
             </View>
           ))
           .reverse()}

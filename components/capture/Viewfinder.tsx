@@ -7,9 +7,9 @@ import { ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CameraControls } from "~/components/capture/CameraControls";
-import { Notice } from "~/components/capture/Notice";
 import { Button } from "~/components/common/Button";
 import { IconButton } from "~/components/common/IconButton";
+import { Notice } from "~/components/common/Notice";
 import { Text } from "~/components/common/Text";
 import { MAX_BATCH_PHOTO_COUNT } from "~/constants/limits";
 import { darkTheme, fixedColors, MAX_CONTENT_WIDTH, radius, spacing } from "~/constants/theme";

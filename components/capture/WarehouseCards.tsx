@@ -67,9 +67,13 @@ export function WarehouseCards({
                   <Text variant="labelLarge" numberOfLines={2} style={styles.name}>
                     {name}
                   </Text>
-                  {isSelected && <Icon name="check-circle" size={20} color={markColor} />}
                 </View>
               </TouchableRipple>
+              {isSelected && (
+                <View style={styles.checkMark}>
+                  <Icon name="check-circle" size={20} color={markColor} />
+                </View>
+              )}
             </View>
           );
         })}
@@ -100,4 +104,13 @@ const useStyles = createThemedStyles((colors) => ({
   },
   content: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   name: { flex: 1 },
+  // On the card's corner, so that a selection leaves the name its full width.
+  checkMark: {
+    position: "absolute",
+    top: -spacing.xs / 2,
+    right: -spacing.xs / 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.background,
+    pointerEvents: "none",
+  },
 }));
