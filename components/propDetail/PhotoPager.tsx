@@ -4,7 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
-import { Gallery, type GalleryRefType, type VerticalPullOptions } from "react-native-zoom-toolkit";
+import {
+  Gallery,
+  type GalleryRefType,
+  type PanGestureEvent,
+  type VerticalPullOptions,
+} from "react-native-zoom-toolkit";
 
 import { IconButton } from "~/components/common/IconButton";
 import { ZoomablePhoto } from "~/components/propDetail/ZoomablePhoto";
@@ -45,6 +50,12 @@ export function PhotoPager({
     scheduleOnRN(onDismiss);
   }
 
+  // The gallery recognises a pull by its initial velocity, so a slow one ends as a plain pan.
+  function handlePanEnd({ translationX, translationY }: PanGestureEvent): void {
+    const isZoomed = galleryRef.current?.getState().scale !== 1;
+    if (!isZoomed && translationY > Math.max(DISMISS_DISTANCE, Math.abs(translationX))) onDismiss();
+  }
+
   return (
     <>
       <Gallery
@@ -60,6 +71,7 @@ export function PhotoPager({
         tapOnEdgeToItem={false}
         onIndexChange={onIndexChange}
         onVerticalPull={handleVerticalPull}
+        onPanEnd={handlePanEnd}
       />
       {photos.length > 1 && (
         <View style={[styles.buttons, { bottom: insets.bottom + spacing.lg }]}>
