@@ -2,7 +2,8 @@ import { useLayoutEffect, useMemo } from "react";
 
 import { useSessionStore } from "~/hooks/useSessionStore";
 import { useSyncEngine, useSyncState } from "~/hooks/useSyncState";
-import { EMPTY_VIEW, ZERO_COUNTS } from "~/sync/view/productionView";
+import { ZERO_COUNTS } from "~/sync/view/counts";
+import { EMPTY_VIEW } from "~/sync/view/productionView";
 import type {
   Actor,
   Decor,

@@ -19,37 +19,63 @@ function compareNewestFirst(first: Prop, second: Prop): number {
   return (second.serialNumber ?? 0) - (first.serialNumber ?? 0);
 }
 
-/** Sorts only the added props and merges them in, so that a small update takes linear time. */
+/** Returns the index of the first of the sorted `props` that does not come before `prop`. */
+function findLowerBound(props: Prop[], prop: Prop): number {
+  let low = 0;
+  let high = props.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (compareNewestFirst(props[middle] as Prop, prop) < 0) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+function insertSorted(props: Prop[], addedProps: Prop[]): Prop[] {
+  if (props.length === 0 || addedProps.length === 0) {
+    return props.concat(addedProps.sort(compareNewestFirst));
+  }
+  const segments: (Prop | Prop[])[] = [];
+  let start = 0;
+  for (const prop of addedProps.sort(compareNewestFirst)) {
+    const end = findLowerBound(props, prop);
+    segments.push(props.slice(start, end), prop);
+    start = end;
+  }
+  return segments.flat().concat(props.slice(start));
+}
+
+/** Uses binary search and native copies: a loop over 5,000 props is slow without a JIT compiler. */
 export function updatePropIndex(index: PropIndex, updates: PropUpdates): PropIndex {
   if (updates.size === 0) {
     return index;
   }
+  const props = index.props.slice();
   const propsById = new Map(index.propsById);
   const addedProps: Prop[] = [];
-  updates.forEach((prop, id) => {
-    if (!prop) {
-      propsById.delete(id);
-      return;
-    }
-    if (!propsById.has(id)) {
-      addedProps.push(prop);
-    }
-    propsById.set(id, prop);
-  });
-  addedProps.sort(compareNewestFirst);
+  const removedProps = new Set<Prop>();
 
-  const props: Prop[] = [];
-  let addedIndex = 0;
-  index.props.forEach((previousProp) => {
-    let addedProp = addedProps[addedIndex];
-    while (addedProp && compareNewestFirst(addedProp, previousProp) < 0) {
-      props.push(addedProp);
-      addedProp = addedProps[++addedIndex];
+  updates.forEach((prop, id) => {
+    const previous = propsById.get(id);
+    if (previous && prop && compareNewestFirst(previous, prop) === 0) {
+      props[props.indexOf(previous, findLowerBound(props, previous))] = prop;
+    } else {
+      if (previous) {
+        removedProps.add(previous);
+      }
+      if (prop) {
+        addedProps.push(prop);
+      }
     }
-    const prop = propsById.get(previousProp.id);
     if (prop) {
-      props.push(prop);
+      propsById.set(id, prop);
+    } else {
+      propsById.delete(id);
     }
   });
-  return { props: props.concat(addedProps.slice(addedIndex)), propsById };
+  const keptProps = removedProps.size > 0 ? props.filter((prop) => !removedProps.has(prop)) : props;
+  return { props: insertSorted(keptProps, addedProps), propsById };
 }

@@ -3,20 +3,19 @@ import { shallow } from "zustand/vanilla/shallow";
 import type { Unsubscribe } from "~/services/types";
 import type { SyncContext } from "~/sync/context";
 import { hasSameItems, reuseIfEqual } from "~/sync/identity";
-import type { OutboxEntry } from "~/sync/outbox/entries";
 import { EMPTY_REPLICA, type Replica } from "~/sync/replica/replica";
-import { buildViewContent, EMPTY_VIEW } from "~/sync/view/productionView";
+import { EMPTY_VIEW, updateViewContent, type ViewSource } from "~/sync/view/productionView";
 import { listWaitingChanges } from "~/sync/view/waitingChanges";
 import type { ProductionLoadState, ProductionView } from "~/types/sync";
 
 /** The outcome of a production's last poll. */
 type FeedState = "current" | "failed" | "removed";
 
-interface CachedView {
-  replica: Replica;
-  entries: OutboxEntry[];
+interface CachedView extends ViewSource {
   view: ProductionView;
 }
+
+const EMPTY_CACHE: CachedView = { replica: EMPTY_REPLICA, entries: [], view: EMPTY_VIEW };
 
 function getLoadState(replica: Replica, feedState: FeedState | undefined): ProductionLoadState {
   if (feedState === "removed") {
@@ -91,13 +90,15 @@ export class ViewPublisher {
     const entries = outbox.entries.filter(
       (entry) => entry.productionId === productionId && entry.state !== "rejected",
     );
-    const cached = this.cachedViews.get(productionId);
-    const previous = cached?.view ?? EMPTY_VIEW;
-    const isContentCurrent = cached?.replica === replica && hasSameItems(cached.entries, entries);
+    const cached = this.cachedViews.get(productionId) ?? EMPTY_CACHE;
+    const previous = cached.view;
+    const isContentCurrent = cached.replica === replica && hasSameItems(cached.entries, entries);
     const production = productions.find(productionId) ?? replica.collections?.production ?? null;
 
     const next: ProductionView = {
-      ...(isContentCurrent ? previous : buildViewContent(replica, entries, userId, previous)),
+      ...(isContentCurrent
+        ? previous
+        : updateViewContent(previous, cached, { replica, entries }, userId)),
       id: productionId,
       loadState: getLoadState(replica, this.feedStates.get(productionId)),
       production: reuseIfEqual(previous.production, production),

@@ -92,13 +92,14 @@ function editProp(prop: Prop, changes: PropChanges, entry: OutboxEntry): Prop {
   };
 }
 
-/** Returns the props that the entries create, change or delete. */
-export function applyPropEntries(input: PendingPropInput): PropUpdates {
+/** Returns the current version of each of `propIds`: its replica row with the entries applied. */
+export function applyPropEntries(input: PendingPropInput, propIds: Set<string>): PropUpdates {
   const { replica, entries, linkableIds, userId } = input;
   const updates: PropUpdates = new Map();
+  propIds.forEach((id) => updates.set(id, replica.propIndex.propsById.get(id) ?? null));
 
   function updateProp(id: string, update: (prop: Prop) => Prop | null): void {
-    const prop = updates.has(id) ? updates.get(id) : replica.propIndex.propsById.get(id);
+    const prop = updates.get(id);
     if (prop) {
       updates.set(id, update(prop));
     }
@@ -108,6 +109,7 @@ export function applyPropEntries(input: PendingPropInput): PropUpdates {
     switch (entry.kind) {
       case "capture":
         if (
+          updates.get(entry.propId) === null &&
           !replica.propIndex.propsById.has(entry.propId) &&
           !replica.deletedIds.has(entry.propId)
         ) {

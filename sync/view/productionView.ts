@@ -1,13 +1,24 @@
-import { hasSameItems, reuseEqualItems, reuseIfEqual } from "~/sync/identity";
-import type { OutboxEntry } from "~/sync/outbox/entries";
-import { EMPTY_PROP_INDEX, updatePropIndex, type PropIndex } from "~/sync/replica/propIndex";
+import isEqual from "fast-deep-equal";
+
+import { reuseEqualItems, reuseIfEqual } from "~/sync/identity";
+import { getTargetIds, type OutboxEntry } from "~/sync/outbox/entries";
+import {
+  EMPTY_PROP_INDEX,
+  updatePropIndex,
+  type PropIndex,
+  type PropUpdates,
+} from "~/sync/replica/propIndex";
 import type { Replica } from "~/sync/replica/replica";
+import { updateCounts, ZERO_COUNTS, type Counts } from "~/sync/view/counts";
 import { applyCollectionEntries } from "~/sync/view/pendingCollections";
-import { applyPropEntries, type PendingPropInput } from "~/sync/view/pendingProps";
-import type { Prop, StatusCounts } from "~/types/entities";
+import { applyPropEntries } from "~/sync/view/pendingProps";
 import type { ProductionView } from "~/types/sync";
 
-export const ZERO_COUNTS: StatusCounts = { pulled: 0, returned: 0, missing: 0 };
+export interface ViewSource {
+  replica: Replica;
+  /** The production's entries, without the rejected ones. */
+  entries: OutboxEntry[];
+}
 
 export const EMPTY_VIEW: ProductionView = {
   id: "",
@@ -22,7 +33,6 @@ export const EMPTY_VIEW: ProductionView = {
   warehouseCounts: new Map(),
 };
 
-type Counts = Pick<ProductionView, "statusCounts" | "warehouseCounts">;
 type ViewContent = Omit<ProductionView, "id" | "loadState" | "production">;
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
@@ -39,49 +49,58 @@ function sortByName<Item extends { id: string; name: string }>(
     : items.sort((first, second) => nameCollator.compare(first.name, second.name));
 }
 
-function countProps(props: Prop[], previous: Counts): Counts {
-  const statusCounts = { ...ZERO_COUNTS };
-  const warehouseCounts = new Map<string | null, StatusCounts>();
-  props.forEach(({ warehouseId, status }) => {
-    let counts = warehouseCounts.get(warehouseId);
-    if (!counts) {
-      counts = { ...ZERO_COUNTS };
-      warehouseCounts.set(warehouseId, counts);
-    }
-    counts[status] += 1;
-    statusCounts[status] += 1;
-  });
-  warehouseCounts.forEach((counts, id) =>
-    warehouseCounts.set(id, reuseIfEqual(previous.warehouseCounts.get(id), counts)),
-  );
-  return { statusCounts: reuseIfEqual(previous.statusCounts, statusCounts), warehouseCounts };
-}
+/** Returns the props whose row or entries differ between the two sources. */
+function findAffectedPropIds(previous: ViewSource, next: ViewSource): Set<string> {
+  const previousEntries = new Set(previous.entries);
+  const nextEntries = new Set(next.entries);
+  const changedEntries = [
+    ...previous.entries.filter((entry) => !nextEntries.has(entry)),
+    ...next.entries.filter((entry) => !previousEntries.has(entry)),
+  ];
+  // A new replica or a changed collection can affect any pending prop, through its links.
+  const affectsAllEntries =
+    previous.replica !== next.replica || changedEntries.some((entry) => "entityId" in entry);
+  const entries = affectsAllEntries ? [...changedEntries, ...next.entries] : changedEntries;
+  const propIds = new Set(entries.flatMap(getTargetIds));
 
-function buildProps(input: PendingPropInput, previous: ViewContent): PropIndex & Counts {
-  const updates = applyPropEntries(input);
-  updates.forEach((prop, id) => updates.set(id, reuseIfEqual(previous.propsById.get(id), prop)));
-  const index = updatePropIndex(input.replica.propIndex, updates);
-  if (hasSameItems(previous.props, index.props)) {
-    const { props, propsById, statusCounts, warehouseCounts } = previous;
-    return { props, propsById, statusCounts, warehouseCounts };
+  const previousIndex = previous.replica.propIndex;
+  const nextIndex = next.replica.propIndex;
+  if (previousIndex !== nextIndex) {
+    nextIndex.propsById.forEach(
+      (prop, id) => previousIndex.propsById.get(id) !== prop && propIds.add(id),
+    );
+    previousIndex.propsById.forEach((_, id) => !nextIndex.propsById.has(id) && propIds.add(id));
   }
-  return { ...index, ...countProps(index.props, previous) };
+  return propIds;
 }
 
-/** Applies `entries` on top of `replica`. Whatever equals its part of `previous` is that part. */
-export function buildViewContent(
-  replica: Replica,
-  entries: OutboxEntry[],
-  userId: string,
+function updateProps(previous: ViewContent, versions: PropUpdates): PropIndex & Counts {
+  const updates: PropUpdates = new Map();
+  versions.forEach((prop, id) => {
+    if (!isEqual(previous.propsById.get(id) ?? null, prop)) {
+      updates.set(id, prop);
+    }
+  });
+  const { props, propsById } = updatePropIndex(previous, updates);
+  return { props, propsById, ...updateCounts(previous, previous.propsById, updates) };
+}
+
+/** Turns the view of `previousSource` into that of `source`. Unchanged parts keep their identity. */
+export function updateViewContent(
   previous: ViewContent,
+  previousSource: ViewSource,
+  source: ViewSource,
+  userId: string,
 ): ViewContent {
+  const { replica, entries } = source;
   const { warehouses, actors, decors } = applyCollectionEntries(replica, entries);
   const linkableIds = new Set([...warehouses, ...actors, ...decors].map(({ id }) => id));
+  const propIds = findAffectedPropIds(previousSource, source);
   return {
     members: reuseIfEqual(previous.members, replica.collections?.members ?? []),
     warehouses: reuseEqualItems(previous.warehouses, warehouses),
     actors: sortByName(previous.actors, actors),
     decors: sortByName(previous.decors, decors),
-    ...buildProps({ replica, entries, linkableIds, userId }, previous),
+    ...updateProps(previous, applyPropEntries({ replica, entries, linkableIds, userId }, propIds)),
   };
 }

@@ -14,7 +14,9 @@ const SEED = Number(process.env.SYNC_SEED ?? 1);
 const IS_SHRINKING = Boolean(process.env.SYNC_SHRINK);
 
 test(`three phones converge and lose nothing in ${RUN_COUNT} sequences with seed ${SEED}`, async (context) => {
-  const server = await startTestServer();
+  const server = await startTestServer({
+    environment: { INVITE_LIMIT_PER_USER: "100000/hour", INVITE_LIMIT_PER_ADDRESS: "100000/hour" },
+  });
   context.after(() => server.stop());
   const jpeg = await createJpeg();
   const accounts = await Promise.all(

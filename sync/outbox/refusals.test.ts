@@ -1,0 +1,157 @@
+import { getSyncEngine } from "~/hooks/useSessionStore";
+import { NO_CAPTURE_DETAILS } from "~/tests/factories";
+import {
+  BULK_EDIT_ROUTE,
+  CREATE_ROUTE,
+  createEngineFixture,
+  EDIT_ROUTE,
+} from "~/tests/sync/engineFixture";
+import { flushPromises } from "~/tests/sync/ManualTimers";
+import { FEED_ROUTE, replyWithError, replyWithJson, UPLOAD_ROUTE } from "~/tests/sync/StubApi";
+
+it("undoes a refused edit", async () => {
+  const { api, lamp, edit, getProp } = await createEngineFixture();
+  api.respond(EDIT_ROUTE, replyWithError(403, "forbidden"));
+
+  await edit(lamp.id, { status: "returned" });
+
+  expect(getProp(lamp.id)).toEqual(lamp);
+});
+
+it("names the prop and the reason of a refusal", async () => {
+  const { api, lamp, edit, notices } = await createEngineFixture();
+  api.respond(EDIT_ROUTE, replyWithError(409, "invalid_transition"));
+
+  await edit(lamp.id, { status: "missing" });
+
+  expect(notices).toMatchObject([
+    { type: "refused", subject: { name: "Lamp" }, errorCode: "invalid_transition" },
+  ]);
+});
+
+it("drops an edit of a deleted prop without a notice", async () => {
+  const { api, lamp, edit, notices, getWaitingChanges } = await createEngineFixture();
+  api.respond(EDIT_ROUTE, replyWithError(404, "deleted"));
+
+  await edit(lamp.id, { status: "returned" });
+
+  expect([...notices, ...getWaitingChanges()]).toEqual([]);
+});
+
+it("reports the props that a bulk edit could not change", async () => {
+  const { api, productionId, lamp, clock, notices } = await createEngineFixture();
+  const skipped = [
+    { propId: lamp.id, code: "deleted" },
+    { propId: clock.id, code: "invalid_transition" },
+  ];
+  api.respond(BULK_EDIT_ROUTE, replyWithJson({ skipped, superseded: [] }));
+
+  await getSyncEngine().editProps(productionId, [lamp.id, clock.id], { status: "missing" });
+  await flushPromises();
+
+  expect(notices).toMatchObject([{ type: "refused", subject: { name: "Clock", count: 1 } }]);
+});
+
+it.each([
+  ["deleted", replyWithError(404, "deleted")],
+  ["invalid_image", replyWithError(422, "invalid_image")],
+  ["too_large", { status: 413, body: "Request Entity Too Large" }],
+])("keeps a photo that is refused as %s, with its file", async (errorCode, reply) => {
+  const { api, services, capture, acceptCaptures, getWaitingChanges } = await createEngineFixture();
+  acceptCaptures();
+  api.respond(UPLOAD_ROUTE, reply);
+
+  const { photo } = await capture();
+
+  expect(getWaitingChanges()).toMatchObject([{ state: "rejected", errorCode }]);
+  expect(await services.files.exists(photo.fileName)).toBe(true);
+});
+
+it("sends a rejected photo as a new prop when it is saved elsewhere", async () => {
+  const { api, productionId, capture, acceptCaptures, getWaitingChanges } =
+    await createEngineFixture();
+  api.respond(CREATE_ROUTE, replyWithError(404, "deleted"));
+  const { propId } = await capture();
+  acceptCaptures();
+
+  await getSyncEngine().saveRejectedPhoto(
+    getWaitingChanges()[0]!.id,
+    productionId,
+    NO_CAPTURE_DETAILS,
+  );
+  await flushPromises();
+
+  expect(getWaitingChanges()).toEqual([]);
+  expect(api.findRequests(UPLOAD_ROUTE)).toMatchObject([
+    { route: expect.not.stringContaining(propId) },
+  ]);
+});
+
+it("rejects a capture whose file is missing and sends the others", async () => {
+  const { api, services, capture, acceptCaptures, poll, getWaitingChanges } =
+    await createEngineFixture();
+  api.isReachable = false;
+  const lostCapture = await capture();
+  const intactCapture = await capture();
+  await services.files.delete(lostCapture.photo.fileName);
+
+  acceptCaptures();
+  api.isReachable = true;
+  await poll();
+
+  expect(getWaitingChanges()).toMatchObject([{ state: "rejected", errorCode: "file_missing" }]);
+  expect(api.findRequests(UPLOAD_ROUTE)).toMatchObject([{ body: { id: intactCapture.photo.id } }]);
+});
+
+describe("when the membership ends", () => {
+  async function loseMembership() {
+    const fixture = await createEngineFixture();
+    fixture.api.isReachable = false;
+    await fixture.edit(fixture.lamp.id, { status: "returned" });
+    await fixture.capture();
+    fixture.api.respond(/./, replyWithError(403, "not_member"));
+    fixture.api.isReachable = true;
+    await fixture.poll();
+    return fixture;
+  }
+
+  it("drops the production", async () => {
+    const { getState } = await loseMembership();
+
+    expect(getState()).toMatchObject({
+      productions: [],
+      openProduction: { loadState: "removed", props: [] },
+    });
+  });
+
+  it("deletes the stored replica", async () => {
+    const { lamp } = await loseMembership();
+
+    expect(await getSyncEngine().findProductionOfProp(lamp.id)).toBeNull();
+  });
+
+  it("keeps only the unsent photo", async () => {
+    const { getWaitingChanges } = await loseMembership();
+
+    expect(getWaitingChanges()).toMatchObject([
+      { kind: "capture", state: "rejected", errorCode: "membership_ended" },
+    ]);
+  });
+
+  it("gives one notice", async () => {
+    const { notices } = await loseMembership();
+
+    expect(notices).toMatchObject([
+      { type: "membershipEnded", productionName: "Night Shift", isDeleted: false },
+    ]);
+  });
+});
+
+it("keeps the replica when a proxy answers a poll with 403", async () => {
+  const { api, poll, getView } = await createEngineFixture();
+  api.respond(FEED_ROUTE, { status: 403, body: "<html>Blocked</html>" });
+
+  await poll();
+
+  expect(getView().props).toHaveLength(2);
+});

@@ -1,0 +1,201 @@
+import { UPLOAD_STALL_TIMEOUT_MS } from "~/constants/limits";
+import { getSyncEngine } from "~/hooks/useSessionStore";
+import { buildPhoto, buildProp, NO_CAPTURE_DETAILS } from "~/tests/factories";
+import { CREATE_ROUTE, createEngineFixture, DELETE_ROUTE } from "~/tests/sync/engineFixture";
+import { flushPromises } from "~/tests/sync/ManualTimers";
+import { FEED_ROUTE, replyWithError, replyWithJson, UPLOAD_ROUTE } from "~/tests/sync/StubApi";
+
+const GET_PROP_ROUTE = /^GET \/props\/[^/]+$/;
+
+/** Returns a capture whose prop exists on the server and whose upload is running. */
+async function startUpload() {
+  const fixture = await createEngineFixture();
+  fixture.api.respond(CREATE_ROUTE, replyWithJson());
+  const capture = await fixture.capture();
+  return { ...fixture, ...capture, upload: fixture.api.findRequests(UPLOAD_ROUTE)[0]! };
+}
+
+it("R5 uploads 4 photos at a time", async () => {
+  const { api, capture } = await startUpload();
+
+  for (let count = 1; count < 7; count++) {
+    await capture();
+  }
+
+  expect(api.findRequests(UPLOAD_ROUTE)).toHaveLength(4);
+});
+
+it("uploads no photo before its prop exists", async () => {
+  const { api, productionId, capture, takePhoto } = await createEngineFixture();
+  const { propId } = await capture();
+
+  await getSyncEngine().addPhotos(productionId, propId, [(await takePhoto()).photo]);
+  await flushPromises();
+
+  expect(api.findRequests(UPLOAD_ROUTE)).toEqual([]);
+});
+
+it("ignores a repeated Save", async () => {
+  const { productionId, takePhoto, getWaitingChanges } = await createEngineFixture();
+  const captures = [await takePhoto()];
+  const save = () => getSyncEngine().createCaptures(productionId, captures, NO_CAPTURE_DETAILS);
+
+  await Promise.all([save(), save()]);
+
+  expect(getWaitingChanges()).toHaveLength(1);
+});
+
+it("publishes the progress of an upload", async () => {
+  const { upload, getState } = await startUpload();
+
+  upload.onProgress!(0.4);
+
+  expect(getState().uploadProgress).toEqual({ [getState().waitingChanges[0]!.id]: 0.4 });
+});
+
+it("times out an upload whose progress stalls", async () => {
+  const { api, getWaitingChanges } = await startUpload();
+
+  await api.timers.advance(UPLOAD_STALL_TIMEOUT_MS);
+
+  expect(getWaitingChanges()).toMatchObject([{ attemptCount: 1, errorCode: "timeout" }]);
+});
+
+it("lets a slow upload run while it makes progress", async () => {
+  const { api, upload } = await startUpload();
+
+  for (const fraction of [0.2, 0.4, 0.6, 0.8]) {
+    await api.timers.advance(UPLOAD_STALL_TIMEOUT_MS - 1);
+    upload.onProgress!(fraction);
+  }
+
+  expect(upload.signal?.aborted).toBe(false);
+});
+
+it("resumes an interrupted upload after a restart", async () => {
+  const { acceptCaptures, restart, getWaitingChanges } = await startUpload();
+  acceptCaptures();
+
+  await restart();
+
+  expect(getWaitingChanges()).toEqual([]);
+});
+
+describe("after a confirmed upload", () => {
+  it("deletes the local file", async () => {
+    const { services, capture, acceptCaptures } = await createEngineFixture();
+    acceptCaptures();
+
+    const { photo } = await capture();
+
+    expect(await services.files.exists(photo.fileName)).toBe(false);
+  });
+
+  it("shows the local file until the thumbnail is cached", async () => {
+    const { services, capture, acceptCaptures, getProp } = await createEngineFixture();
+    jest.mocked(services.imageCache.prefetch).mockReturnValue(new Promise(() => undefined));
+    acceptCaptures();
+
+    const { propId, photo } = await capture();
+
+    expect(getProp(propId)?.photos).toMatchObject([{ localFileName: photo.fileName }]);
+  });
+
+  it("sends the capture again if the server was restored before the next poll", async () => {
+    const { api, capture, acceptCaptures, poll } = await createEngineFixture();
+    acceptCaptures();
+    api.respond(FEED_ROUTE, new Error("Offline"));
+    await capture();
+
+    api.respond(FEED_ROUTE, (request) =>
+      request.body.cursor ? replyWithError(410, "invalid_cursor") : api.readFeed(request),
+    );
+    const removeHandler = api.respond(CREATE_ROUTE, () => {
+      removeHandler();
+      api.respond(FEED_ROUTE, (request) => api.readFeed(request));
+      return replyWithJson();
+    });
+    await poll();
+
+    expect(api.findRequests(UPLOAD_ROUTE)).toHaveLength(2);
+  });
+});
+
+describe("deleting a prop", () => {
+  it("aborts its upload", async () => {
+    const { productionId, propId, upload } = await startUpload();
+
+    await getSyncEngine().deleteProps(productionId, [propId]);
+
+    expect(upload.signal?.aborted).toBe(true);
+  });
+
+  it("deletes its unsent photo once the server agrees", async () => {
+    const { api, services, productionId, propId, photo } = await startUpload();
+    api.respond(DELETE_ROUTE, replyWithJson());
+
+    await getSyncEngine().deleteProps(productionId, [propId]);
+    await flushPromises();
+
+    expect(await services.files.exists(photo.fileName)).toBe(false);
+  });
+
+  it("resumes its upload if the server refuses", async () => {
+    const { api, productionId, propId, getWaitingChanges } = await startUpload();
+    api.respond(DELETE_ROUTE, replyWithError(403, "forbidden"));
+
+    await getSyncEngine().deleteProps(productionId, [propId]);
+    await flushPromises();
+
+    expect(getWaitingChanges()).toMatchObject([{ kind: "capture", state: "uploading" }]);
+  });
+});
+
+describe("discarding a capture", () => {
+  async function discardFirstChange() {
+    await getSyncEngine().discardChange(getSyncEngine().store.getState().waitingChanges[0]!.id);
+    await flushPromises();
+  }
+
+  it("leaves no waiting change, prop or file", async () => {
+    const { services, propId, photo, getProp, getWaitingChanges } = await startUpload();
+
+    await discardFirstChange();
+
+    expect(getWaitingChanges()).toEqual([]);
+    expect(getProp(propId)).toBeUndefined();
+    expect(await services.files.exists(photo.fileName)).toBe(false);
+  });
+
+  it("deletes its empty prop on the server", async () => {
+    const { api, propId } = await startUpload();
+    api.respond(GET_PROP_ROUTE, replyWithJson(buildProp({ id: propId, photos: [] })));
+
+    await discardFirstChange();
+
+    expect(api.findRequests(DELETE_ROUTE)).toMatchObject([{ body: { propIds: [propId] } }]);
+  });
+
+  it("keeps a prop to which a colleague has added a photo", async () => {
+    const { api, propId } = await startUpload();
+    api.respond(GET_PROP_ROUTE, replyWithJson(buildProp({ id: propId, photos: [buildPhoto()] })));
+
+    await discardFirstChange();
+
+    expect(api.findRequests(DELETE_ROUTE)).toEqual([]);
+  });
+
+  it("keeps an unsent prop that has another photo", async () => {
+    const { api, services, productionId, capture, takePhoto, getProp } =
+      await createEngineFixture();
+    api.isReachable = false;
+    const { propId } = await capture();
+    const { photo } = await takePhoto();
+    await getSyncEngine().addPhotos(productionId, propId, [photo]);
+
+    await discardFirstChange();
+
+    expect(getProp(propId)?.photos).toMatchObject([{ id: photo.id }]);
+    expect(await services.files.exists(photo.fileName)).toBe(true);
+  });
+});

@@ -1,0 +1,115 @@
+import { getSyncEngine } from "~/hooks/useSessionStore";
+import { buildProp, buildPropEvent, buildWarehouse } from "~/tests/factories";
+import { createEngineFixture } from "~/tests/sync/engineFixture";
+import { replyWithJson } from "~/tests/sync/StubApi";
+
+async function createFixtureWithDatabase() {
+  const fixture = await createEngineFixture();
+  const database = await fixture.services.databases.open(`replica-v1-${fixture.user.id}.db`);
+  return { ...fixture, database };
+}
+
+it("opens the stored productions, replica and outbox on an offline start", async () => {
+  const { api, lamp, capture, edit, restart, getState } = await createEngineFixture({
+    warehouses: [buildWarehouse()],
+  });
+  api.isReachable = false;
+  await capture({ name: "Chair" });
+  await edit(lamp.id, { status: "returned" });
+  const { productions, openProduction, waitingChanges } = getState();
+
+  await restart();
+
+  expect(getState()).toMatchObject({ productions, waitingChanges });
+  expect(getState().openProduction).toEqual(openProduction);
+});
+
+it("stores quotes, line breaks and any script unchanged", async () => {
+  const prop = buildProp({
+    name: `Étagère "1920" 椅子 🪑`,
+    note: "'); DROP TABLE props;\n\\ \u2028",
+  });
+  const { api, restart, getProp } = await createEngineFixture({ props: [prop] });
+  api.isReachable = false;
+
+  await restart();
+
+  expect(getProp(prop.id)).toEqual(prop);
+});
+
+it("does not restore a deleted prop on a restart", async () => {
+  const { api, lamp, poll, restart, getProp } = await createEngineFixture();
+  api.addPage({ deletedPropIds: [lamp.id] });
+  await poll();
+
+  await restart();
+
+  expect(getProp(lamp.id)).toBeUndefined();
+});
+
+it("finds the production of a stored prop", async () => {
+  const { productionId, lamp } = await createEngineFixture();
+
+  expect(await getSyncEngine().findProductionOfProp(lamp.id)).toBe(productionId);
+});
+
+it("keeps the last fetched history over a restart", async () => {
+  const { api, lamp, restart } = await createEngineFixture();
+  const events = [buildPropEvent({ propId: lamp.id })];
+  api.respond(/events$/, replyWithJson(events));
+  await getSyncEngine().fetchEvents(lamp.id);
+
+  await restart();
+
+  expect(await getSyncEngine().readStoredEvents(lamp.id)).toEqual(events);
+});
+
+it("rebuilds a replica with a damaged row and keeps the outbox", async () => {
+  const { database, lamp, edit, restart, notices, getProp } = await createFixtureWithDatabase();
+  await edit(lamp.id, { note: "Unsent" });
+  await database.execAsync("UPDATE props SET data = '{'");
+
+  await restart();
+
+  expect(notices).toEqual([{ type: "replicaRebuilt" }]);
+  expect(getProp(lamp.id)).toMatchObject({ name: "Lamp", note: "Unsent" });
+});
+
+it("fetches everything again when a write finds the file corrupt", async () => {
+  const { api, database, poll, restart, getView } = await createFixtureWithDatabase();
+  jest.spyOn(database, "runAsync").mockRejectedValue(new Error("database disk image is malformed"));
+  api.addPage({ props: [buildProp()] });
+  await poll();
+  api.isReachable = false;
+
+  await restart();
+
+  expect(getView().props).toHaveLength(3);
+});
+
+describe("with full storage", () => {
+  async function failToStorePage() {
+    const fixture = await createFixtureWithDatabase();
+    const write = jest
+      .spyOn(fixture.database, "runAsync")
+      .mockRejectedValue(new Error("database or disk is full"));
+    fixture.api.addPage({ props: [buildProp()] });
+    await fixture.api.timers.advance(9000);
+    return { ...fixture, freeStorage: () => write.mockRestore() };
+  }
+
+  it("gives one notice", async () => {
+    const { notices } = await failToStorePage();
+
+    expect(notices).toEqual([{ type: "storageFull" }]);
+  });
+
+  it("fetches the unstored page again", async () => {
+    const { freeStorage, poll, getView } = await failToStorePage();
+
+    freeStorage();
+    await poll();
+
+    expect(getView().props).toHaveLength(3);
+  });
+});
