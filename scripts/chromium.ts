@@ -5,7 +5,7 @@ const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 /** Returns CHROMIUM_PATH, or the first Chromium on PATH. */
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );

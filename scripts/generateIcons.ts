@@ -1,6 +1,6 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
-import sharp from "sharp";
+import sharp, { type Sharp } from "sharp";
 
 import { LOGO_PATH } from "~/constants/logo";
 import { ROOT_DIRECTORY } from "~/scripts/paths";
@@ -10,7 +10,7 @@ const DARK = "#1A1300";
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "assets", "icons");
 
 /** `scale` is the logo's size as a fraction of the image. */
-function renderLogo(color: string, scale: number): sharp.Sharp {
+function renderLogo(color: string, scale: number): Sharp {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="-50 -50 100 100">
     <path d="${LOGO_PATH}" fill="${color}" fill-rule="evenodd" transform="scale(${scale}) translate(-50 -50)"/>
   </svg>`;
