@@ -10,7 +10,13 @@ import { DEMO_PASSWORD } from "~/dev/seed/Account";
 import { createDirectorySource, renderPicture, type PictureSource } from "~/dev/seed/pictures";
 import { DEMO_USERS, seedDemo, signUpCrew } from "~/dev/seed/seedDemo";
 import { DEV_DIRECTORY } from "~/scripts/paths";
-import { getFreePort, spawnExpo, stopProcess, waitUntilHealthy } from "~/scripts/processes";
+import {
+  getFreePort,
+  isPortFree,
+  spawnExpo,
+  stopProcess,
+  waitUntilHealthy,
+} from "~/scripts/processes";
 import {
   DATABASE_URL,
   getLocalEnvironment,
@@ -51,9 +57,9 @@ function supervise(name: string, child: ChildProcess): ChildProcess {
 }
 
 async function requireFreePort(port: number, settingName: string): Promise<void> {
-  await getFreePort(port).catch(() => {
+  if (!(await isPortFree(port))) {
     throw new Error(`Port ${port} is in use: stop its process or set ${settingName}.`);
-  });
+  }
 }
 
 function getLanAddress(): string {

@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess, type SpawnOptions } from "node:child_process";
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
-import { createServer, type AddressInfo } from "node:net";
+import { createServer } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { ROOT_DIRECTORY } from "~/scripts/paths";
@@ -41,13 +42,21 @@ export function spawnExpo(commandArguments: string[], options: SpawnOptions): Ch
   });
 }
 
-/** Returns `port` if it is free, or any free port by default. Rejects if `port` is in use. */
-export async function getFreePort(port = 0): Promise<number> {
+export async function isPortFree(port: number): Promise<boolean> {
   const server = createServer().listen(port, "127.0.0.1");
-  await once(server, "listening");
-  const address = server.address() as AddressInfo;
+  try {
+    await once(server, "listening");
+  } catch {
+    return false;
+  }
   await once(server.close(), "close");
-  return address.port;
+  return true;
+}
+
+/** Returns a port below the ephemeral range, which the system cannot assign before it is bound. */
+export async function getFreePort(): Promise<number> {
+  const port = randomInt(20_000, 32_000);
+  return (await isPortFree(port)) ? port : getFreePort();
 }
 
 /** Resolves when `url` answers with 2xx. Rejects if `child`, which serves it, exits first. */
