@@ -20,7 +20,7 @@ import { getErrorMessage } from "~/utils/errorMessages";
 
 export type DownloadState =
   | { status: "idle" }
-  /** `progress` is null while its end is unknown. */
+  /** `progress` is null for an export, and until a job reports some. */
   | { status: "running"; kind: SavedDocument["kind"]; progress: number | null }
   | { status: "done"; kind: SavedDocument["kind"]; document: SavedDocument }
   | { status: "failed"; kind: SavedDocument["kind"]; errorMessage: string; retry: () => void };
@@ -91,7 +91,7 @@ export function useDocumentDownload(): DocumentDownload {
       void download(request.kind, scopeName, async (signal) => {
         const { client } = getSyncEngine();
         const onProgress = (progress: number) =>
-          setState({ status: "running", kind: request.kind, progress });
+          setState({ status: "running", kind: request.kind, progress: progress || null });
         const fullRequest = { ...request, ...getLocaleOptions() };
         const job = await runDocumentJob(client, productionId, fullRequest, { signal, onProgress });
         return { url: getDocumentFileUrl(client, job.id), propCount: job.propCount };

@@ -44,7 +44,9 @@ export function DownloadSheet({ state, onClose }: DownloadSheetProps): ReactElem
           )}
           {state.status === "failed" && <ErrorText message={state.errorMessage} />}
         </View>
-        {state.status === "running" && <ActivityIndicator aria-label={t("common.loading")} />}
+        {state.status === "running" && state.progress === null && (
+          <ActivityIndicator aria-label={t("common.loading")} />
+        )}
       </View>
       {state.status === "done" && (
         <Button

@@ -69,7 +69,7 @@ export function ReturnPanel({
             ...warehouses.map((warehouse) => ({
               value: warehouse.id,
               title: warehouse.name,
-              leading: <WarehouseIcon warehouse={warehouse} size={24} />,
+              leading: <WarehouseIcon warehouse={warehouse} size={22} />,
             })),
           ]}
           selectedValue={warehouseId}

@@ -1,7 +1,22 @@
-import { test } from "~/e2e/support/screenshotFixtures";
+import { createProp, test } from "~/e2e/support/screenshotFixtures";
 
-test("documents", async ({ demo, server, openPhone, capture, t }) => {
-  const phone = await openPhone({ account: demo.admin });
+const WAREHOUSE_NAME = "Harbor Prop House";
+
+test.beforeEach(async ({ crew: { admin }, production, formatName }) => {
+  await admin.request("PATCH", `/productions/${production.id}`, {
+    name: formatName(production.name, 80),
+  });
+  await admin.createDecor(production.id, formatName("Hotel lobby", 80));
+  await admin.createActor(production.id, formatName("The Concierge", 80));
+  const name = formatName(WAREHOUSE_NAME, 40);
+  const warehouse = await admin.createWarehouse(production.id, { name });
+  for (let index = 0; index < 5; index++) {
+    await createProp(admin, production.id, { warehouseId: warehouse.id, photoCount: 0 });
+  }
+});
+
+test("documents", async ({ crew, production, server, openPhone, capture, formatName, t }) => {
+  const phone = await openPhone({ account: crew.admin });
   const { page } = phone;
   const getButton = (name: string) => page.getByRole("button", { name }).last();
   const getRadio = (name: string) => page.getByRole("radio", { name }).first();
@@ -10,7 +25,7 @@ test("documents", async ({ demo, server, openPhone, capture, t }) => {
   const jobUrl = `${server.apiUrl}/documents/*`;
   const headers = { "Access-Control-Allow-Origin": "*" };
 
-  await getButton(demo.production.name).click();
+  await getButton(production.name).click();
   await getButton(t("warehouses.home.documents")).click();
   await capture("empty");
 
@@ -20,7 +35,7 @@ test("documents", async ({ demo, server, openPhone, capture, t }) => {
   await getButton(t("documents.new.scopes.production")).click();
   await capture("scope");
 
-  await getRadio(demo.warehouses[0]!.name).click();
+  await getRadio(WAREHOUSE_NAME).click();
   await getRadio(getKind("labels")).click();
   await getRadio(t("documents.new.labelPosition", { position: 3 })).click();
   await page.getByRole("radio").last().scrollIntoViewIfNeeded();
@@ -46,11 +61,11 @@ test("documents", async ({ demo, server, openPhone, capture, t }) => {
   await capture("ready");
 
   await getButton(t("common.done")).click();
-  await getButton(getKind("csv")).click();
+  await getButton(getKind("zip")).click();
   await getButton(t("common.done")).click();
   await capture("saved");
 
-  const scopeName = demo.warehouses[0]!.name;
+  const scopeName = formatName(WAREHOUSE_NAME, 40);
   await getButton(t("documents.deleteNamed", { title: getKind("labels"), scopeName })).click();
   await capture("delete");
 
@@ -63,13 +78,20 @@ test("documents", async ({ demo, server, openPhone, capture, t }) => {
   await capture("new-offline");
 });
 
-test("new document with waiting changes", async ({ demo, server, openPhone, capture, t }) => {
-  const { page } = await openPhone({ account: demo.member });
+test("new document with waiting changes", async ({
+  crew,
+  production,
+  server,
+  openPhone,
+  capture,
+  t,
+}) => {
+  const { page } = await openPhone({ account: crew.member });
   const getButton = (name: string) => page.getByRole("button", { name }).last();
   await page.route(`${server.apiUrl}/props/**`, () => {});
 
-  await getButton(demo.production.name).click();
-  await getButton(demo.warehouses.at(-1)!.name).click();
+  await getButton(production.name).click();
+  await getButton(WAREHOUSE_NAME).click();
   await page.getByRole("checkbox").first().click();
   await getButton(t("common.moreOptions")).click();
   await getButton(t("props.createDocument")).click();
