@@ -11,3 +11,8 @@ export async function chooseOption(name: string | RegExp) {
 export async function fillField(label: string, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+/** Presses the open sheet's button when the screen behind it has one with the same name. */
+export async function pressSheetButton(name: string) {
+  await fireEvent.press((await screen.findAllByRole("button", { name })).at(-1)!);
+}

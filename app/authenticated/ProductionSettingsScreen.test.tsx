@@ -1,9 +1,9 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { ProductionSettingsScreen } from "~/app/authenticated/ProductionSettingsScreen";
 import { USER_ID, buildDecor, buildMember, buildProp } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
-import { chooseOption, fillField, pressButton } from "~/tests/formSteps";
+import { chooseOption, fillField, pressButton, pressSheetButton } from "~/tests/formSteps";
 import { openTestProduction, type ProductionContent } from "~/tests/openTestProduction";
 import { renderScreen } from "~/tests/renderScreen";
 import { replyWithJson } from "~/tests/sync/StubApi";
@@ -178,9 +178,9 @@ describe("leaving and deleting", () => {
     const { api } = await renderSettings();
 
     await pressButton("Delete production");
-    await pressButton("Delete production");
+    await pressSheetButton("Delete production");
 
-    await waitFor(() => expect(screen.getByText("Type the word DELETE first")).toBeOnTheScreen());
+    expect(await screen.findByText("Type the word DELETE first")).toBeOnTheScreen();
     expect(api.findRequests(/^DELETE /)).toEqual([]);
   });
 });

@@ -5,7 +5,7 @@ import { usePreferencesStore } from "~/hooks/usePreferencesStore";
 import { useSessionStore } from "~/hooks/useSessionStore";
 import { buildUser } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
-import { chooseOption, fillField, pressButton } from "~/tests/formSteps";
+import { chooseOption, fillField, pressButton, pressSheetButton } from "~/tests/formSteps";
 import { openTestProduction } from "~/tests/openTestProduction";
 import { renderScreen } from "~/tests/renderScreen";
 import { replyWithJson } from "~/tests/sync/StubApi";
@@ -49,7 +49,7 @@ it("signs out after a confirmation", async () => {
   await renderProfile();
 
   await pressButton("Sign out");
-  await pressButton("Sign out");
+  await pressSheetButton("Sign out");
 
   await waitFor(() => expect(useSessionStore.getState().status).toBe("signedOut"));
 });

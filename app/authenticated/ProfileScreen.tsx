@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { PreferencesSection } from "~/components/account/PreferencesSection";
 import { Card } from "~/components/common/Card";
-import { InitialsAvatar } from "~/components/common/InitialsAvatar";
+import { IconAvatar } from "~/components/common/IconAvatar";
 import { ListRow } from "~/components/common/ListRow";
 import { Screen } from "~/components/common/Screen";
 import { ScrollBody } from "~/components/common/ScrollBody";
@@ -29,7 +29,7 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">): ReactElem
     <Screen title={t("account.profile.title")}>
       <ScrollBody>
         <View style={styles.identity}>
-          <InitialsAvatar id={user.id} name={user.displayName} size={80} />
+          <IconAvatar id={user.id} icon="account" size={80} />
           <Text variant="titleLarge" style={[styles.centered, styles.name]}>
             {user.displayName}
           </Text>

@@ -9,24 +9,30 @@ import { MAX_CONTENT_WIDTH, fixedColors, spacing } from "~/constants/theme";
 
 const LOGO_SIZE = 64;
 const WINDOW_HEIGHT_FRACTION = 0.34;
+/** Below this window height the header shrinks, which keeps every button of the form in view. */
+const MIN_FULL_HEADER_WINDOW_HEIGHT = 700;
 
 export function BrandHeader(): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const isCompact = height < MIN_FULL_HEADER_WINDOW_HEIGHT;
+
   return (
-    <View style={[styles.header, { minHeight: height * WINDOW_HEIGHT_FRACTION }]}>
-      <View style={styles.content}>
+    <View style={[styles.header, !isCompact && { minHeight: height * WINDOW_HEIGHT_FRACTION }]}>
+      <View style={[styles.content, isCompact && styles.compactContent]}>
         <View aria-hidden style={styles.logo}>
           <Svg width={LOGO_SIZE} height={LOGO_SIZE} viewBox={LOGO_VIEW_BOX}>
             <Path d={LOGO_PATH} fill={fixedColors.onAccent} fillRule="evenodd" />
           </Svg>
         </View>
-        <Text role="heading" variant="displaySmall" color="onAccent" maxFontSizeMultiplier={1.3}>
+        <Text role="heading" variant="displaySmall" color="onAccent" maxFontSizeMultiplier={1.1}>
           {t("common.appName")}
         </Text>
-        <Text variant="bodyLarge" color="onAccent">
-          {t("account.tagline")}
-        </Text>
+        {!isCompact && (
+          <Text variant="bodyLarge" color="onAccent">
+            {t("account.tagline")}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -39,6 +45,7 @@ const styles = StyleSheet.create({
     backgroundColor: fixedColors.accent,
   },
   content: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, padding: spacing.xl, gap: spacing.xs },
+  compactContent: { flexDirection: "row", alignItems: "center" },
   // Cancels the view box's left padding, which aligns the tag with the text.
   logo: { marginLeft: -spacing.md },
 });

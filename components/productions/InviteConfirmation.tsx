@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "~/components/common/Button";
 import { ErrorText } from "~/components/common/ErrorText";
-import { InitialsAvatar } from "~/components/common/InitialsAvatar";
+import { IconAvatar } from "~/components/common/IconAvatar";
 import { Text } from "~/components/common/Text";
 import { spacing } from "~/constants/theme";
 import { useAsyncAction } from "~/hooks/useAsyncAction";
@@ -34,7 +34,7 @@ export function InviteConfirmation({
   return (
     <>
       <View style={styles.summary}>
-        <InitialsAvatar isSquare id={invite.productionId} name={invite.name} size={72} />
+        <IconAvatar isSquare id={invite.productionId} icon="movie-open" size={72} />
         <Text variant="headlineSmall" style={[styles.centered, styles.name]}>
           {invite.name}
         </Text>

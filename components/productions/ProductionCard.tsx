@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
 import { Icon } from "~/components/common/Icon";
-import { InitialsAvatar } from "~/components/common/InitialsAvatar";
+import { IconAvatar } from "~/components/common/IconAvatar";
 import { Pill } from "~/components/common/Pill";
 import { Text } from "~/components/common/Text";
 import { RolePill } from "~/components/productions/RolePill";
@@ -36,7 +36,7 @@ export function ProductionCard({ production, onPress }: ProductionCardProps): Re
       style={styles.card}
     >
       <View style={styles.row}>
-        <InitialsAvatar isSquare id={id} name={name} size={56} />
+        <IconAvatar isSquare id={id} icon="movie-open" size={56} />
         <View style={styles.texts}>
           <Text variant="titleMedium" numberOfLines={2}>
             {name}

@@ -62,7 +62,7 @@ export function ProductionList({ onProductionPress }: ProductionListProps): Reac
         title={t("productions.unavailable.title")}
         message={isOnline ? refresh.errorMessage : t("productions.unavailable.offline")}
       >
-        <Button variant="secondary" label={t("common.retry")} onPress={refresh.run} />
+        {isOnline && <Button variant="secondary" label={t("common.retry")} onPress={refresh.run} />}
       </EmptyState>
     );
   }

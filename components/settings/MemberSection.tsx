@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { InitialsAvatar } from "~/components/common/InitialsAvatar";
+import { IconAvatar } from "~/components/common/IconAvatar";
 import { ListRow } from "~/components/common/ListRow";
 import { Section } from "~/components/common/Section";
 import { MemberSheet } from "~/components/popups/MemberSheet";
 import { RegenerateCodeSheet } from "~/components/popups/RegenerateCodeSheet";
 import { CollapsibleCard } from "~/components/settings/CollapsibleCard";
+import { ROLE_ICONS } from "~/constants/roles";
 import { useMembers, useMembership } from "~/hooks/useOpenProduction";
 import { sortMembers } from "~/utils/members";
 import { canAdministerProduction } from "~/utils/permissions";
@@ -26,7 +27,7 @@ export function MemberSection({ productionId }: { productionId: string }): React
         rows={members.map(({ userId, displayName, role }) => (
           <ListRow
             key={userId}
-            leading={<InitialsAvatar id={userId} name={displayName} size={40} />}
+            leading={<IconAvatar id={userId} icon={ROLE_ICONS[role]} size={40} />}
             title={displayName}
             description={
               userId === membership.userId

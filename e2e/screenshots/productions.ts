@@ -44,7 +44,9 @@ test("productions", async ({ server, openPhone, capture, formatName, t }) => {
   const otherProduction = await colleague.createProduction(formatName("The Glass Orchard", 80));
   await colleague.addMember(otherProduction, account, "member");
   await account.createProduction(formatName("Harbour Lights", 80));
-  await phone.launch();
+  await getButton(page, t("common.cancel")).click();
+  await getButton(page, t("account.profile.title")).click();
+  await getButton(page, t("common.back")).click();
   await page.getByText("Harbour Lights").waitFor();
   await capture("list");
   await phone.setOffline(true);
