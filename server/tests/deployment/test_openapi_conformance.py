@@ -17,7 +17,7 @@ from schemathesis.specs.openapi.checks import (
 from pullsheet.settings import Settings
 from tests.deployment.accounts import create_account
 from tests.deployment.processes import SERVER_DIRECTORY
-from tests.helpers import create_jpeg, read_json
+from tests.helpers import PASSWORD, create_jpeg, read_json
 
 CHECKS = [
     not_a_server_error,
@@ -35,14 +35,10 @@ BOUNDARY_STRINGS = [
     "9999-12-31T23:59:59-23:59",
 ]
 EXISTING_ID_PROBABILITY = 0.8
+VALID_VALUE_PROBABILITY = 0.5
 BOUNDARY_STRING_PROBABILITY = 0.1
-CONFIGURATION = {
-    "phases": {"coverage": {"unexpected-methods": []}},
-    # The coverage phase needs minutes to build these operations' arrays of 5,000 items.
-    "operations": [
-        {"include-path-regex": "bulk-|/documents$", "phases": {"coverage": {"enabled": False}}}
-    ],
-}
+# The coverage phase needs minutes to build its cases, and nearly all of them get 422.
+CONFIGURATION = {"phases": {"coverage": {"enabled": False}}}
 
 schema = schemathesis.openapi.from_path(
     SERVER_DIRECTORY / "openapi.json", config=schemathesis.Config.from_dict(CONFIGURATION)
@@ -58,6 +54,12 @@ class SeededProduction:
         prop = production.create_prop()
         document = self.account.post(f"{production.path}/documents", json={"kind": "pull_list"})
         self._random = random.Random(0)
+        self._valid_strings = {
+            "code": production.invite_code,
+            "cursor": "",
+            "email": self.account.email,
+            "password": PASSWORD,
+        }
         self._ids = {
             "production": production.id,
             "warehouse": production.create_warehouse()["id"],
@@ -81,7 +83,11 @@ class SeededProduction:
             body = self._replace_values("", case.body, BOUNDARY_STRING_PROBABILITY)
             # Schemathesis cannot process a lone surrogate, but sends bytes as they are.
             case.body = json.dumps(body).encode()
-        elif isinstance(case.body, dict) and "file" in case.body and self._random.random() < 0.5:
+        elif (
+            isinstance(case.body, dict)
+            and "file" in case.body
+            and self._random.random() < VALID_VALUE_PROBABILITY
+        ):
             case.body["file"] = create_jpeg()
 
     def _replace_values(self, name, value, boundary_probability=0):
@@ -96,6 +102,8 @@ class SeededProduction:
             return value
         if UUID_PATTERN.fullmatch(value) and self._random.random() < EXISTING_ID_PROBABILITY:
             return next((id for entity, id in self._ids.items() if name.startswith(entity)), value)
+        if name in self._valid_strings and self._random.random() < VALID_VALUE_PROBABILITY:
+            return self._valid_strings[name]
         if self._random.random() < boundary_probability:
             return self._random.choice(BOUNDARY_STRINGS)
         return value
@@ -115,7 +123,7 @@ def seeded_production(unlimited_api, worker):
 
 
 @schema.parametrize()
-@settings(max_examples=20, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
+@settings(max_examples=25, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
 def test_response_is_documented_and_not_a_server_error(case, seeded_production):
     account = seeded_production.account
     seeded_production.adapt_case(case)
