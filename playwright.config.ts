@@ -28,7 +28,11 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       // Without a GPU, Chromium emulates one, which is slower than its software compositor.
-      args: ["--disable-gpu", "--use-fake-device-for-media-stream"],
+      args: [
+        "--disable-gpu",
+        "--use-fake-device-for-media-stream",
+        "--use-fake-ui-for-media-stream",
+      ],
     },
   },
 });

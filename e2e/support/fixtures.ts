@@ -37,6 +37,12 @@ interface Fixtures {
   safeAreaInsets: { top: number; bottom: number };
 }
 
+/** Runs in the page. Chromium's fake permission prompt opens the camera even when it is denied. */
+function refuseCameraStream() {
+  navigator.mediaDevices.getUserMedia = () =>
+    Promise.reject(new DOMException("Permission denied", "NotAllowedError"));
+}
+
 export const test = base.extend<Fixtures>({
   safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
 
@@ -65,6 +71,9 @@ export const test = base.extend<Fixtures>({
         permissions: isCameraDenied ? PERMISSIONS : [...PERMISSIONS, "camera"],
       });
       contexts.push(context);
+      if (isCameraDenied) {
+        await context.addInitScript(refuseCameraStream);
+      }
       const page = await context.newPage();
       page.on("pageerror", (error) => uncaughtErrors.push(error));
       const session = await context.newCDPSession(page);
