@@ -29,6 +29,7 @@ it.each([
   ["a captive portal's page", CAPTIVE_PORTAL_RESPONSE],
   ["an empty 200", { status: 200, body: "" }],
   ["a proxy's error", { status: 502, body: "Bad Gateway" }],
+  ["an unknown route", { status: 404, body: '{"code":"unknown_route","detail":"Not Found"}' }],
   ["a gateway's JSON", { status: 403, body: '{"message":"Forbidden"}' }],
 ])("reports %s as unreachable", async (_, response) => {
   await expect(requestWith(async () => response)).rejects.toMatchObject({ kind: "unreachable" });

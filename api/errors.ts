@@ -28,7 +28,10 @@ export class LocalError extends Error {
 
 export function createResponseError(status: number, body: unknown): ApiError {
   if (typeof body === "object" && body !== null && "code" in body && "detail" in body) {
-    return new ApiError("refused", status, body);
+    // A misconfigured proxy causes unknown routes, which say nothing about the user's data.
+    return body.code === "unknown_route"
+      ? new ApiError("unreachable", status)
+      : new ApiError("refused", status, body);
   }
   if (status === 413) {
     return new ApiError("refused", status, { code: "too_large" });

@@ -20,7 +20,8 @@ MAX_REPORTED_VIOLATION_COUNT = 5
 HTTP_ERROR_CODES = {
     400: "malformed_request",
     401: "invalid_token",
-    404: "not_found",
+    # Not "not_found": the app discards its data for an entity that does not exist.
+    404: "unknown_route",
     405: "method_not_allowed",
     413: "request_too_large",
 }

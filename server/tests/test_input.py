@@ -82,4 +82,4 @@ def test_text_is_trimmed_before_it_is_measured(admin):
 
 
 def test_unknown_route_has_the_error_shape(client):
-    assert read_error(client.get("/nothing")) == (404, "not_found")
+    assert read_error(client.get("/nothing")) == (404, "unknown_route")
