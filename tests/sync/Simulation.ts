@@ -42,6 +42,8 @@ export class Simulation {
     for (const account of this.accounts.slice(1)) {
       await account.request("POST", "/productions/join", { code: this.production.inviteCode });
     }
+    // One prop of each user, so that the first steps have something to edit and delete.
+    await Promise.all(this.accounts.map((account) => account.createProp(this.production.id, {})));
     await Promise.all(this.phones.map((phone) => phone.recover()));
     await this.waitUntilIdle();
   }

@@ -50,7 +50,7 @@ async function restoreBackup(backupPath: string): Promise<void> {
   );
   await runCommand(PYTHON_PATH, "-m", "pullsheet.operations.finish_restore");
   const address = { host: "127.0.0.1", port: Number(new URL(server.apiUrl).port) };
-  server.apiProcess = spawnApi(address, server.environment, "inherit");
+  server.apiProcess = spawnApi(address, server.environment, { stdio: "inherit" });
   await waitUntilHealthy(`${server.apiUrl}/health`, server.apiProcess);
 }
 
