@@ -23,7 +23,7 @@ function typeText(label, text) {
 
 async function confirmDeletion() {
   await screen.findByRole("heading", { name: "Delete “Stage B”?" });
-  await fireEvent.press(screen.getByLabelText("Delete warehouse"));
+  await fireEvent.press(screen.getAllByRole("button", { name: "Delete warehouse" }).at(-1));
 }
 
 it("creates a warehouse with a trimmed name and the chosen colour and icon", async () => {

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FloatingButton } from "~/components/common/FloatingButton";
@@ -26,7 +26,9 @@ export function WarehouseScreen({ navigation, route }: ScreenProps<"Warehouse">)
   const counts = useWarehouseCounts(warehouseId);
   const canManage = canManageProduction(useMembership());
   const allProps = useProps();
-  const [status, setStatus] = useState<PropStatus>("pulled");
+  const [tabStatus, setTabStatus] = useState<PropStatus>("pulled");
+  // The tab is marked at once, and its rows follow.
+  const status = useDeferredValue(tabStatus);
   const props = useMemo(
     () => allProps.filter((prop) => prop.warehouseId === warehouseId && prop.status === status),
     [allProps, warehouseId, status],
@@ -37,8 +39,8 @@ export function WarehouseScreen({ navigation, route }: ScreenProps<"Warehouse">)
   if (warehouseId !== null && !warehouse) return <DeletedWarehouseNotice />;
 
   function selectTab(newStatus: PropStatus): void {
-    if (newStatus !== status) selection.exitSelectMode();
-    setStatus(newStatus);
+    if (newStatus !== tabStatus) selection.exitSelectMode();
+    setTabStatus(newStatus);
   }
 
   function showNewDocument(): void {
@@ -87,7 +89,7 @@ export function WarehouseScreen({ navigation, route }: ScreenProps<"Warehouse">)
       }
     >
       {warehouse && <WarehouseDetails warehouse={warehouse} />}
-      <StatusTabs counts={counts} selectedStatus={status} onSelect={selectTab} />
+      <StatusTabs counts={counts} selectedStatus={tabStatus} onSelect={selectTab} />
     </PropBrowser>
   );
 }

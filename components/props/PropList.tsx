@@ -24,6 +24,8 @@ export interface PropListProps extends Pick<PropItemProps, "scope"> {
 
 const MIN_TILE_COLUMN_COUNT = 3;
 const PREFERRED_TILE_WIDTH = 150;
+// Every row drawn past the screen adds to the time of a tab switch or a typed character.
+const DRAW_DISTANCE = 150;
 // Anchoring the first visible row would hide a prop that a capture or Undo adds at the top.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
@@ -89,6 +91,7 @@ export function PropList({
       data={props}
       keyExtractor={getPropId}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       numColumns={isGrid ? tileColumnCount : 1}
       CellRendererComponent={isGrid ? undefined : SlidingCell}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}

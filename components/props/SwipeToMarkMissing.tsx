@@ -54,6 +54,8 @@ export function SwipeToMarkMissing({
     },
     onDeactivate: ({ velocityX }) => {
       const staysOpen = offset.get() + velocityX * FLICK_SECONDS < -ACTION_WIDTH / 2;
+      // A scroll that was still decelerating may have cleared the id since onActivate.
+      if (staysOpen) scheduleOnRN(setSwipedPropId, propId);
       offset.set(
         withTiming(staysOpen ? -ACTION_WIDTH : 0, SETTLE_TIMING, (isFinished) => {
           if (isFinished && !staysOpen) scheduleOnRN(setSwipedPropId, null);
@@ -64,7 +66,7 @@ export function SwipeToMarkMissing({
 
   // The list recycles this component: another prop must never inherit the offset.
   useLayoutEffect(() => {
-    if (isSwiped) return () => offset.set(0);
+    if (!isSwiped) offset.set(0);
   }, [isSwiped, offset, propId]);
 
   return (

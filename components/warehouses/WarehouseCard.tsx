@@ -29,7 +29,7 @@ export function WarehouseCard({ warehouse, counts, dueDate }: WarehouseCardProps
   return (
     <View style={styles.card}>
       <WarehouseIcon warehouse={warehouse} size={ICON_SIZE} />
-      <View>
+      <View style={styles.texts}>
         <Text variant={warehouse ? "titleSmall" : "labelMedium"} numberOfLines={warehouse ? 1 : 3}>
           {warehouse?.name ?? t("warehouses.unassigned")}
         </Text>
@@ -66,6 +66,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
+  // The height of a name, a count and a progress line, which the Unassigned card matches.
+  texts: { minHeight: 58 },
   progress: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginTop: spacing.xs },
   progressBar: { flex: 1 },
   due: {
