@@ -89,7 +89,7 @@ test("a repeated tap on Save creates no duplicate", async ({
     button.click();
   });
 
-  await expect(page.getByText("2 props are now in Stage B.")).toBeVisible();
+  await expect(page.getByText("2 props added to Stage B.")).toBeVisible();
   await waitForProps(crew.admin, production.id, 2);
 });
 

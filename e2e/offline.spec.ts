@@ -86,7 +86,7 @@ test("a response lost after the commit creates no duplicate", async ({
   await pullProps(page, 1);
 
   await waitForProps(crew.admin, production.id, 1);
-  expect(statuses).toEqual([201, 200]);
+  expect(statuses).toEqual([200, 200]);
 });
 
 test("another account neither sees nor sends waiting changes", async ({

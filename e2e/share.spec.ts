@@ -96,5 +96,5 @@ test("a share waits while its user creates a first production", async ({ server,
 
   await expect(page.getByRole("radio", { name: "Decide later" })).toBeChecked();
   await getButton(page, "Save 2 props").click();
-  await expect(page.getByText("2 props are now in Unassigned.")).toBeVisible();
+  await expect(page.getByText("2 props added to Unassigned.")).toBeVisible();
 });

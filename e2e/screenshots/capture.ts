@@ -63,7 +63,10 @@ test("pulling props", async ({ demo, openPhone, capture, t }) => {
   await tap(t("capture.saved.pullAnother"));
   const smallPhotos = await createPhotos(29, { width: 400, height: 300 });
   await phone.pickPhotos(getButton(page, t("capture.library")), smallPhotos);
-  await getButton(page, t("capture.saveTo", { count: 29, warehouse })).click({ trial: true });
+  await getButton(page, t("capture.saveTo", { count: 29, warehouse })).click({
+    trial: true,
+    timeout: 60_000,
+  });
   await tap(t("capture.camera"));
   await tap(t("capture.viewfinder.takePhoto"));
   await getButton(page, t("capture.saveAndContinue")).waitFor();

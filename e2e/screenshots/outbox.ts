@@ -39,8 +39,10 @@ test("waiting changes", async ({ server, crew, production, openPhone, capture, f
     const url = route.request().url();
     if (!photoUrls.includes(url)) photoUrls.push(url);
     const index = photoUrls.indexOf(url);
-    if (index === 0) await route.fulfill({ status: 503, json: { code: "service_unavailable" } });
-    else if (index < 3) await route.fulfill({ status: 422, json: { code: "invalid_image" } });
+    if (index === 0)
+      await route.fulfill({ status: 503, json: { code: "service_unavailable", detail: "" } });
+    else if (index < 3)
+      await route.fulfill({ status: 422, json: { code: "invalid_image", detail: "" } });
   });
   await phone.setOffline(false);
   await getButton(page, t("outbox.saveElsewhere.all", { total: 2 })).waitFor();
