@@ -25,7 +25,8 @@ test("a wrap with no signal ends in a correct loss and damage report", async ({
   await test.step("search for the diner's props and move them to the truck", async () => {
     await getButton("Find a prop, decor or actor").click();
     await page.getByRole("searchbox").fill("diner");
-    await expect(getButton("Fern")).toBeHidden();
+    await expect(getButton(/^Clock/)).toBeVisible();
+    await expect(getButton(/^Fern/)).toBeHidden();
     await getButton("More options").click();
     await getButton("Select props").click();
     await getButton("Select all").click();
@@ -47,11 +48,11 @@ test("a wrap with no signal ends in a correct loss and damage report", async ({
   });
 
   await test.step("mark the clock missing and the mirror damaged", async () => {
-    await getButton("Clock").click();
+    await getButton(/^Clock/).click();
     await page.getByRole("radio", { name: "Missing" }).click();
     await getButton("Back").click();
     await page.getByRole("tab", { name: "Archive 2" }).click();
-    await getButton("Mirror").click();
+    await getButton(/^Mirror/).click();
     await page.getByRole("switch", { name: "Damaged" }).click();
     await getButton(/^Replacement value/).click();
     await page.getByRole("textbox", { name: "Amount in USD" }).fill("780.25");
