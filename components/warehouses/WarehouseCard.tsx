@@ -19,8 +19,6 @@ interface WarehouseCardProps {
   dueDate: string | null;
 }
 
-const ICON_SIZE = 44;
-
 export function WarehouseCard({ warehouse, counts, dueDate }: WarehouseCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -28,7 +26,6 @@ export function WarehouseCard({ warehouse, counts, dueDate }: WarehouseCardProps
 
   return (
     <View style={styles.card}>
-      <WarehouseIcon warehouse={warehouse} size={ICON_SIZE} />
       <View style={styles.texts}>
         <Text variant={warehouse ? "titleSmall" : "labelMedium"} numberOfLines={warehouse ? 1 : 3}>
           {warehouse?.name ?? t("warehouses.unassigned")}
@@ -50,8 +47,8 @@ export function WarehouseCard({ warehouse, counts, dueDate }: WarehouseCardProps
           </View>
         )}
       </View>
-      {/* Last in the tree, so that a screen reader says the name first. */}
-      <View style={styles.due}>
+      <View style={styles.header}>
+        <WarehouseIcon warehouse={warehouse} size={40} />
         <DuePill dueDate={dueDate} />
       </View>
     </View>
@@ -61,6 +58,9 @@ export function WarehouseCard({ warehouse, counts, dueDate }: WarehouseCardProps
 const useStyles = createThemedStyles((colors) => ({
   card: {
     flexGrow: 1,
+    // The texts come first in the tree, so that a screen reader says the name first.
+    flexDirection: "column-reverse",
+    justifyContent: "space-between",
     gap: spacing.lg,
     padding: spacing.md,
     borderRadius: radius.card,
@@ -70,11 +70,11 @@ const useStyles = createThemedStyles((colors) => ({
   texts: { minHeight: 58 },
   progress: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginTop: spacing.xs },
   progressBar: { flex: 1 },
-  due: {
-    position: "absolute",
-    top: spacing.md,
-    left: spacing.md + ICON_SIZE + spacing.xs,
-    right: spacing.sm,
-    alignItems: "flex-end",
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-start",
+    justifyContent: "space-between",
+    rowGap: spacing.xs,
   },
 }));
