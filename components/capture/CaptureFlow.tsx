@@ -16,7 +16,6 @@ import { useAsyncAction } from "~/hooks/useAsyncAction";
 import type { DraftActions } from "~/hooks/useCaptureDraft";
 import { countDraftPhotos } from "~/hooks/useDraftStore";
 import { getSyncEngine } from "~/hooks/useSessionStore";
-import { showToast } from "~/hooks/useToastStore";
 import type { CaptureDraft } from "~/types/capture";
 import type { ProductionView } from "~/types/sync";
 import { resolveDetails } from "~/utils/captureDetails";
@@ -49,6 +48,7 @@ export function CaptureFlow({
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const [isCameraOpen, setIsCameraOpen] = useState(startsWithCamera);
+  const [cameraHint, setCameraHint] = useState<string>();
   const [savedBatch, setSavedBatch] = useState<SavedBatch | null>(null);
   const [isSaveBlocked, setIsSaveBlocked] = useState(false);
 
@@ -93,9 +93,11 @@ export function CaptureFlow({
     });
     if (remainingCount === 0) actions.setDetails({ name: "" });
     if (keepsShooting && remainingCount === 0) {
-      showToast({ message });
+      // A toast would cover the shutter.
+      setCameraHint(message);
       setIsCameraOpen(true);
     } else {
+      setCameraHint(undefined);
       setSavedBatch({ previewUris, message, remainingCount });
     }
   });
@@ -138,7 +140,7 @@ export function CaptureFlow({
     return (
       <PhotoCamera
         draft={draft}
-        hint={t("capture.noPhotos")}
+        hint={cameraHint ?? t("capture.noPhotos")}
         reviewLabel={t("capture.viewfinder.details")}
         submitLabel={formError ? t("capture.viewfinder.next") : saveLabel}
         onShot={actions.addShot}

@@ -8,6 +8,9 @@ import { navigationRef } from "~/utils/navigation";
 export function SyncToasts(): null {
   useSyncNotices((notice) => {
     const hasRejectedPhoto = notice.type === "refused" && isPhotoKind(notice.kind);
+    // The list of waiting changes shows the photo and the reason itself.
+    if (hasRejectedPhoto && navigationRef.getCurrentRoute()?.name === "WaitingChanges") return;
+
     const viewAction = {
       label: i18n.t("outbox.notice.view"),
       onPress: () => navigationRef.navigate("WaitingChanges"),

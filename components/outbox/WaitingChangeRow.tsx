@@ -29,6 +29,7 @@ interface WaitingChangeRowProps {
 }
 
 const THUMBNAIL_SIZE = 72;
+const NO_BREAK_SPACE = "\u00A0";
 
 const KIND_ICONS: Record<ChangeKind, IconName> = {
   capture: "camera-outline",
@@ -68,7 +69,7 @@ export const WaitingChangeRow = memo(function WaitingChangeRow({
   const facts = [
     getChangeSummary(change),
     productionName,
-    formatDayAndTime(new Date(change.createdAt)),
+    formatDayAndTime(new Date(change.createdAt)).replaceAll(" ", NO_BREAK_SPACE),
   ];
 
   return (
