@@ -27,7 +27,7 @@ export function SavedDocumentRow({ document }: { document: SavedDocument }): Rea
       <View style={styles.main}>
         <ListRow
           title={title}
-          description={`${scopeName}\n${t("common.propCount", { count: document.propCount })} · ${time}`}
+          description={`${scopeName} · ${t("common.propCount", { count: document.propCount })}\n${time}`}
           leading={<DocumentIcon kind={document.kind} />}
           onPress={() => shareDocument(document)}
         />

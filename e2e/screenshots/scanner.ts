@@ -17,7 +17,7 @@ test("scanner", async ({ demo, openPhone, capture, formatName, t }) => {
 
   await getButton(otherProduction.name).click();
   await getButton(t("common.unassigned")).waitFor();
-  await getButton(t("common.back")).click();
+  await page.getByRole("button", { name: t("common.back"), exact: true }).click();
   await getButton(demo.production.name).click();
   await getButton(warehouse.name).waitFor();
   await page.getByRole("button", { name: t("warehouses.home.scan"), exact: true }).click();
