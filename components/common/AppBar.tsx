@@ -69,6 +69,6 @@ export function AppBar({
 
 const styles = StyleSheet.create({
   bar: { height: 56, backgroundColor: fixedColors.accent, gap: spacing.xs },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingRight: spacing.sm },
   titlesWithoutLeading: { paddingLeft: spacing.md },
 });

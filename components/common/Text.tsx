@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import type { MD3TypescaleKey } from "react-native-paper";
 
-import type { AppTheme, ColorName } from "~/constants/theme";
+import type { ColorName } from "~/constants/theme";
 import { useAppTheme } from "~/hooks/useAppTheme";
 
 interface TextProps extends NativeTextProps {
-  variant?: Exclude<keyof AppTheme["fonts"], "default">;
+  variant?: `${MD3TypescaleKey}`;
   color?: ColorName;
 }
 

@@ -134,6 +134,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: spacing.sm,
     paddingBottom: spacing.xs,
   },
-  title: { flex: 1, paddingVertical: 10 },
+  title: { flex: 1, marginVertical: 10 },
   paddedContent: { paddingHorizontal: spacing.lg, gap: spacing.md },
 }));
