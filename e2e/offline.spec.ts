@@ -128,7 +128,7 @@ test("a removed member saves an unsent photo to another production", async ({
   await getButton(page, /^Pilot/).waitFor();
 
   await getButton(page, "1 photo was not saved").click();
-  await getButton(page, /elsewhere$/).click();
+  await getButton(page, /^Save elsewhere/).click();
   await getButton(page, "Decide later").click();
 
   await waitForProps(crew.member, otherProduction.id, 1);
