@@ -57,6 +57,8 @@ export class Phone {
     const patterns = [{ urlPattern: `${this.server.webUrl}/*` }];
     await this.session.send("Fetch.enable", { patterns });
     await this.page.context().setOffline(isOffline);
+    // NetInfo listens to this event, which Chromium's emulation does not always dispatch.
+    await this.page.evaluate('navigator.connection.dispatchEvent(new Event("change"))');
   }
 
   setForeground(isForeground: boolean) {
