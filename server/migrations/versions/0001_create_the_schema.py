@@ -30,6 +30,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("language", sa.String(length=2), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("mail_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(

@@ -42,5 +42,7 @@ class PasswordResetCode(Base):
     language: Mapped[str] = mapped_column(String(2))
     # Null until the worker has generated the code that it mails.
     code_hash: Mapped[str | None]
+    # From this time on a worker may send the mail. Null once the SMTP server has accepted it.
+    mail_due_at: Mapped[datetime | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
     expires_at: Mapped[datetime]

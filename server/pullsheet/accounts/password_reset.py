@@ -1,7 +1,8 @@
 """Password reset by a mailed code.
 
 The API stores a request with no code. The worker generates the code and stores its keyed hash, so
-the code itself is never in Redis or PostgreSQL.
+the code itself is never in Redis or PostgreSQL. A worker leases a request while it sends the mail.
+If that worker dies, the lease expires and another one mails a new code.
 """
 
 import hmac
@@ -12,7 +13,7 @@ from uuid import UUID
 import structlog
 from aiosmtplib import SMTPException
 from fastapi_mail.errors import ConnectionErrors
-from sqlalchemy import delete, literal, select, update
+from sqlalchemy import delete, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -25,6 +26,7 @@ from pullsheet.templating import TRANSLATIONS, render_template
 CODE_LENGTH = 8
 CODE_LIFETIME_MINUTES = 30
 MAX_ATTEMPT_COUNT = 5
+MAIL_LEASE_DURATION = timedelta(minutes=2)
 
 logger = structlog.get_logger()
 
@@ -32,12 +34,17 @@ logger = structlog.get_logger()
 async def store_reset_request(database_session: AsyncSession, email: str, language: str) -> None:
     """Replace the user's code with a request. An unknown `email` runs the same one statement."""
     expires_at = get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES)
-    values = {"language": language, "expires_at": expires_at, "attempt_count": 0}
+    values = {
+        "language": literal(language),
+        "mail_due_at": func.now(),
+        "attempt_count": literal(0),
+        "expires_at": literal(expires_at),
+    }
     await database_session.execute(
         insert(PasswordResetCode)
         .from_select(
             ["user_id", *values],
-            select(User.id, *map(literal, values.values())).where(User.email == email),
+            select(User.id, *values.values()).where(User.email == email),
         )
         .on_conflict_do_update(
             index_elements=[PasswordResetCode.user_id], set_={**values, "code_hash": None}
@@ -75,12 +82,13 @@ async def delete_reset_code(database_session: AsyncSession, user_id: UUID) -> No
 
 
 async def send_pending_reset_mails(database_session: AsyncSession) -> bool:
-    """Mail a code for every stored request, and return whether all mails were accepted."""
+    """Mail a code for every request that is due, and return whether all mails were accepted."""
     requests = await database_session.execute(
         select(User, PasswordResetCode.language)
         .join(PasswordResetCode)
         .where(
-            PasswordResetCode.code_hash.is_(None), PasswordResetCode.expires_at > get_current_time()
+            PasswordResetCode.mail_due_at <= func.now(),
+            PasswordResetCode.expires_at > get_current_time(),
         )
     )
     results = [await _issue_code(database_session, user, language) for user, language in requests]
@@ -90,8 +98,8 @@ async def send_pending_reset_mails(database_session: AsyncSession) -> bool:
 async def _issue_code(database_session: AsyncSession, user: User, language: str) -> bool:
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
     code_hash = _hash_code(user.id, code)
-    if not await _swap_code_hash(database_session, user.id, None, code_hash):
-        return True  # Another worker has claimed this request.
+    if not await _acquire_lease(database_session, user.id, code_hash):
+        return True  # Another worker is sending this mail.
     variables = {
         "display_name": user.display_name,
         "code": code,
@@ -106,23 +114,32 @@ async def _issue_code(database_session: AsyncSession, user: User, language: str)
         )
     except (ConnectionErrors, SMTPException) as error:
         logger.warning("mail_not_sent", user_id=str(user.id), error=str(error))
-        await _swap_code_hash(database_session, user.id, code_hash, None)
+        await _release_lease(database_session, code_hash, is_sent=False)
         return False
+    await _release_lease(database_session, code_hash, is_sent=True)
     return True
 
 
-async def _swap_code_hash(
-    database_session: AsyncSession, user_id: UUID, old_hash: str | None, new_hash: str | None
-) -> bool:
-    """Commit `new_hash` if `old_hash` is still stored, and return whether it was."""
+async def _acquire_lease(database_session: AsyncSession, user_id: UUID, code_hash: str) -> bool:
+    """Commit `code_hash` if the user's mail is still due, and return whether it was."""
     updated_user_id = await database_session.scalar(
         update(PasswordResetCode)
-        .where(PasswordResetCode.user_id == user_id, PasswordResetCode.code_hash == old_hash)
-        .values(code_hash=new_hash)
+        .where(PasswordResetCode.user_id == user_id, PasswordResetCode.mail_due_at <= func.now())
+        .values(code_hash=code_hash, mail_due_at=func.now() + MAIL_LEASE_DURATION)
         .returning(PasswordResetCode.user_id)
     )
     await database_session.commit()
     return updated_user_id is not None
+
+
+async def _release_lease(database_session: AsyncSession, code_hash: str, *, is_sent: bool) -> None:
+    """Change nothing if a newer request or another worker has replaced `code_hash`."""
+    await database_session.execute(
+        update(PasswordResetCode)
+        .where(PasswordResetCode.code_hash == code_hash)
+        .values(mail_due_at=None if is_sent else func.now())
+    )
+    await database_session.commit()
 
 
 def _hash_code(user_id: UUID, code: str) -> str:

@@ -1,5 +1,6 @@
 """A real SMTP server that keeps the mails that it receives."""
 
+import asyncio
 import email
 import email.policy
 import re
@@ -15,11 +16,16 @@ class Mailbox:
         self.mails = []
         # The next mail to each of these addresses gets a temporary failure.
         self.deferred_recipients = set()
+        # The next mail to each of these addresses gets no reply.
+        self.stalled_recipients = set()
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
         if self.deferred_recipients.intersection(envelope.rcpt_tos):
             self.deferred_recipients.difference_update(envelope.rcpt_tos)
             return "451 Try again later"
+        if self.stalled_recipients.intersection(envelope.rcpt_tos):
+            self.stalled_recipients.difference_update(envelope.rcpt_tos)
+            await asyncio.Event().wait()
         self.mails.append(email.message_from_bytes(envelope.content, policy=email.policy.default))
         return "250 OK"
 

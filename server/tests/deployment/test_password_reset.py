@@ -1,6 +1,8 @@
 import pytest
 
+from pullsheet.accounts.password_reset import MAIL_LEASE_DURATION
 from tests.deployment.accounts import create_account, generate_email, log_in
+from tests.deployment.processes import wait_until
 from tests.helpers import PASSWORD, read_error, read_json
 
 NEW_PASSWORD = "a new password"
@@ -14,6 +16,14 @@ def request_reset(api, email, language="en"):
 def confirm_reset(api, email, code):
     body = {"email": email, "code": code, "password": NEW_PASSWORD}
     return api.client.post("/auth/password-reset/confirm", json=body)
+
+
+def expire_mail_lease(deployment, account):
+    statement = (
+        "UPDATE password_reset_codes SET mail_due_at = mail_due_at - $2::interval"
+        " WHERE user_id = $1"
+    )
+    deployment.execute_sql(statement, account.id, MAIL_LEASE_DURATION)
 
 
 @pytest.fixture
@@ -94,6 +104,30 @@ def test_mail_is_retried_after_a_temporary_smtp_failure(api, account, mailbox):
 
     code = mailbox.wait_for_reset_code(account.email)
     assert account.email not in mailbox.deferred_recipients
+    assert confirm_reset(api, account.email, code).status_code == 200
+
+
+def test_mail_is_sent_after_the_worker_died_sending_it(deployment, api, worker, account, mailbox):
+    mailbox.stalled_recipients.add(account.email)
+    request_reset(api, account.email)
+    wait_until(lambda: account.email not in mailbox.stalled_recipients)
+
+    worker.kill()
+    worker.start().wait_until_ready()
+    expire_mail_lease(deployment, account)
+    deployment.run_task("accounts.send_password_reset_mails")
+
+    code = mailbox.wait_for_reset_code(account.email)
+    assert confirm_reset(api, account.email, code).status_code == 200
+
+
+def test_delivered_code_is_not_replaced_later(deployment, api, account, mailbox, code):
+    other_account = create_account(api)
+
+    expire_mail_lease(deployment, account)
+    request_reset(api, other_account.email)
+    mailbox.wait_for_mail(other_account.email)
+
     assert confirm_reset(api, account.email, code).status_code == 200
 
 
