@@ -15,6 +15,7 @@ from pullsheet.errors import describe_errors, register_error_handlers
 from pullsheet.invite_page.endpoints import router as invite_page_router
 from pullsheet.live.server import LiveUpdateServer
 from pullsheet.operations.body_limit import BodyLimitResponseMiddleware
+from pullsheet.operations.cache_control import NoStoreMiddleware
 from pullsheet.operations.endpoints import router as operations_router
 from pullsheet.operations.logs import RequestLogMiddleware, configure_logging
 from pullsheet.photos.endpoints import router as photos_router
@@ -76,6 +77,7 @@ def create_app() -> FastAPI:
     # The last middleware added is the outermost.
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=settings.max_request_bytes)
     app.add_middleware(BodyLimitResponseMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(
         GZipMiddleware,
         compresslevel=5,
