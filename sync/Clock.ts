@@ -32,7 +32,10 @@ export class Clock {
   /** Returns the corrected time, or 1 ms after the latest of `earlierTimestamps` if that is later. */
   createTimestamp(earlierTimestamps: string[]): string {
     const now = new Date(this.getLocalTime() + this.offsetMs).toISOString();
-    const latest = earlierTimestamps.reduce((a, b) => (a > b ? a : b), "");
+    const latest = earlierTimestamps.reduce(
+      (first, second) => (first > second ? first : second),
+      "",
+    );
     return now > latest ? now : new Date(Date.parse(latest) + 1).toISOString();
   }
 }

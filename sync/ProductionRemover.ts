@@ -1,6 +1,8 @@
+import { announceDataRemoval } from "~/sync/accountData";
 import type { SyncContext } from "~/sync/context";
 import { isWaiting } from "~/sync/outbox/entries";
 import { withdrawEntries } from "~/sync/outbox/refusals";
+import type { ThumbnailPrefetcher } from "~/sync/ThumbnailPrefetcher";
 import type { ViewPublisher } from "~/sync/view/ViewPublisher";
 
 /** Drops the data of a production that the account can no longer read, except unsent photos. */
@@ -10,7 +12,7 @@ export class ProductionRemover {
   constructor(
     private readonly context: SyncContext,
     private readonly views: ViewPublisher,
-    private readonly onRemoved: (productionId: string) => Promise<void>,
+    private readonly thumbnails: ThumbnailPrefetcher,
   ) {}
 
   async handleLostAccess(productionId: string, isDeleted: boolean): Promise<void> {
@@ -39,14 +41,15 @@ export class ProductionRemover {
 
   /** The list entry goes last: while it exists, a refresh repeats an interrupted removal. */
   private async remove(productionId: string): Promise<void> {
-    const { outbox, replicas, productions } = this.context;
+    const { services, userId, outbox, replicas, productions } = this.context;
     const entries = outbox.entries.filter((entry) => entry.productionId === productionId);
     this.views.setFeedState(productionId, "removed");
     await Promise.allSettled([
       withdrawEntries(this.context, entries.filter(isWaiting), "membership_ended"),
       outbox.remove(entries.filter(({ state }) => state === "acknowledged")),
       replicas.remove(productionId),
-      this.onRemoved(productionId),
+      this.thumbnails.clearCache(),
+      announceDataRemoval({ services, userId, productionId, isAccountDeleted: false }),
     ]);
     await productions.remove(productionId);
   }

@@ -47,6 +47,13 @@ export class ThumbnailPrefetcher {
     this.completedProps = canContinue() ? props : null;
   }
 
+  /** Clears the images of every production, since the cache cannot delete single ones. */
+  async clearCache(): Promise<void> {
+    await this.context.services.imageCache.clear();
+    this.downloads.clear();
+    this.completedProps = null;
+  }
+
   private async download(photoId: string): Promise<void> {
     const { services, authorizationHeaders, startTimer } = this.context;
     const url = getPhotoUrl(services.apiUrl, photoId, "thumbnail");

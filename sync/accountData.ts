@@ -9,6 +9,8 @@ export interface DataRemoval {
   userId: string;
   /** Null when all data of the account is removed. */
   productionId: string | null;
+  /** True if the account cannot sign in again, so that its unsent data is removed too. */
+  isAccountDeleted: boolean;
 }
 
 type DataRemovalListener = (removal: DataRemoval) => void | Promise<void>;
@@ -25,22 +27,20 @@ export async function announceDataRemoval(removal: DataRemoval): Promise<void> {
   await Promise.allSettled([...listeners].map(async (listener) => listener(removal)));
 }
 
-/** Deletes everything that the server can send again. The engine must be stopped. */
-export async function clearAccountCache(services: SyncServices, userId: string): Promise<void> {
+async function clearOutbox({ keyValueStore, files }: SyncServices, userId: string): Promise<void> {
+  const outbox = new Outbox({ keyValueStore, files, userId, onChange: () => undefined });
+  await outbox.load();
+  await outbox.remove(outbox.entries);
+}
+
+/** Deletes what the server can send again, and a deleted account's outbox. Stop the engine first. */
+export async function clearAccountData(removal: Omit<DataRemoval, "productionId">): Promise<void> {
+  const { services, userId, isAccountDeleted } = removal;
   await Promise.allSettled([
     deleteReplicaDatabase(services.databases, userId),
     services.keyValueStore.removeItem(getProductionListKey(userId)),
     services.imageCache.clear(),
-    announceDataRemoval({ services, userId, productionId: null }),
+    isAccountDeleted && clearOutbox(services, userId),
+    announceDataRemoval({ ...removal, productionId: null }),
   ]);
-}
-
-/** Deletes the unsent changes and photos of an account that no longer exists. */
-export async function clearOutbox(
-  { keyValueStore, files }: SyncServices,
-  userId: string,
-): Promise<void> {
-  const outbox = new Outbox({ keyValueStore, files, userId, onChange: () => undefined });
-  await outbox.load();
-  await outbox.remove(outbox.entries);
 }

@@ -9,9 +9,10 @@ import { createPropActions } from "~/sync/actions/propActions";
 import { createWaitingChangeActions } from "~/sync/actions/waitingChangeActions";
 import { Clock } from "~/sync/Clock";
 import type { SyncContext } from "~/sync/context";
+import { createNoticeChannel } from "~/sync/notices";
 import { Outbox } from "~/sync/outbox/Outbox";
 import { Sender } from "~/sync/outbox/Sender";
-import { requeueAfterRestore, settleEntries } from "~/sync/outbox/settlement";
+import { settleEntries } from "~/sync/outbox/settlement";
 import { Poller } from "~/sync/Poller";
 import { startPollTriggers } from "~/sync/pollTriggers";
 import { ProductionList } from "~/sync/ProductionList";
@@ -22,7 +23,7 @@ import { ThumbnailPrefetcher } from "~/sync/ThumbnailPrefetcher";
 import type { SyncEngine } from "~/sync/types";
 import { createPropHistory } from "~/sync/view/propHistory";
 import { ViewPublisher } from "~/sync/view/ViewPublisher";
-import type { SyncNotice, SyncState } from "~/types/sync";
+import type { SyncState } from "~/types/sync";
 
 export const INITIAL_SYNC_STATE: SyncState = {
   productions: null,
@@ -38,7 +39,6 @@ interface EngineOptions {
   userId: string;
   token: string;
   onUnauthorized: () => void;
-  onProductionRemoved: (productionId: string) => Promise<void>;
 }
 
 /** Connects the parts of one account's engine, loads its outbox and starts sending it. */
@@ -48,11 +48,10 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
   const controller = new AbortController();
   const { signal } = controller;
   const authorizationHeaders = { Authorization: `Bearer ${token}` };
-  const noticeListeners = new Set<(notice: SyncNotice) => void>();
+  const { notify, subscribeToNotices } = createNoticeChannel();
 
   const store = createStore<SyncState>(() => INITIAL_SYNC_STATE);
   const onChange = () => views.publish();
-  const notify = (notice: SyncNotice) => noticeListeners.forEach((listener) => listener(notice));
   const context: SyncContext = {
     services,
     userId,
@@ -90,7 +89,7 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
 
   const views = new ViewPublisher(context);
   const thumbnails = new ThumbnailPrefetcher(context);
-  const remover = new ProductionRemover(context, views, options.onProductionRemoved);
+  const remover = new ProductionRemover(context, views, thumbnails);
   const poller: Poller = new Poller(context, {
     async onSuccess(productionId, settledEntries) {
       views.setFeedState(productionId, "current");
@@ -100,8 +99,7 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
     onFailure: (productionId) => views.setFeedState(productionId, "failed"),
     async onCursorExpired(productionId) {
       notify({ type: "replicaRebuilt" });
-      await requeueAfterRestore(context, productionId);
-      sender.dispatch();
+      await sender.resendAfterRestore(productionId);
     },
     onAccessLost: (productionId, isDeleted) => remover.handleLostAccess(productionId, isDeleted),
   });
@@ -147,10 +145,7 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
       localFileName
         ? { uri: files.getUri(localFileName) }
         : { uri: getPhotoUrl(apiUrl, id, size), headers: authorizationHeaders },
-    subscribeToNotices(listener) {
-      noticeListeners.add(listener);
-      return () => void noticeListeners.delete(listener);
-    },
+    subscribeToNotices,
     async stop() {
       controller.abort();
       await Promise.all([outbox.close(), replicas.close()]);

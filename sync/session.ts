@@ -3,7 +3,7 @@ import type { StateCreator } from "zustand/vanilla";
 
 import * as accountsApi from "~/api/accounts";
 import { createApiClient } from "~/api/client";
-import { announceDataRemoval, clearAccountCache, clearOutbox } from "~/sync/accountData";
+import { clearAccountData } from "~/sync/accountData";
 import { startSyncEngine } from "~/sync/engine";
 import { systemRuntime, type SyncRuntime, type SyncServices } from "~/sync/runtime";
 import { createSerialQueue } from "~/sync/serialQueue";
@@ -56,8 +56,6 @@ export const createSessionState: StateCreator<SessionState> = (set, get) => {
       token,
       userId: user.id,
       onUnauthorized: () => void runTransition(() => expireSession(engine)),
-      onProductionRemoved: (productionId) =>
-        announceDataRemoval({ services, userId: user.id, productionId }),
     });
     set({ status: "signedIn", user, engine, isExpired: false, lastUser: user });
     // The app works without push messages.
@@ -77,7 +75,7 @@ export const createSessionState: StateCreator<SessionState> = (set, get) => {
   }
 
   /** Ends the session, expired or not, and clears its cached data. */
-  async function clearSession(): Promise<void> {
+  async function clearSession({ isAccountDeleted = false } = {}): Promise<void> {
     const { engine, lastUser } = get();
     if (!lastUser) {
       return;
@@ -85,7 +83,7 @@ export const createSessionState: StateCreator<SessionState> = (set, get) => {
     await services.secureStore.removeItem(getTokenKey(lastUser.id));
     set(SIGNED_OUT);
     await engine?.stop();
-    await clearAccountCache(services, lastUser.id);
+    await clearAccountData({ services, userId: lastUser.id, isAccountDeleted });
     await services.keyValueStore.removeItem(USER_KEY);
   }
 
@@ -149,15 +147,10 @@ export const createSessionState: StateCreator<SessionState> = (set, get) => {
       }),
 
     async deleteAccount(password) {
-      const { user, engine } = get();
+      const { engine } = get();
       // This client outlives the engine, which a poll's 401 stops as soon as the account is gone.
       await accountsApi.deleteAccount(createClient(engine?.authorizationHeaders), { password });
-      await runTransition(async () => {
-        await clearSession();
-        if (user) {
-          await clearOutbox(services, user.id);
-        }
-      });
+      await runTransition(() => clearSession({ isAccountDeleted: true }));
     },
   };
 };

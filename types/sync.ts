@@ -10,7 +10,7 @@ import type {
   Warehouse,
 } from "~/types/entities";
 
-/** A JPEG in the file store. Once queued, the file belongs to the outbox, which deletes it. */
+/** A JPEG or WebP in the file store. Once queued, the file belongs to the outbox, which deletes it. */
 export interface LocalPhoto {
   id: string;
   fileName: string;

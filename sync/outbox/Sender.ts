@@ -12,6 +12,7 @@ import { isPermanentFailure, refuseEntry } from "~/sync/outbox/refusals";
 import { getRetryDelayMs, selectNextUploads, selectNextWrites } from "~/sync/outbox/schedule";
 import { sendPhoto } from "~/sync/outbox/sendPhoto";
 import { sendWrite } from "~/sync/outbox/sendWrite";
+import { requeueAfterRestore } from "~/sync/outbox/settlement";
 import type { Poller } from "~/sync/Poller";
 import type { CancelTimer } from "~/sync/runtime";
 
@@ -19,6 +20,8 @@ interface Attempt {
   entry: OutboxEntry;
   controller: AbortController;
   completion: Promise<void>;
+  /** Set if a restore from a backup was detected meanwhile, which makes a refusal unreliable. */
+  isOutdated?: boolean;
 }
 
 /** Sends the outbox: one JSON write at a time per production, and photo uploads beside them. */
@@ -74,6 +77,15 @@ export class Sender {
     const idleEntries = entries.filter((entry) => isWaiting(entry) && !this.attempts.has(entry.id));
     await this.context.outbox.update(idleEntries, NEW_DELIVERY);
     this.resume();
+  }
+
+  /** Sends the production's entries again, in order, to a server that was restored from a backup. */
+  async resendAfterRestore(productionId: string): Promise<void> {
+    this.attempts.forEach((attempt) => {
+      attempt.isOutdated ||= attempt.entry.productionId === productionId;
+    });
+    await requeueAfterRestore(this.context, productionId);
+    this.dispatch();
   }
 
   /** Resolves when the production has no waiting entry, and rejects if one cannot be sent now. */
@@ -151,9 +163,7 @@ export class Sender {
       return;
     }
 
-    // After a restore from a backup, a capture has to create its prop again.
-    const isRestarted = isReadyToUpload(sentEntry) && !isReadyToUpload(entry);
-    if (isPermanentFailure(error) && !isRestarted) {
+    if (isPermanentFailure(error) && !this.attempts.get(entry.id)?.isOutdated) {
       await refuseEntry(this.context, entry, errorCode);
     } else if (isApiReachable && !isCancelled) {
       await this.countFailedAttempt(entry, errorCode);

@@ -1,4 +1,4 @@
-import { getSyncEngine } from "~/hooks/useSessionStore";
+import { getSyncEngine, useSessionStore } from "~/hooks/useSessionStore";
 import { NO_CAPTURE_DETAILS } from "~/tests/factories";
 import {
   BULK_EDIT_ROUTE,
@@ -29,6 +29,19 @@ it("names the prop and the reason of a refusal", async () => {
   ]);
 });
 
+it("delivers a refusal that arrives before any screen has subscribed", async () => {
+  const { api, services, lamp, edit } = await createEngineFixture();
+  await edit(lamp.id, { status: "returned" });
+  api.respond(EDIT_ROUTE, replyWithError(403, "forbidden"));
+  await useSessionStore.getState().restore(services, api.runtime);
+  await flushPromises();
+  const listener = jest.fn();
+
+  getSyncEngine().subscribeToNotices(listener);
+
+  expect(listener.mock.calls).toMatchObject([[{ type: "refused", errorCode: "forbidden" }]]);
+});
+
 it("drops an edit of a deleted prop without a notice", async () => {
   const { api, lamp, edit, notices, getWaitingChanges } = await createEngineFixture();
   api.respond(EDIT_ROUTE, replyWithError(404, "deleted"));
@@ -38,19 +51,22 @@ it("drops an edit of a deleted prop without a notice", async () => {
   expect([...notices, ...getWaitingChanges()]).toEqual([]);
 });
 
-it("reports the props that a bulk edit could not change", async () => {
-  const { api, productionId, lamp, clock, notices } = await createEngineFixture();
-  const skipped = [
-    { propId: lamp.id, code: "deleted" },
-    { propId: clock.id, code: "invalid_transition" },
-  ];
-  api.respond(BULK_EDIT_ROUTE, replyWithJson({ skipped, superseded: [] }));
+it.each(["invalid_transition", "not_found"])(
+  "reports the props that a bulk edit skipped as %s",
+  async (code) => {
+    const { api, productionId, lamp, clock, notices } = await createEngineFixture();
+    const skipped = [
+      { propId: lamp.id, code: "deleted" },
+      { propId: clock.id, code },
+    ];
+    api.respond(BULK_EDIT_ROUTE, replyWithJson({ skipped, superseded: [] }));
 
-  await getSyncEngine().editProps(productionId, [lamp.id, clock.id], { status: "missing" });
-  await flushPromises();
+    await getSyncEngine().editProps(productionId, [lamp.id, clock.id], { status: "missing" });
+    await flushPromises();
 
-  expect(notices).toMatchObject([{ type: "refused", subject: { name: "Clock", count: 1 } }]);
-});
+    expect(notices).toMatchObject([{ type: "refused", subject: { name: "Clock", count: 1 } }]);
+  },
+);
 
 it.each([
   ["deleted", replyWithError(404, "deleted")],
@@ -128,6 +144,12 @@ describe("when the membership ends", () => {
     const { lamp } = await loseMembership();
 
     expect(await getSyncEngine().findProductionOfProp(lamp.id)).toBeNull();
+  });
+
+  it("clears the cached photos", async () => {
+    const { services } = await loseMembership();
+
+    expect(services.imageCache.clear).toHaveBeenCalled();
   });
 
   it("keeps only the unsent photo", async () => {

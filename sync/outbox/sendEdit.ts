@@ -26,6 +26,21 @@ async function requestEdit({ client }: SyncContext, entry: EditEntry): Promise<E
   return { skipped: [], superseded: fields.length > 0 ? [{ propId, fields }] : [] };
 }
 
+/** Gives one notice per error code, and none for deleted props. */
+async function reportSkipped(
+  context: SyncContext,
+  entry: EditEntry,
+  skipped: EditOutcome["skipped"],
+): Promise<void> {
+  const errorCodes = new Set(skipped.map(({ code }) => code).filter((code) => code !== "deleted"));
+  for (const errorCode of errorCodes) {
+    const { propsById } = (await context.replicas.load(entry.productionId)).propIndex;
+    const propIds = skipped.filter(({ code }) => code === errorCode).map(({ propId }) => propId);
+    const subject = describeProps(propsById, propIds);
+    context.notify({ type: "refused", kind: "editProps", subject, errorCode });
+  }
+}
+
 /** Stays silent about a field to which the newer edit gave the same value. */
 async function reportSuperseded(
   context: SyncContext,
@@ -58,19 +73,7 @@ export async function sendEdit(
 ): Promise<void> {
   const { skipped, superseded } = await requestEdit(context, entry);
 
-  const refusedIds = skipped
-    .filter(({ code }) => code === "invalid_transition")
-    .map(({ propId }) => propId);
-  if (refusedIds.length > 0) {
-    const { propsById } = (await context.replicas.load(entry.productionId)).propIndex;
-    const subject = describeProps(propsById, refusedIds);
-    context.notify({
-      type: "refused",
-      kind: "editProps",
-      subject,
-      errorCode: "invalid_transition",
-    });
-  }
+  await reportSkipped(context, entry, skipped);
   if (superseded.length > 0) {
     await poller.poll(entry.productionId);
     await reportSuperseded(context, entry, superseded);
