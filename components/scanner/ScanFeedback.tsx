@@ -19,15 +19,11 @@ export function ScanFeedback({ mode, result, onReturn }: ScanFeedbackProps): Rea
   const { t } = useTranslation();
   const productions = useProductions();
 
-  switch (result?.type) {
-    case undefined:
-      return (
-        <ScanNotice
-          icon="qrcode-scan"
-          title={t("scanner.hintTitle")}
-          message={t(`scanner.hints.${mode}`)}
-        />
-      );
+  if (result === null) {
+    const message = t(`scanner.hints.${mode}`);
+    return <ScanNotice icon="qrcode-scan" title={t("scanner.hintTitle")} message={message} />;
+  }
+  switch (result.type) {
     case "unknownCode":
     case "unknownLabel":
       return (
