@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { TextInput, View, type TextInputInstance, type TextInputProps } from "react-native";
 
 import { ErrorText } from "~/components/common/ErrorText";
 import { Icon } from "~/components/common/Icon";
@@ -18,7 +18,7 @@ export interface TextFieldProps extends TextInputProps {
   icon?: IconName;
   errorMessage?: string | null;
   helpText?: string;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInputInstance>;
 }
 
 export function TextField({
