@@ -111,6 +111,7 @@ it("R8 counts props of every status in the confirmation", async () => {
 
 it("R8 sends the count that the confirmation first showed", async () => {
   const { api, receiveChanges } = await renderEditForm({ props: [buildProp({ warehouseId })] });
+  api.respond(DELETE_ROUTE, replyWithError(409, "prop_count_changed"));
   await pressByRole("button", /Delete warehouse/);
   await receiveChanges({ props: [buildProp({ warehouseId })] });
 

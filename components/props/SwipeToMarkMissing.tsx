@@ -72,8 +72,10 @@ export function SwipeToMarkMissing({
   return (
     <View style={styles.container}>
       {isSwiped && <MarkMissingButton onPress={() => changeStatus(propId, "missing")} />}
-      <GestureDetector gesture={panGesture} touchAction="pan-y">
-        <Animated.View style={slideStyle}>{children}</Animated.View>
+      <GestureDetector gesture={panGesture}>
+        <Animated.View testID="swipe-row" style={slideStyle}>
+          {children}
+        </Animated.View>
       </GestureDetector>
     </View>
   );

@@ -17,10 +17,19 @@
       #root {
         display: flex;
       }
+      /* On a phone a covered screen keeps its layout. Without one, a list mounts dozens of rows. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
       /* A phone draws no focus outline around a text field. */
       input,
       textarea {
         outline: none;
+      }
+      /* Gesture Handler sets touch-action to none, which would stop a list from scrolling. */
+      [data-testid="swipe-row"] {
+        touch-action: pan-y !important;
       }
     </style>
   </head>
