@@ -14,7 +14,10 @@ import {
   saveDraftPhotos,
 } from "~/hooks/draftPhotos";
 import { findDraft } from "~/hooks/useDraftStore";
+import { useSessionStore } from "~/hooks/useSessionStore";
+import { NO_CAPTURE_DETAILS } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
+import { openTestProduction } from "~/tests/openTestProduction";
 
 const key = { userId: "user", productionId: "production", propId: null };
 const getDraft = () => findDraft(key)!;
@@ -147,4 +150,34 @@ it("deletes the files of a discarded draft", async () => {
   await discardDraft(services, key);
 
   expect(await services.files.exists(photos[0]!.fileName)).toBe(false);
+});
+
+describe("when the session ends", () => {
+  async function createSignedInDraft() {
+    const services = createFakeServices();
+    const { api, engine, user, productionId } = await openTestProduction(services);
+    const key = { userId: user.id, productionId, propId: null };
+    await importDraftPhotos(services, key, buildFiles(1));
+    return { services, api, engine, key, photo: findDraft(key)!.photos[0]! };
+  }
+
+  it("keeps the photos of an interrupted save and reports no full storage", async () => {
+    const { services, engine, key, photo } = await createSignedInDraft();
+    await useSessionStore.getState().signOut();
+
+    await saveDraftPhotos(services, key, (capture) =>
+      engine.createCaptures(key.productionId, [capture], NO_CAPTURE_DETAILS),
+    );
+
+    expect(findDraft(key)).toMatchObject({ photos: [photo], isStorageFull: false });
+  });
+
+  it("deletes the photos of a deleted account", async () => {
+    const { services, api, photo } = await createSignedInDraft();
+    api.respond(/^POST \/me\/delete$/, { status: 204, body: "" });
+
+    await useSessionStore.getState().deleteAccount("password");
+
+    expect(await services.files.exists(photo.fileName)).toBe(false);
+  });
 });

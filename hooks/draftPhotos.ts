@@ -1,6 +1,8 @@
 import { MAX_BATCH_PHOTO_COUNT } from "~/constants/limits";
-import { findDraft, removeDraft, updateDraft } from "~/hooks/useDraftStore";
+import { findDraft, removeDraft, updateDraft, useDraftStore } from "~/hooks/useDraftStore";
+import { subscribeToDataRemoval } from "~/hooks/useSessionStore";
 import type { Services, SharedFile } from "~/services/types";
+import { OutboxClosedError } from "~/sync/outbox/Outbox";
 import type { DraftKey, DraftPhoto } from "~/types/capture";
 import type { Capture } from "~/types/sync";
 import { compressPhoto, isReadablePhoto, UnreadablePhotoError } from "~/utils/photoCompression";
@@ -68,10 +70,13 @@ export async function removeDraftPhoto(
   await services.files.delete(photo.fileName);
 }
 
-export async function discardDraft(services: Services, key: DraftKey): Promise<void> {
+export async function discardDraft(
+  { files }: Pick<Services, "files">,
+  key: DraftKey,
+): Promise<void> {
   const photos = findDraft(key)?.photos ?? [];
   await removeDraft(key);
-  await Promise.all(photos.map((photo) => services.files.delete(photo.fileName)));
+  await Promise.all(photos.map((photo) => files.delete(photo.fileName)));
 }
 
 /** Hands a compressed copy of `photo` to the outbox, and returns a URI that previews it. */
@@ -109,8 +114,10 @@ export async function saveDraftPhotos(
     try {
       previewUris.push(await queuePhoto(services, photo, batch.length > 1, queueCapture));
     } catch (error) {
-      isStorageFull = !(error instanceof UnreadablePhotoError);
-      if (isStorageFull) break;
+      if (!(error instanceof UnreadablePhotoError)) {
+        isStorageFull = !(error instanceof OutboxClosedError);
+        break;
+      }
       await updateDraft(key, ({ photos }) => ({
         photos: photos.map((other) => (other === photo ? { ...photo, isUnreadable: true } : other)),
       }));
@@ -121,3 +128,10 @@ export async function saveDraftPhotos(
   await updateDraft(key, () => ({ saveProgress: null, skippedCount: 0, isStorageFull }));
   return previewUris;
 }
+
+// Drafts outlast a sign-out and the loss of their production, but not their account.
+subscribeToDataRemoval(async ({ services, userId, isAccountDeleted }) => {
+  if (!isAccountDeleted) return;
+  const drafts = useDraftStore.getState().drafts.filter(({ key }) => key.userId === userId);
+  await Promise.all(drafts.map(({ key }) => discardDraft(services, key)));
+});

@@ -7,6 +7,9 @@ import { parseStoredJson, tryWriteJson } from "~/sync/storedJson";
 
 const FORMAT_VERSION = 1;
 
+/** The session ended while an action was running. */
+export class OutboxClosedError extends Error {}
+
 interface StoredEntry {
   version: number;
   entry: OutboxEntry;
@@ -54,7 +57,7 @@ export class Outbox {
   put(entries: OutboxEntry[]): Promise<void> {
     return this.enqueue(async () => {
       if (this.isClosed) {
-        throw new Error(`The outbox of userId=${this.options.userId} is closed`);
+        throw new OutboxClosedError(`The outbox of userId=${this.options.userId} is closed`);
       }
       const storedEntries: OutboxEntry[] = [];
       try {
