@@ -1,7 +1,7 @@
 import { useSyncState } from "~/hooks/useSyncState";
 import type { WaitingChange } from "~/types/sync";
 
-/** Returns the changes of every production, oldest first, including rejected photos. */
+/** Returns the changes of every production, oldest first, including rejected ones. */
 export function useWaitingChanges(): WaitingChange[] {
   return useSyncState((state) => state.waitingChanges);
 }
@@ -22,8 +22,12 @@ export function useFailedCount(): number {
   return useChangeCount(({ state }) => state === "failed");
 }
 
-export function useRejectedCount(): number {
-  return useChangeCount(({ state }) => state === "rejected");
+export function useRejectedPhotoCount(): number {
+  return useChangeCount(({ state, photo }) => state === "rejected" && photo !== null);
+}
+
+export function useRejectedNoteCount(): number {
+  return useChangeCount(({ state, photo }) => state === "rejected" && photo === null);
 }
 
 /** Returns the sent fraction, from 0 to 1, while the change's photo is uploading. */

@@ -5,7 +5,7 @@ import { withdrawEntries } from "~/sync/outbox/refusals";
 import type { ThumbnailPrefetcher } from "~/sync/ThumbnailPrefetcher";
 import type { ViewPublisher } from "~/sync/view/ViewPublisher";
 
-/** Drops the data of a production that the account can no longer read, except unsent photos. */
+/** Drops the data of a production that the account can no longer read, except unsent photos and notes. */
 export class ProductionRemover {
   private readonly leavingIds = new Set<string>();
 

@@ -85,7 +85,7 @@ export interface WaitingChange {
   /** The new values of an `editProps` change (of its first prop, if they differ). */
   changes: PropChanges | null;
   photo: Photo | null;
-  /** `rejected` is a photo that the server refused; it is kept until saved elsewhere or discarded. */
+  /** `rejected` is a photo or note that the server refused; it is kept until the user acts on it. */
   state: "queued" | "uploading" | "failed" | "rejected";
   attemptCount: number;
   /** The API's error code, or `timeout`, `unreachable`, `file_missing` or `membership_ended`. */
@@ -104,7 +104,7 @@ export interface SyncState {
   /** Null until the list has been stored or fetched once. */
   productions: Production[] | null;
   openProduction: ProductionView | null;
-  /** The unacknowledged changes and rejected photos of every production, oldest first. */
+  /** The unacknowledged and rejected changes of every production, oldest first. */
   waitingChanges: WaitingChange[];
   /** The sent fraction of each running upload, by change id. */
   uploadProgress: Readonly<Record<string, number>>;

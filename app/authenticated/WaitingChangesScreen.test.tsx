@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
 import { useKeepAwake } from "expo-keep-awake";
 
 import { WaitingChangesScreen } from "~/app/authenticated/WaitingChangesScreen";
@@ -6,6 +7,7 @@ import { openOutbox } from "~/tests/capture/openOutbox";
 import { renderScreen } from "~/tests/renderScreen";
 import { UPLOAD_ROUTE } from "~/tests/sync/StubApi";
 
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 
 let outbox: Awaited<ReturnType<typeof openOutbox>>;
@@ -109,4 +111,22 @@ it("saves rejected photos to another warehouse", async () => {
   await screen.findByText("2 props added to Stage B.");
   const { warehouseCounts } = outbox.engine.store.getState().openProduction!;
   expect(warehouseCounts.get(outbox.warehouse.id)?.pulled).toBe(2);
+});
+
+it("copies the text of a rejected note", async () => {
+  await outbox.queueRejectedNote("Shade is torn");
+  await renderList();
+
+  await pressButton("Copy text");
+
+  expect(setStringAsync).toHaveBeenCalledWith("Shade is torn");
+});
+
+it("does not offer to save rejected notes as props", async () => {
+  await outbox.queueRejectedNote("Shade is torn");
+  await outbox.queueRejectedNote("Bulb is missing");
+
+  await renderList();
+
+  expect(screen.queryByRole("button", { name: /elsewhere/ })).toBeNull();
 });

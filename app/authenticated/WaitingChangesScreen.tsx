@@ -53,7 +53,8 @@ export function WaitingChangesScreen(): ReactElement {
   const isUploading = isOnline && activeChanges.length > 0;
   const canRetry = changes.some(({ state }) => state !== "rejected");
   const rejectedPhotos = changes.filter(
-    ({ state, errorCode }) => state === "rejected" && errorCode !== "file_missing",
+    ({ state, photo, errorCode }) =>
+      state === "rejected" && photo !== null && errorCode !== "file_missing",
   );
   const hasFooter = canRetry || rejectedPhotos.length > 1;
   const spansProductions = new Set(changes.map((change) => change.productionId)).size > 1;

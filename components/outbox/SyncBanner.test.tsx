@@ -76,3 +76,11 @@ it("reports a rejected photo", async () => {
 
   expect(screen.getByText("1 photo was not saved")).toBeOnTheScreen();
 });
+
+it("reports a rejected note", async () => {
+  const { queueRejectedNote } = await renderBanner();
+
+  await queueRejectedNote("Shade is torn");
+
+  expect(screen.getByText("1 note was not saved")).toBeOnTheScreen();
+});

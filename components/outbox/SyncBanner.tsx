@@ -12,7 +12,8 @@ import { useAppTheme } from "~/hooks/useAppTheme";
 import {
   useFailedCount,
   useIsOnline,
-  useRejectedCount,
+  useRejectedNoteCount,
+  useRejectedPhotoCount,
   useWaitingCount,
 } from "~/hooks/useWaitingChanges";
 import type { IconName } from "~/types/icons";
@@ -40,24 +41,30 @@ function useSustainedFlag(isActive: boolean, delayMs: number): boolean {
   return isActive && hasElapsed;
 }
 
+function createErrorContent(message: string): BannerContent {
+  return { icon: "alert-circle-outline", message, isError: true };
+}
+
 function useBannerContent(): BannerContent | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const count = useWaitingCount();
   const failedCount = useFailedCount();
-  const rejectedCount = useRejectedCount();
+  const rejectedPhotoCount = useRejectedPhotoCount();
+  const rejectedNoteCount = useRejectedNoteCount();
   const isUploading = useSustainedFlag(count > 0, UPLOADING_DELAY_MS);
 
   if (!isOnline && count > 0) {
     return { icon: "cloud-off-outline", message: t("outbox.banner.offlineWaiting", { count }) };
   }
   if (failedCount > 0) {
-    const message = t("outbox.banner.failed", { count: failedCount });
-    return { icon: "alert-circle-outline", message, isError: true };
+    return createErrorContent(t("outbox.banner.failed", { count: failedCount }));
   }
-  if (rejectedCount > 0) {
-    const message = t("outbox.banner.rejected", { count: rejectedCount });
-    return { icon: "alert-circle-outline", message, isError: true };
+  if (rejectedPhotoCount > 0) {
+    return createErrorContent(t("outbox.banner.rejectedPhotos", { count: rejectedPhotoCount }));
+  }
+  if (rejectedNoteCount > 0) {
+    return createErrorContent(t("outbox.banner.rejectedNotes", { count: rejectedNoteCount }));
   }
   if (!isOnline) return { icon: "cloud-off-outline", message: t("outbox.banner.offline") };
   if (isUploading) {

@@ -1,3 +1,4 @@
+import { setStringAsync } from "expo-clipboard";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -13,7 +14,7 @@ import { radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
 import { getSyncEngine } from "~/hooks/useSessionStore";
-import { showErrorToast } from "~/hooks/useToastStore";
+import { showErrorToast, showToast } from "~/hooks/useToastStore";
 import { useUploadProgress } from "~/hooks/useWaitingChanges";
 import type { IconName } from "~/types/icons";
 import type { ChangeKind, WaitingChange } from "~/types/sync";
@@ -66,11 +67,17 @@ export const WaitingChangeRow = memo(function WaitingChangeRow({
   const hasFile = change.errorCode !== "file_missing";
   const canRetry = hasFile && (state === "retrying" || state === "failed");
   const showsReason = state !== "queued" && state !== "uploading";
+  const rejectedNote = state === "rejected" ? change.changes?.note : undefined;
   const facts = [
     getChangeSummary(change),
     productionName,
     formatDayAndTime(new Date(change.createdAt)).replaceAll(" ", NO_BREAK_SPACE),
   ];
+
+  async function copyNote(note: string): Promise<void> {
+    await setStringAsync(note);
+    showToast({ message: t("propDetail.note.copied") });
+  }
 
   return (
     <View style={styles.row}>
@@ -106,9 +113,23 @@ export const WaitingChangeRow = memo(function WaitingChangeRow({
           />
         </View>
         {showsReason && change.errorCode !== null && (
-          <Text variant="bodySmall" color="error" style={styles.reason}>
+          <Text variant="bodySmall" color="error" style={styles.detail}>
             {getFailureReason(change.errorCode)}
           </Text>
+        )}
+        {rejectedNote && (
+          <>
+            <Text selectable style={styles.detail}>
+              {rejectedNote}
+            </Text>
+            <Button
+              variant="text"
+              icon="content-copy"
+              label={t("propDetail.note.copy")}
+              onPress={() => copyNote(rejectedNote)}
+              style={styles.action}
+            />
+          </>
         )}
         {canRetry && (
           <Button
@@ -120,7 +141,7 @@ export const WaitingChangeRow = memo(function WaitingChangeRow({
             style={styles.action}
           />
         )}
-        {state === "rejected" && hasFile && (
+        {state === "rejected" && change.photo && hasFile && (
           <Button
             variant="text"
             icon="folder-move-outline"
@@ -156,7 +177,7 @@ const useStyles = createThemedStyles((colors) => ({
   texts: { flex: 1, gap: 2 },
   status: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginTop: spacing.xs },
   progress: { flex: 1 },
-  reason: { marginTop: spacing.sm, paddingRight: spacing.md },
+  detail: { marginTop: spacing.sm, paddingRight: spacing.md },
   // Aligns the label with the text above while keeping the full touch area.
   action: { alignSelf: "flex-start", marginLeft: -spacing.md, marginBottom: -spacing.sm },
 }));

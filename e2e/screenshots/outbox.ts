@@ -54,3 +54,34 @@ test("waiting changes", async ({ server, crew, production, openPhone, capture, f
   await tap(t("common.back"));
   await capture("banner-rejected");
 });
+
+test("rejected note", async ({ crew, production, openPhone, capture, formatName, t }) => {
+  const warehouse = await crew.admin.createWarehouse(production.id, { name: "Stage B" });
+  const prop = await createProp(crew.admin, production.id, {
+    name: formatName("Mantel clock", 80),
+    warehouseId: warehouse.id,
+  });
+  const phone = await openPhone({ account: crew.member });
+  const { page } = phone;
+  await page.getByRole("button", { name: production.name }).click();
+  await page.getByRole("button", { name: warehouse.name }).click();
+  await page.getByRole("button", { name: prop.name }).click();
+
+  await phone.setOffline(true);
+  await page.getByRole("button", { name: t("propDetail.note.add") }).click();
+  await page
+    .getByRole("textbox")
+    .fill("The glass is cracked at the hinge. The key is taped to the back.");
+  await getButton(page, t("propDetail.note.save")).click();
+  await getButton(page, t("common.back")).last().click();
+  await crew.admin.request("POST", "/props/bulk-delete", {
+    productionId: production.id,
+    propIds: [prop.id],
+  });
+  await phone.setOffline(false);
+  await getButton(page, t("outbox.banner.rejectedNotes", { count: 1 }))
+    .last()
+    .click();
+  await getButton(page, t("propDetail.note.copy")).waitFor();
+  await capture("rejected-note");
+});

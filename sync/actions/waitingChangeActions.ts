@@ -41,7 +41,8 @@ export function createWaitingChangeActions(
     }
     await outbox.remove(
       getEntriesOfProp(propId).filter(
-        (entry) => entry.kind === "editProps" && entry.subject.count === 1,
+        ({ kind, subject, state }) =>
+          kind === "editProps" && subject.count === 1 && state !== "rejected",
       ),
     );
     await queue.add(productionId, () => [{ change: { kind: "deleteEmptyProp", propId }, subject }]);

@@ -51,6 +51,13 @@ export function isPhotoEntry(entry: OutboxEntry): entry is PhotoEntry {
   return entry.kind === "capture" || entry.kind === "addPhoto";
 }
 
+/** True for a photo or a note, which the user could not recreate if the entry were dropped. */
+export function hasUserContent(entry: OutboxEntry): boolean {
+  return entry.kind === "editProps"
+    ? entry.edits.some(({ changes }) => changes.note)
+    : isPhotoEntry(entry);
+}
+
 /** True while the server has neither acknowledged nor refused the entry. */
 export function isWaiting({ state }: OutboxEntry): boolean {
   return state !== "acknowledged" && state !== "rejected";

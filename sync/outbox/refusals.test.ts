@@ -51,6 +51,22 @@ it("drops an edit of a deleted prop without a notice", async () => {
   expect([...notices, ...getWaitingChanges()]).toEqual([]);
 });
 
+it.each([
+  [404, "deleted"],
+  [404, "not_found"],
+  [422, "invalid_input"],
+])("keeps the text of a note that is refused with %i %s", async (status, errorCode) => {
+  const { api, lamp, edit, restart, getWaitingChanges } = await createEngineFixture();
+  api.respond(EDIT_ROUTE, replyWithError(status, errorCode));
+
+  await edit(lamp.id, { note: "Shade is torn" });
+  await restart();
+
+  expect(getWaitingChanges()).toMatchObject([
+    { state: "rejected", errorCode, changes: { note: "Shade is torn" } },
+  ]);
+});
+
 it.each(["invalid_transition", "not_found"])(
   "reports the props that a bulk edit skipped as %s",
   async (code) => {
@@ -157,6 +173,17 @@ describe("when the membership ends", () => {
 
     expect(getWaitingChanges()).toMatchObject([
       { kind: "capture", state: "rejected", errorCode: "membership_ended" },
+    ]);
+  });
+
+  it("keeps the text of an unsent note", async () => {
+    const { api, lamp, edit, getWaitingChanges } = await createEngineFixture();
+    api.respond(/./, replyWithError(403, "not_member"));
+
+    await edit(lamp.id, { note: "Shade is torn" });
+
+    expect(getWaitingChanges()).toMatchObject([
+      { state: "rejected", errorCode: "membership_ended", changes: { note: "Shade is torn" } },
     ]);
   });
 

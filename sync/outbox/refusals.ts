@@ -1,6 +1,6 @@
 import { ApiError, LocalError } from "~/api/errors";
 import type { SyncContext } from "~/sync/context";
-import { getChangeKind, isPhotoEntry, type OutboxEntry } from "~/sync/outbox/entries";
+import { getChangeKind, hasUserContent, type OutboxEntry } from "~/sync/outbox/entries";
 
 /** True if sending the same request again cannot succeed. A 401 ends the session instead. */
 export function isPermanentFailure(error: unknown): boolean {
@@ -11,15 +11,15 @@ export function isPermanentFailure(error: unknown): boolean {
   return error instanceof LocalError;
 }
 
-/** Takes entries out of the queue, which undoes them. Photos stay listed, with their files. */
+/** Takes entries out of the queue, which undoes them. Photos and notes stay listed. */
 export async function withdrawEntries(
   { outbox }: SyncContext,
   entries: OutboxEntry[],
   errorCode: string,
 ): Promise<void> {
   await Promise.all([
-    outbox.update(entries.filter(isPhotoEntry), { state: "rejected", errorCode }),
-    outbox.remove(entries.filter((entry) => !isPhotoEntry(entry))),
+    outbox.update(entries.filter(hasUserContent), { state: "rejected", errorCode }),
+    outbox.remove(entries.filter((entry) => !hasUserContent(entry))),
   ]);
 }
 

@@ -9,7 +9,7 @@ import { replyWithError, replyWithJson, UPLOAD_ROUTE } from "~/tests/sync/StubAp
 /** Covers the first five attempts of the retry schedule. */
 const RETRY_DURATION_MS = 120_000;
 
-/** Opens a production that has one prop, with functions that put photos into its outbox. */
+/** Opens a production that has one prop, with functions that put changes into its outbox. */
 export async function openOutbox() {
   const services = createFakeServices();
   const prop = buildProp({ name: "Lamp" });
@@ -42,5 +42,22 @@ export async function openOutbox() {
     restoreUploads();
   }
 
-  return { ...opened, services, prop, warehouse, queuePhoto, queueFailedPhoto, queueRejectedPhoto };
+  async function queueRejectedNote(note: string) {
+    api.respond(/^PATCH \/props/, replyWithError(404, "deleted"));
+    await act(async () => {
+      await engine.editProp(productionId, prop.id, { note });
+      await flushPromises();
+    });
+  }
+
+  return {
+    ...opened,
+    services,
+    prop,
+    warehouse,
+    queuePhoto,
+    queueFailedPhoto,
+    queueRejectedPhoto,
+    queueRejectedNote,
+  };
 }

@@ -44,7 +44,10 @@ async function checkHistory({ model, admin }: Simulation, propId: string): Promi
 
   for (const { text, phone } of model.notes.filter((note) => note.propId === propId)) {
     const eventCount = events.filter(({ to }) => to === text).length;
-    const mayBeDropped = model.removedPhones.has(phone) || model.abandonedPropIds.has(propId);
+    const isRejected =
+      model.removedPhones.has(phone) &&
+      phone.state.waitingChanges.some(({ changes }) => changes?.note === text);
+    const mayBeDropped = isRejected || model.abandonedPropIds.has(propId);
     assert.ok(
       eventCount === 1 || (eventCount === 0 && mayBeDropped),
       `A note on prop ${propId} was applied ${eventCount} times`,

@@ -109,7 +109,9 @@ export async function runUserAction(
       }
       return;
     case "saveRejectedPhoto":
-      for (const change of waitingChanges.filter(({ state }) => state === "rejected")) {
+      for (const change of waitingChanges.filter(
+        ({ state, photo }) => photo && state === "rejected",
+      )) {
         model.forgetPhoto(change);
         await engine.saveRejectedPhoto(change.id, view.id, details);
         const { id, propId, localFileName, width, height } = phone.state.waitingChanges.find(
