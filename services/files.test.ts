@@ -1,4 +1,4 @@
-import { File, Paths, UploadType } from "expo-file-system";
+import { Directory, File, Paths, UploadType } from "expo-file-system";
 
 import { files } from "~/services/files";
 
@@ -48,6 +48,32 @@ it("rejects when the source is missing", async () => {
   const persisting = files.persist(new File(Paths.cache, "absent.jpg").uri, "absent.jpg");
 
   await expect(persisting).rejects.toThrow();
+});
+
+it("rejects an empty source, which a full disk leaves behind", async () => {
+  const source = await createCachedFile("");
+
+  await expect(files.persist(source.uri, "empty.jpg")).rejects.toThrow("is empty");
+});
+
+it("keeps a source that previews still show", async () => {
+  const source = await createCachedFile("photo");
+
+  await files.persist(source.uri, "previewed.jpg");
+
+  expect(source.exists).toBe(true);
+});
+
+it("deletes the share extension's copy of a persisted file", async () => {
+  const container = new Directory(Paths.cache, "app-group");
+  container.create();
+  jest.spyOn(Paths, "appleSharedContainers", "get").mockReturnValue({ group: container });
+  const source = new File(container, "shared.jpg");
+  await source.write("photo");
+
+  await files.persist(source.uri, "shared.jpg");
+
+  expect(source.exists).toBe(false);
 });
 
 it("deletes a file", async () => {

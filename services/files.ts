@@ -30,9 +30,25 @@ async function writeAtomically(
   }
 }
 
+/** The iOS share extension copies into the app group's container, which the system never purges. */
+function isInSharedContainer(file: File): boolean {
+  return Object.values(Paths.appleSharedContainers).some(({ uri }) => file.uri.startsWith(uri));
+}
+
 export const files: FileStore = {
-  persist: (sourceUri, name) =>
-    writeAtomically(name, (temporaryFile) => new File(sourceUri).copy(temporaryFile)),
+  persist: async (sourceUri, name) => {
+    const source = new File(sourceUri);
+    await writeAtomically(name, async (temporaryFile) => {
+      await source.copy(temporaryFile);
+      // On Android, the image manipulator ignores a failed write and returns the empty file.
+      if (temporaryFile.size === 0) {
+        throw new Error(`The file at sourceUri=${sourceUri} is empty`);
+      }
+    });
+    if (isInSharedContainer(source)) {
+      deleteIfPresent(source);
+    }
+  },
 
   getUri: (name) => getFile(name).uri,
 

@@ -2,7 +2,19 @@ import { Image } from "expo-image";
 
 import { imageCache } from "~/services/imageCache";
 
+afterEach(() => jest.restoreAllMocks());
+
+it("does not download an image that is already on disk", async () => {
+  jest.spyOn(Image, "getCachePathAsync").mockResolvedValue("/cache/1");
+  const prefetch = jest.spyOn(Image, "prefetch");
+
+  await imageCache.prefetch("https://api.example.com/photos/1", {});
+
+  expect(prefetch).not.toHaveBeenCalled();
+});
+
 it("prefetches to disk with the authorization header", async () => {
+  jest.spyOn(Image, "getCachePathAsync").mockResolvedValue(null);
   const prefetch = jest.spyOn(Image, "prefetch").mockResolvedValue(true);
   const headers = { Authorization: "Bearer token" };
 

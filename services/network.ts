@@ -2,7 +2,10 @@ import NetInfo from "@react-native-community/netinfo";
 
 import type { NetworkMonitor } from "~/services/types";
 
-/** Reports the phone as online while the API at `apiUrl` answers, with or without internet. */
+/**
+ * Reports the phone as online while the API at `apiUrl` answers. Android also reports a network
+ * without internet as offline, until the next successful request corrects that.
+ */
 export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,

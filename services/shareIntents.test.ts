@@ -63,6 +63,15 @@ it("delivers the share that launched the app", () => {
   expect(listener.mock.calls).toEqual([[[buildFile("/a.jpg"), buildFile("/b.jpg")]]]);
 });
 
+it("delivers a valid URI for a file name with reserved characters", () => {
+  const encodedPath = "/Prop%20%231%20100%25.jpg";
+  storeShare(Platform.OS === "ios" ? encodedPath : "/Prop #1 100%.jpg");
+
+  shareIntents.subscribe(listener);
+
+  expect(listener).toHaveBeenCalledWith([buildFile(encodedPath)]);
+});
+
 it("delivers two shares in a row while the app runs", () => {
   shareIntents.subscribe(listener);
 

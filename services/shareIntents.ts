@@ -30,6 +30,13 @@ function watchAndroidShares(requestShare: (url: string) => void): { remove(): vo
   });
 }
 
+/** On Android, the module prefixes the raw path with `file://`, so a "#" or "%" would break it. */
+function toFileUri(path: string): string {
+  return Platform.OS === "android" && path.startsWith("file://")
+    ? path.replace(/[%#? ]/g, (character) => encodeURIComponent(character))
+    : path;
+}
+
 export const shareIntents: ShareIntentReceiver = {
   subscribe: (listener) => {
     const nativeModule = ShareIntentModule;
@@ -42,7 +49,7 @@ export const shareIntents: ShareIntentReceiver = {
       nativeModule.addListener("onChange", ({ value }) => {
         const sharedFiles = parseShareIntent(value, {}).files ?? [];
         void nativeModule.clearShareIntent(getShareExtensionKey());
-        listener(sharedFiles.map(({ path, mimeType }) => ({ uri: path, mimeType })));
+        listener(sharedFiles.map(({ path, mimeType }) => ({ uri: toFileUri(path), mimeType })));
       }),
       nativeModule.addListener("onError", () => listener([])),
       watchShares((url) => nativeModule.getShareIntent(url)),

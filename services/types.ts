@@ -39,7 +39,7 @@ export interface DatabaseStore {
 }
 
 export interface UploadRequest {
-  /** The stored JPEG file, sent as the multipart field `file`. */
+  /** The stored image file, sent as the multipart field `file`. */
   name: string;
   url: string;
   headers: HttpHeaders;
@@ -68,7 +68,10 @@ export interface DownloadRequest {
  * Store names and never URIs: the iOS container path changes when the app is updated.
  */
 export interface FileStore {
-  /** Copies `sourceUri` to `name`, replacing an existing file. Rejects when storage is full. */
+  /**
+   * Copies `sourceUri` to `name`, replacing an existing file, and deletes a source that the iOS
+   * share extension wrote. Rejects when storage is full or the source is empty.
+   */
   persist(sourceUri: string, name: string): Promise<void>;
   /** Returns a URI for expo-image or expo-image-manipulator. */
   getUri(name: string): string;
@@ -105,7 +108,7 @@ export interface Sharing {
 }
 
 export interface SharedFile {
-  /** Points into a purgeable cache. */
+  /** A temporary file, to be copied with `FileStore.persist`. */
   uri: string;
   mimeType: string;
 }
