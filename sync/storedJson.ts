@@ -16,11 +16,14 @@ export async function readStoredJson<Value>(
   return parseStoredJson<Value>(await store.getItem(key));
 }
 
-/** Ignores a failed write. Use it only where the previously stored value is safe to read back. */
+/** Resolves to whether the write succeeded. Use it only where the old value is safe to read back. */
 export async function tryWriteJson(
   store: KeyValueStore,
   key: string,
   value: unknown,
-): Promise<void> {
-  await store.setItem(key, JSON.stringify(value)).catch(() => undefined);
+): Promise<boolean> {
+  return store.setItem(key, JSON.stringify(value)).then(
+    () => true,
+    () => false,
+  );
 }

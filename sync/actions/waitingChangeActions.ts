@@ -52,8 +52,9 @@ export function createWaitingChangeActions(
     const otherPhoto = findOtherPhoto(capture);
     if (otherPhoto && isWaiting(capture) && !capture.isPropCreated) {
       // The prop is still needed, so the capture continues with the other photo.
-      await outbox.update([capture], { photo: otherPhoto.photo });
-      await outbox.remove([otherPhoto]);
+      const isStored = await outbox.update([capture], { photo: otherPhoto.photo });
+      // With storage full, the other entry remains the photo's only record on disk.
+      await outbox.remove(isStored ? [otherPhoto] : []);
       await services.files.delete(capture.photo.fileName);
     } else {
       await outbox.remove([capture]);

@@ -74,23 +74,28 @@ export class Outbox {
     });
   }
 
-  /** Changes the entries in memory at once. Ignores those that were removed meanwhile. */
+  /**
+   * Changes the entries in memory at once, and resolves to whether they also reached the disk.
+   * Ignores those that were removed meanwhile.
+   */
   async update<Entry extends OutboxEntry>(
     entries: Entry[],
     changes: Partial<Entry>,
-  ): Promise<void> {
+  ): Promise<boolean> {
     if (this.isClosed || entries.length === 0) {
-      return;
+      return !this.isClosed;
     }
     const ids = new Set(entries.map(({ id }) => id));
     this.setEntries(
       this.entries.map((entry) => (ids.has(entry.id) ? { ...entry, ...changes } : entry)),
     );
-    await this.enqueue(async () => {
+    return this.enqueue(async () => {
+      const results: boolean[] = [];
       for (const entry of this.entries.filter(({ id }) => ids.has(id))) {
         const stored: StoredEntry = { version: FORMAT_VERSION, entry };
-        await tryWriteJson(this.options.keyValueStore, this.getKey(entry.id), stored);
+        results.push(await tryWriteJson(this.options.keyValueStore, this.getKey(entry.id), stored));
       }
+      return results.every(Boolean);
     });
   }
 

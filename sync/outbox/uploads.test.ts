@@ -199,3 +199,18 @@ describe("discarding a capture", () => {
     expect(await services.files.exists(photo.fileName)).toBe(true);
   });
 });
+
+it("keeps a prop's second photo when its first is discarded with storage full", async () => {
+  const { api, services, productionId, capture, takePhoto, restart, getWaitingChanges } =
+    await createEngineFixture();
+  api.isReachable = false;
+  const { propId } = await capture();
+  const { photo } = await takePhoto();
+  await getSyncEngine().addPhotos(productionId, propId, [photo]);
+  jest.spyOn(services.keyValueStore, "setItem").mockRejectedValue(new Error("Disk full"));
+
+  await getSyncEngine().discardChange(getWaitingChanges()[0]!.id);
+  await restart();
+
+  expect(getWaitingChanges().map((change) => change.photo?.id)).toContain(photo.id);
+});
