@@ -13,6 +13,10 @@ const SMALL_PHONE = {
   viewport: { width: 320, height: 568 },
   safeAreaInsets: { top: 20, bottom: 0 },
 };
+const TABLET = {
+  viewport: { width: 820, height: 1180 },
+  safeAreaInsets: { top: 24, bottom: 20 },
+};
 
 export default defineConfig<ScreenshotOptions>({
   ...baseConfig,
@@ -36,5 +40,7 @@ export default defineConfig<ScreenshotOptions>({
     { name: "light", use: { ...LARGE_PHONE, colorScheme: "light" } },
     { name: "small-german", use: { ...SMALL_PHONE, colorScheme: "dark", locale: "de-DE" } },
     { name: "small-long", use: { ...SMALL_PHONE, colorScheme: "light", hasLongNames: true } },
+    { name: "large-text", use: { ...LARGE_PHONE, colorScheme: "dark", fontScale: 2 } },
+    { name: "tablet", use: { ...TABLET, colorScheme: "light" } },
   ],
 });

@@ -1,16 +1,24 @@
-import type { ReactElement, ReactNode } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MAX_CONTENT_WIDTH, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
+import { registerBottomBar } from "~/hooks/useBottomBarStore";
 
 /** Stacks a screen's main buttons above the home bar. */
 export function BottomBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  useFocusEffect(useCallback(() => registerBottomBar(height), [height]));
+
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
+    <View
+      style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
       <View style={styles.content}>{children}</View>
     </View>
   );

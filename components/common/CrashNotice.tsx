@@ -17,12 +17,13 @@ export function CrashNotice(): ReactElement {
   return (
     <View style={styles.screen}>
       <StatusBar style={dark ? "light" : "dark"} />
-      <ScrollBody footer={<Button label={t("common.crash.restart")} onPress={reloadAppAsync} />}>
+      <ScrollBody>
         <EmptyState
           icon="alert-outline"
           title={t("common.crash.title")}
           message={t("common.crash.message")}
         />
+        <Button label={t("common.crash.restart")} onPress={reloadAppAsync} />
       </ScrollBody>
     </View>
   );

@@ -1,28 +1,35 @@
-import type { ReactElement } from "react";
+import { memo, useDeferredValue, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "~/components/common/Text";
 import { MAX_CONTENT_WIDTH, radius, spacing } from "~/constants/theme";
 import { useAnnouncement } from "~/hooks/useAnnouncement";
+import { useBottomBarStore } from "~/hooks/useBottomBarStore";
 import { useBottomClearance } from "~/hooks/useBottomClearance";
 import { useSheetStore } from "~/hooks/useSheetStore";
-import { hideToast, useToastStore } from "~/hooks/useToastStore";
+import { hideToast, useToastStore, type Toast } from "~/hooks/useToastStore";
 
 const DURATION_MS = 6000;
 
 export function ToastHost(): ReactElement | null {
-  const { toast, toastCount } = useToastStore();
-  const bottom = useBottomClearance();
+  // The change that a toast confirms is painted first.
+  const { toast, toastCount } = useDeferredValue(useToastStore());
+  useAnnouncement(toast?.message);
+  return toast && <ToastBar key={toastCount} toast={toast} />;
+}
+
+const ToastBar = memo(function ToastBar({ toast }: { toast: Toast }): ReactElement {
+  const bottomBarHeight = useBottomBarStore((state) => state.bar?.height ?? 0);
+  const bottom = Math.max(useBottomClearance(), bottomBarHeight + spacing.xs);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { top } = useSafeAreaInsets();
   const hasOpenSheet = useSheetStore((state) => state.openCount > 0);
-  useAnnouncement(toast?.message);
 
-  if (!toast) return null;
   return (
     <Snackbar
-      key={toastCount}
       visible
       role="status"
       duration={DURATION_MS}
@@ -30,7 +37,7 @@ export function ToastHost(): ReactElement | null {
       onDismiss={hideToast}
       wrapperStyle={[
         styles.wrapper,
-        hasOpenSheet ? { top: top + spacing.sm, bottom: "auto" } : { bottom },
+        hasOpenSheet || isKeyboardVisible ? { top: top + spacing.sm, bottom: "auto" } : { bottom },
       ]}
       style={styles.toast}
     >
@@ -39,7 +46,7 @@ export function ToastHost(): ReactElement | null {
       </Text>
     </Snackbar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   wrapper: { maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center", paddingBottom: 0 },

@@ -5,6 +5,8 @@ export const SECURE_KEY_PREFIX = "secure:";
 
 export interface PreviewOptions extends LaunchOptions {
   apiUrl?: string;
+  /** The emulated text size setting, where 2 is 200%. */
+  fontScale?: number;
 }
 
 export interface PreviewControls extends DeviceEvents {

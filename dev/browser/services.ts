@@ -1,4 +1,5 @@
 import { createBrowserFileStore } from "~/dev/browser/files";
+import { emulateFontScale } from "~/dev/browser/fontScale";
 import { SECURE_KEY_PREFIX } from "~/dev/browser/preview";
 import { createEventStandIns } from "~/dev/eventStandIns";
 import { createPhoneServices } from "~/services/phoneServices";
@@ -44,6 +45,7 @@ function createSharing(files: FileStore, sharedTexts: string[]): Sharing {
 /** Returns the phone's services, with a stand-in for each one that a browser lacks. */
 export async function createBrowserServices(defaultApiUrl: string): Promise<Services> {
   const options = window.previewOptions ?? {};
+  if (options.fontScale) emulateFontScale(options.fontScale);
   const files = await createBrowserFileStore();
   const { services, events } = createEventStandIns(options);
   const sharedTexts: string[] = [];

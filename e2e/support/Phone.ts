@@ -26,7 +26,8 @@ export class Phone {
   constructor(
     readonly page: Page,
     readonly session: CDPSession,
-    private readonly server: Server,
+    private readonly server: Pick<Server, "apiUrl" | "webUrl">,
+    private readonly fontScale?: number,
   ) {
     // setOffline intercepts the app's own files, which a phone has installed, to serve them here.
     session.on("Fetch.requestPaused", async ({ requestId, request }) => {
@@ -44,6 +45,7 @@ export class Phone {
   async launch({ link, share }: LaunchOptions = {}) {
     const options: PreviewOptions = {
       apiUrl: this.server.apiUrl,
+      fontScale: this.fontScale,
       initialUrl: link,
       initialShare: share && toSharedFiles(share),
     };

@@ -35,6 +35,7 @@ interface Fixtures {
   /** The app's translation function, in the language of the `locale` option. */
   t: TFunction;
   safeAreaInsets: { top: number; bottom: number };
+  fontScale: number | undefined;
 }
 
 /** Runs in the page. Chromium's fake permission prompt opens the camera even when it is denied. */
@@ -45,6 +46,7 @@ function refuseCameraStream() {
 
 export const test = base.extend<Fixtures>({
   safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
+  fontScale: [undefined, { option: true }],
 
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
   server: async ({}, provide) => provide(new Server()),
@@ -60,7 +62,7 @@ export const test = base.extend<Fixtures>({
     await provide(await createInstance().init({ resources, ...options }));
   },
 
-  openPhone: async ({ browser, server, safeAreaInsets }, provide) => {
+  openPhone: async ({ browser, server, safeAreaInsets, fontScale }, provide) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
 
@@ -78,7 +80,7 @@ export const test = base.extend<Fixtures>({
       page.on("pageerror", (error) => uncaughtErrors.push(error));
       const session = await context.newCDPSession(page);
       await session.send("Emulation.setSafeAreaInsetsOverride", { insets: safeAreaInsets });
-      const phone = new Phone(page, session, server);
+      const phone = new Phone(page, session, server, fontScale);
       await phone.launch(launchOptions);
       return phone;
     });

@@ -11,6 +11,7 @@ export { createEmail, createPhotos, createProp, expect, type Phone } from "~/e2e
 export interface ScreenshotOptions {
   hasLongNames: boolean;
   safeAreaInsets: { top: number; bottom: number };
+  fontScale: number | undefined;
 }
 
 interface ScreenshotFixtures {
