@@ -145,3 +145,13 @@ def test_updated_at_is_the_time_of_the_newest_edit(admin, member, prop):
     assert read_json(member.edit_prop(prop, minute=1, name="Lamp"))["updatedAt"] == build_timestamp(
         2
     )
+
+
+def test_r1_edit_that_repeats_the_seen_status_records_the_change_that_it_makes(admin, production):
+    prop = production.create_prop()
+    admin.edit_prop(prop, minute=1, status="returned")
+
+    admin.edit_prop(prop, minute=2, status="pulled", previousStatus="pulled")
+
+    event = production.list_events(prop)[-1]
+    assert (event["type"], event["from"], event["to"]) == ("status", "returned", "pulled")

@@ -44,7 +44,8 @@ def apply_edit(prop: Record, edit: Edit) -> list[FieldChange]:
     changes = []
     for column_name, new_value in edit.values.items():
         old_value = prop[column_name]
-        if column_name == "status":
+        # An edit that repeats the status that its author saw can still change the stored one.
+        if column_name == "status" and edit.previous_status != new_value:
             old_value = edit.previous_status or old_value
         is_superseded = edit.version < prop["field_versions"].get(column_name, "")
         changes.append(FieldChange(column_name, old_value, new_value, is_superseded))
