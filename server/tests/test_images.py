@@ -1,4 +1,5 @@
 import asyncio
+import errno
 from contextlib import suppress
 from io import BytesIO
 
@@ -8,6 +9,7 @@ from hypothesis import settings as hypothesis_settings
 from hypothesis import strategies as st
 from PIL import ExifTags, Image, ImageCms
 from PIL.Image import Transpose
+from PIL.PngImagePlugin import PngImageFile
 
 from pullsheet.errors import ApiError
 from pullsheet.photos.processing import process_photo
@@ -135,6 +137,42 @@ def test_very_large_photo_is_reduced_when_it_is_converted():
     photo = process_content(content)
 
     assert (photo.width, photo.height) == (2000, 3000)
+
+
+def test_large_image_is_decoded_outside_the_api_process(monkeypatch):
+    content = encode_image(Image.new("RGBA", (2000, 1500), RED), "PNG")
+    monkeypatch.setattr(PngImageFile, "load", lambda _: pytest.fail("decoded in this process"))
+
+    photo = process_content(content)
+
+    assert (photo.width, photo.height) == (2000, 1500)
+
+
+def test_reduced_image_is_complete_to_its_last_row():
+    image = Image.new("RGBA", (4101, 4101), (0, 0, 0, 0))
+    image.paste(RED, (0, 4001, 4101, 4101))
+
+    stored, _ = decode_outputs(encode_image(image, "PNG", compress_level=1))
+
+    assert stored.size == (2051, 2051)
+    assert stored.getpixel((2050, 1024)) == pytest.approx(WHITE, abs=4)
+    assert stored.getpixel((2050, 2050)) == pytest.approx(RED, abs=4)
+
+
+def test_large_damaged_image_is_refused():
+    content = encode_image(Image.new("RGB", (2000, 1500)), "PNG")
+
+    with pytest.raises(ApiError, match="not a complete"):
+        process_content(content[: len(content) // 2])
+
+
+def test_read_error_is_not_reported_as_an_invalid_image():
+    class UnreadableFile(BytesIO):
+        def read(self):
+            raise OSError(errno.EIO, "Input/output error")
+
+    with pytest.raises(OSError, match="Input/output error"):
+        asyncio.run(process_photo(UnreadableFile()))
 
 
 @pytest.mark.parametrize(
