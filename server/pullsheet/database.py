@@ -20,6 +20,7 @@ from sqlalchemy import (
     Text,
     Uuid,
     any_,
+    bindparam,
     literal,
     make_url,
 )
@@ -75,6 +76,11 @@ def match_ids(column: SQLColumnExpression[Any], ids: Iterable[uuid.UUID]) -> Col
     return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
+def match_ids_parameter(column: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """Like `match_ids`, for a statement that is built once and takes the parameter `ids`."""
+    return column == any_(bindparam("ids", type_=ARRAY(Uuid)))
+
+
 def create_engine(database_url: str, **options: Any) -> AsyncEngine:
     """Create an asyncpg engine. asyncpg parses `database_url`, so `sslmode` and the like apply."""
     return create_async_engine(
@@ -113,6 +119,10 @@ class Database:
             for listener in self.revision_listeners:
                 listener(production_id)
 
+    def open_read_session(self) -> AsyncSession:
+        """Return a session with no transaction, for reads that need no common snapshot."""
+        return AsyncSession(self.autocommit_engine)
+
     async def dispose(self) -> None:
         await self.engine.dispose()
         await self.autocommit_engine.dispose()
@@ -128,6 +138,7 @@ async def open_unpooled_session(database_url: str) -> AsyncIterator[AsyncSession
 
 
 async def get_database(request: Request) -> Database:
+    """Dependencies of most routes call this directly, which is cheaper than `Depends`."""
     database: Database = request.app.state.database
     return database
 
@@ -135,7 +146,8 @@ async def get_database(request: Request) -> Database:
 AppDatabase = Annotated[Database, Depends(get_database)]
 
 
-async def open_request_session(database: AppDatabase) -> AsyncIterator[AsyncSession]:
+async def open_request_session(request: Request) -> AsyncIterator[AsyncSession]:
+    database = await get_database(request)
     async with database.begin() as session:
         yield session
 

@@ -2,17 +2,20 @@
 
 from collections.abc import Mapping
 from http import HTTPStatus
-from typing import Any
+from typing import Any, TypeVar
 
 import structlog
 from asyncpg import PostgresError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic import BaseModel, ValidationError
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
 from pullsheet.schemas import Schema
+
+Model = TypeVar("Model", bound=BaseModel)
 
 logger = structlog.get_logger()
 
@@ -64,6 +67,14 @@ def describe_errors(*status_codes: int) -> dict[int | str, dict[str, Any]]:
         status_code: {"model": ErrorResponse, "description": HTTPStatus(status_code).phrase}
         for status_code in status_codes
     }
+
+
+def validate_request(model: type[Model], values: dict[str, Any]) -> Model:
+    """Validate `values` that FastAPI has not read, and fail as FastAPI would."""
+    try:
+        return model.model_validate(values)
+    except ValidationError as error:
+        raise RequestValidationError(error.errors()) from error
 
 
 def register_error_handlers(app: FastAPI) -> None:

@@ -1,13 +1,14 @@
 """The ASGI application factory."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
-from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
+from starlette.middleware.gzip import GZipMiddleware
 
 from pullsheet.accounts.endpoints import router as accounts_router
 from pullsheet.database import Database
@@ -25,8 +26,11 @@ from pullsheet.rate_limits import RateLimiter
 from pullsheet.reports.endpoints import router as reports_router
 from pullsheet.settings import get_settings
 from pullsheet.sync.endpoints import router as sync_router
+from pullsheet.sync.reader import FeedReader
 from pullsheet.tags.endpoints import router as tags_router
 from pullsheet.warehouses.endpoints import router as warehouses_router
+
+GC_ALLOCATION_THRESHOLD = 50_000
 
 # Routes are matched in this order, so the polled ones come first.
 ROUTERS = [
@@ -51,9 +55,13 @@ def create_app() -> FastAPI:
     database.revision_listeners.append(live_update_server.queue_notification)
 
     @asynccontextmanager
-    async def manage_resources(_: FastAPI) -> AsyncIterator[None]:
+    async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+        app.state.feed_reader = FeedReader(database)
         settings.media_directory.mkdir(parents=True, exist_ok=True)
         notification_task = asyncio.create_task(live_update_server.send_notifications())
+        # By default, collections rescan every imported module and every request in flight.
+        gc.freeze()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         yield
         notification_task.cancel()
         await database.dispose()
@@ -66,6 +74,7 @@ def create_app() -> FastAPI:
         responses=describe_errors(400, 413, 422, 503),
         # The interactive documentation loads scripts from a CDN.
         docs=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.state.database = database
     app.state.rate_limiter = RateLimiter(settings)
@@ -80,8 +89,10 @@ def create_app() -> FastAPI:
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(
         GZipMiddleware,
+        # A smaller response fits in one packet anyway.
+        minimum_size=1200,
         compresslevel=5,
-        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf"),
+        exclude_content_types=("image/jpeg", "application/pdf", "application/zip"),
     )
     if settings.cors_origins:
         app.add_middleware(

@@ -1,46 +1,49 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import OAuth2PasswordBearer
 from sqlalchemy import bindparam, select
-from sqlalchemy.ext.asyncio import AsyncSession
 
+from pullsheet.accounts import schemas
 from pullsheet.accounts.models import User, UserSession
 from pullsheet.accounts.sessions import InvalidTokenError, decode_session_id, keep_session_alive
-from pullsheet.database import AppDatabase
+from pullsheet.database import get_database
 from pullsheet.rate_limits import AppRateLimiter, ClientAddress
 from pullsheet.settings import get_settings
 
-_bearer_scheme = OAuth2PasswordBearer(tokenUrl="auth/login")
 _SESSION_USER_QUERY = (
-    select(User, UserSession.expires_at)
+    select(User.id, User.email, User.display_name, User.created_at, UserSession.expires_at)
     .join(UserSession)
     .where(UserSession.id == bindparam("session_id"))
 )
 
 
-async def get_current_session_id(token: Annotated[str, Depends(_bearer_scheme)]) -> UUID:
-    return decode_session_id(token)
+class SessionBearer(OAuth2PasswordBearer):
+    """Reads the bearer token and returns its session id."""
 
+    async def __call__(self, request: Request) -> UUID:  # type: ignore[override]
+        return decode_session_id(await super().__call__(request) or "")
+
+
+_session_bearer = SessionBearer(tokenUrl="auth/login", scheme_name="OAuth2PasswordBearer")
 
 # Only the signature is verified. The caller must check the session with `keep_session_alive`.
-CurrentSessionId = Annotated[UUID, Depends(get_current_session_id)]
+CurrentSessionId = Annotated[UUID, Depends(_session_bearer)]
 
 
-async def get_current_user(database: AppDatabase, session_id: CurrentSessionId) -> User:
-    """Return a detached user, so that no connection is held during an upload or a hash."""
-    async with AsyncSession(database.autocommit_engine) as database_session:
-        result = await database_session.execute(_SESSION_USER_QUERY, {"session_id": session_id})
-        row = result.one_or_none()
+async def get_current_user(request: Request, session_id: CurrentSessionId) -> schemas.User:
+    """Read the user outside the transaction, so that an upload or a hash holds no connection."""
+    database = await get_database(request)
+    async with database.autocommit_engine.connect() as connection:
+        row = (await connection.execute(_SESSION_USER_QUERY, {"session_id": session_id})).first()
     if row is None:
         raise InvalidTokenError
-    user, expires_at = row
-    await keep_session_alive(database, session_id, expires_at)
-    return user
+    await keep_session_alive(database, session_id, row.expires_at)
+    return schemas.User.model_validate(row)
 
 
-CurrentUser = Annotated[User, Depends(get_current_user)]
+CurrentUser = Annotated[schemas.User, Depends(get_current_user)]
 
 
 async def limit_invite_lookups(

@@ -83,7 +83,7 @@ async def confirm_password_reset(
 
 @router.get("/me", responses=describe_errors(401))
 async def get_me(user: CurrentUser) -> schemas.User:
-    return schemas.User.model_validate(user)
+    return user
 
 
 @router.patch("/me", responses=describe_errors(401))

@@ -10,11 +10,11 @@ from uuid import UUID
 import socketio
 import structlog
 from pydantic import ValidationError
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import Select, bindparam, func, select
 
 from pullsheet.accounts.models import UserSession
 from pullsheet.accounts.sessions import InvalidTokenError, decode_session_id
-from pullsheet.database import Database, get_current_time, match_ids
+from pullsheet.database import Database, match_ids_parameter
 from pullsheet.errors import OUTAGE_ERRORS
 from pullsheet.productions.models import Membership
 from pullsheet.schemas import RequestSchema
@@ -23,6 +23,13 @@ from pullsheet.settings import Settings
 MAX_MESSAGE_BYTES = 4096
 REDIS_TIMEOUT_SECONDS = 1
 COALESCING_INTERVAL_SECONDS = 0.02
+
+SELECT_ROOMS = (
+    select(Membership.production_id, UserSession.id)
+    .join(UserSession, UserSession.user_id == Membership.user_id)
+    .where(UserSession.expires_at > func.now(), match_ids_parameter(Membership.production_id))
+)
+SELECT_SESSION_ROOMS = SELECT_ROOMS.where(UserSession.id == bindparam("session_id"))
 
 logger = structlog.get_logger()
 
@@ -63,9 +70,7 @@ class LiveUpdateServer:
             production_ids, self._changed_production_ids = self._changed_production_ids, set()
             try:
                 # An empty list of rooms would address every socket.
-                if rooms := await self._list_rooms(
-                    match_ids(Membership.production_id, production_ids)
-                ):
+                if rooms := await self._list_rooms(SELECT_ROOMS, ids=list(production_ids)):
                     await self._server.emit("revision_changed", to=rooms)
             except OUTAGE_ERRORS as error:
                 logger.warning("notification_not_sent", error=str(error))
@@ -75,8 +80,9 @@ class LiveUpdateServer:
         try:
             subscription = Subscription.model_validate(auth)
             rooms = await self._list_rooms(
-                Membership.production_id == subscription.production_id,
-                UserSession.id == decode_session_id(subscription.token),
+                SELECT_SESSION_ROOMS,
+                ids=[subscription.production_id],
+                session_id=decode_session_id(subscription.token),
             )
         except (ValidationError, InvalidTokenError, *OUTAGE_ERRORS):
             return False
@@ -84,11 +90,7 @@ class LiveUpdateServer:
             await self._server.enter_room(socket_id, room)
         return bool(rooms)
 
-    async def _list_rooms(self, *conditions: ColumnElement[bool]) -> list[str]:
+    async def _list_rooms(self, query: Select[UUID, UUID], **parameters: object) -> list[str]:
         async with self._database.autocommit_engine.connect() as connection:
-            rows = await connection.execute(
-                select(Membership.production_id, UserSession.id)
-                .join(UserSession, UserSession.user_id == Membership.user_id)
-                .where(UserSession.expires_at > get_current_time(), *conditions)
-            )
+            rows = await connection.execute(query, parameters)
         return [f"{production_id}:{session_id}" for production_id, session_id in rows]

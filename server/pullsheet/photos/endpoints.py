@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from fastapi.responses import FileResponse
 
 from pullsheet.accounts.dependencies import CurrentUser
-from pullsheet.database import DatabaseSession
+from pullsheet.database import AppDatabase, DatabaseSession
 from pullsheet.errors import describe_errors
 from pullsheet.photos import schemas, service
 from pullsheet.photos.deletion import FileDeleter
@@ -30,11 +30,12 @@ async def upload_photo(
 )
 async def get_photo(
     id: UUID,
-    session: DatabaseSession,
+    database: AppDatabase,
     user: CurrentUser,
     size: schemas.PhotoSize = schemas.PhotoSize.FULL,
 ) -> FileResponse:
-    photo = await service.get_readable_photo(session, id, user.id)
+    async with database.open_read_session() as session:
+        photo = await service.get_readable_photo(session, id, user.id)
     is_thumbnail = size == schemas.PhotoSize.THUMBNAIL
     path = get_file_path(photo.thumbnail_key if is_thumbnail else photo.storage_key)
     # An unreadable media volume raises OSError here, which is answered with 503.

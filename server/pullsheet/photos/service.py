@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pullsheet.database import get_current_time
@@ -13,8 +13,9 @@ from pullsheet.photos.storage import delete_files, generate_storage_keys, write_
 from pullsheet.photos.uploads import PhotoUpload
 from pullsheet.productions.access import has_role, require_role
 from pullsheet.productions.models import Role
+from pullsheet.props.batches import insert_events
 from pullsheet.props.editing import clamp_timestamp
-from pullsheet.props.history import add_event
+from pullsheet.props.history import build_event
 from pullsheet.props.models import Prop, PropEventType
 from pullsheet.sync.tombstones import build_missing_error, record_tombstones, refuse_deleted_id
 from pullsheet.sync.writes import (
@@ -24,7 +25,9 @@ from pullsheet.sync.writes import (
     get_former_production_id,
 )
 
-SELECT_PHOTO_WITH_PRODUCTION_ID = select(Photo, Prop.production_id).join_from(Photo, Prop)
+SELECT_PHOTO_WITH_PRODUCTION_ID = (
+    select(Photo, Prop.production_id).join_from(Photo, Prop).where(Photo.id == bindparam("id"))
+)
 
 
 async def add_photo(
@@ -67,13 +70,16 @@ async def insert_photo(session: AsyncSession, photo: Photo, user_id: UUID) -> Ph
     await refuse_deleted_id(session, Photo, photo.id)
     session.add(photo)
     prop.revision = write.revision
-    add_event(write, prop.id, PropEventType.PHOTO_ADDED, photo.created_at, to_value=str(photo.id))
+    event = build_event(
+        write, prop.id, PropEventType.PHOTO_ADDED, photo.created_at, to_value=str(photo.id)
+    )
+    await insert_events(write, [event])
     await session.flush()
     return photo
 
 
 async def get_readable_photo(session: AsyncSession, id: UUID, user_id: UUID) -> Photo:
-    result = await session.execute(SELECT_PHOTO_WITH_PRODUCTION_ID.where(Photo.id == id))
+    result = await session.execute(SELECT_PHOTO_WITH_PRODUCTION_ID, {"id": id})
     row = result.one_or_none()
     if row is None:
         raise await build_missing_error(session, Photo, id)
@@ -102,5 +108,8 @@ async def delete_photo(session: AsyncSession, id: UUID, user_id: UUID) -> list[s
     await session.delete(photo)
     prop = await session.get_one(Prop, photo.prop_id)
     prop.revision = write.revision
-    add_event(write, prop.id, PropEventType.PHOTO_DELETED, get_current_time(), from_value=str(id))
+    event = build_event(
+        write, prop.id, PropEventType.PHOTO_DELETED, get_current_time(), from_value=str(id)
+    )
+    await insert_events(write, [event])
     return storage_keys

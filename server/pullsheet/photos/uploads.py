@@ -9,17 +9,15 @@ from typing import Annotated
 from uuid import UUID, uuid4
 
 from fastapi import Depends, Request, UploadFile
-from fastapi.exceptions import RequestValidationError
 from fastapi.routing import APIRoute
-from pydantic import Field, ValidationError
-from starlette.datastructures import FormData
+from pydantic import Field
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.requests import ClientDisconnect
 from starlette.types import Receive, Scope, Send
 
 from pullsheet.accounts.dependencies import CurrentUser
 from pullsheet.database import AppDatabase, get_current_time
-from pullsheet.errors import ApiError
+from pullsheet.errors import ApiError, validate_request
 from pullsheet.productions.access import require_role
 from pullsheet.props.models import Prop
 from pullsheet.schemas import RequestSchema, Timestamp
@@ -49,22 +47,15 @@ class UploadRoute(APIRoute):
         await RequestBodyLimitMiddleware(super().handle, max_body_size)(scope, receive, send)
 
 
-def validate_upload(form: FormData) -> PhotoUpload:
-    try:
-        return PhotoUpload.model_validate(dict(form))
-    except ValidationError as error:
-        raise RequestValidationError(error.errors()) from error
-
-
 async def read_photo_upload(
     id: UUID, request: Request, database: AppDatabase, user: CurrentUser
 ) -> AsyncIterator[PhotoUpload]:
-    # This transaction ends first, so that a slow upload holds no connection.
-    async with database.begin() as session:
+    # This session ends first, so that a slow upload holds no connection.
+    async with database.open_read_session() as session:
         await require_role(session, await get_production_id(session, Prop, id), user.id)
     try:
         async with request.form(max_files=1, max_fields=len(PhotoUpload.model_fields)) as form:
-            yield validate_upload(form)
+            yield validate_request(PhotoUpload, dict(form))
     except ClientDisconnect as error:
         raise ApiError(400, "malformed_request", "The upload was interrupted.") from error
 

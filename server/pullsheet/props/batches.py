@@ -6,11 +6,8 @@ from uuid import UUID
 
 from pydantic_core import to_json
 from sqlalchemy import (
-    ARRAY,
     TableValuedAlias,
     Text,
-    Uuid,
-    any_,
     bindparam,
     cast,
     func,
@@ -21,7 +18,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import JSON
 
-from pullsheet.database import Base
+from pullsheet.database import Base, match_ids_parameter
 from pullsheet.props.models import Prop, PropEvent
 from pullsheet.props.schemas import PropChanges
 from pullsheet.sync.writes import ProductionWrite, build_foreign_id_error
@@ -42,16 +39,19 @@ EVENT_COLUMNS = [
 
 
 def expand_records(model: type[Base], column_names: Sequence[str]) -> TableValuedAlias:
-    """Expand the JSON array in the parameter `records` to rows with the types of `model`."""
+    """Expand the JSON array in the parameter named like the table of `model` to its rows."""
     row_type = literal_column(f"NULL::{model.__tablename__}", Text)
-    records = cast(bindparam("records", type_=Text), JSON)
+    records = cast(bindparam(model.__tablename__, type_=Text), JSON)
     return func.json_populate_recordset(row_type, records).table_valued(*column_names)
 
 
 PROP_RECORDS = expand_records(Prop, ["id", *EDITED_COLUMNS])
 EVENT_RECORDS = expand_records(PropEvent, EVENT_COLUMNS)
 SELECT_PROPS = select(Prop.id, Prop.production_id, *Prop.__table__.c[*EDITED_COLUMNS]).where(
-    Prop.id == any_(bindparam("ids", type_=ARRAY(Uuid)))
+    match_ids_parameter(Prop.id)
+)
+INSERT_EVENTS = insert(PropEvent).from_select(
+    ["id", *EVENT_COLUMNS], select(func.gen_random_uuid(), *EVENT_RECORDS.c)
 )
 UPDATE_PROPS = (
     update(Prop)
@@ -60,15 +60,13 @@ UPDATE_PROPS = (
         revision=bindparam("new_revision"),
         **{name: PROP_RECORDS.c[name] for name in EDITED_COLUMNS},
     )
-)
-INSERT_EVENTS = insert(PropEvent).from_select(
-    ["id", *EVENT_COLUMNS], select(func.gen_random_uuid(), *EVENT_RECORDS.c)
+    .add_cte(INSERT_EVENTS.cte("new_events"))
 )
 
 
 async def load_props(write: ProductionWrite, prop_ids: Iterable[UUID]) -> dict[UUID, Record]:
     """Return the props that exist, or raise 403 if one belongs to another production."""
-    result = await write.session.execute(SELECT_PROPS, {"ids": list(prop_ids)})
+    result = await write.connection.execute(SELECT_PROPS, {"ids": list(prop_ids)})
     props = {row.id: row._asdict() for row in result}
     for id, prop in props.items():
         if prop["production_id"] != write.production_id:
@@ -76,12 +74,15 @@ async def load_props(write: ProductionWrite, prop_ids: Iterable[UUID]) -> dict[U
     return props
 
 
-async def save_props(write: ProductionWrite, props: Iterable[Record]) -> None:
-    parameters = {"records": to_json(list(props)).decode(), "new_revision": write.revision}
-    connection = await write.session.connection()
-    await connection.execute(UPDATE_PROPS, parameters)
+def encode_records(model: type[Base], records: Iterable[Record]) -> dict[str, str]:
+    """Build the parameter that `expand_records` reads."""
+    return {model.__tablename__: to_json(list(records)).decode()}
+
+
+async def save_props(write: ProductionWrite, props: Iterable[Record], events: list[Record]) -> None:
+    records = encode_records(Prop, props) | encode_records(PropEvent, events)
+    await write.connection.execute(UPDATE_PROPS, {**records, "new_revision": write.revision})
 
 
 async def insert_events(write: ProductionWrite, events: list[Record]) -> None:
-    connection = await write.session.connection()
-    await connection.execute(INSERT_EVENTS, {"records": to_json(events).decode()})
+    await write.connection.execute(INSERT_EVENTS, encode_records(PropEvent, events))

@@ -11,7 +11,7 @@ from pullsheet.database import get_current_time, match_ids
 from pullsheet.errors import ApiError
 from pullsheet.props.batches import load_props, save_props
 from pullsheet.props.conflicts import Edit, FieldChange, apply_edit, is_transition_allowed
-from pullsheet.props.history import record_changes
+from pullsheet.props.history import build_change_events
 from pullsheet.props.models import Prop
 from pullsheet.props.references import drop_dangling_references
 from pullsheet.props.schemas import (
@@ -51,11 +51,14 @@ async def edit_prop(write: ProductionWrite, prop_id: UUID, body: PropUpdate) -> 
     if not is_transition_allowed(prop, edit):
         raise ApiError(409, "invalid_transition", "status cannot change from returned to missing.")
     changes = apply_edit(prop, edit)
-    await save_props(write, [prop])
-    await record_changes(write, [(prop_id, change) for change in changes], edit.occurred_at)
+    prop_changes = [(prop_id, change) for change in changes]
+    events = await build_change_events(write, prop_changes, edit.occurred_at)
+    await save_props(write, [prop], events)
 
     superseded_fields = list_superseded_fields(changes)
-    record_operation(write, prop_id, body.operation_id, {"supersededFields": superseded_fields})
+    await record_operation(
+        write, prop_id, body.operation_id, {"supersededFields": superseded_fields}
+    )
     return superseded_fields
 
 
@@ -85,11 +88,13 @@ async def edit_props(write: ProductionWrite, body: BulkEdit) -> BulkEditResult:
             prop_changes.extend((prop_id, change) for change in changes)
             if fields := list_superseded_fields(changes):
                 superseded.append(SupersededProp(prop_id=prop_id, fields=fields))
-    await save_props(write, props.values())
-    await record_changes(write, prop_changes, occurred_at)
+    events = await build_change_events(write, prop_changes, occurred_at)
+    await save_props(write, props.values(), events)
 
     result = BulkEditResult(skipped=skipped, superseded=superseded)
-    record_operation(write, write.production_id, body.operation_id, result.model_dump(mode="json"))
+    await record_operation(
+        write, write.production_id, body.operation_id, result.model_dump(mode="json")
+    )
     return result
 
 

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pullsheet.accounts.models import User
 from pullsheet.props import schemas
-from pullsheet.props.batches import insert_events
+from pullsheet.props.batches import Record
 from pullsheet.props.conflicts import FieldChange
 from pullsheet.props.models import PropEvent, PropEventType
 from pullsheet.sync.writes import ProductionWrite
@@ -25,7 +25,7 @@ EVENT_TYPES = {
 }
 
 
-def add_event(
+def build_event(
     write: ProductionWrite,
     prop_id: UUID,
     event_type: PropEventType,
@@ -33,17 +33,17 @@ def add_event(
     *,
     from_value: str | None = None,
     to_value: str | None = None,
-) -> None:
-    write.session.add(
-        PropEvent(
-            prop_id=prop_id,
-            user_id=write.user_id,
-            type=event_type,
-            from_value=from_value,
-            to_value=to_value,
-            occurred_at=occurred_at,
-        )
-    )
+    is_superseded: bool = False,
+) -> Record:
+    return {
+        "prop_id": prop_id,
+        "user_id": write.user_id,
+        "type": event_type,
+        "from_value": from_value,
+        "to_value": to_value,
+        "occurred_at": occurred_at,
+        "is_superseded": is_superseded,
+    }
 
 
 def format_event_value(value: Any, warehouse_names: Mapping[UUID, str]) -> str | None:
@@ -55,34 +55,31 @@ def format_event_value(value: Any, warehouse_names: Mapping[UUID, str]) -> str |
     return None if value is None else str(value)
 
 
-async def record_changes(
+async def build_change_events(
     write: ProductionWrite, changes: list[tuple[UUID, FieldChange]], occurred_at: datetime
-) -> None:
-    """Insert an event for each pair of prop id and change that belongs in the history."""
+) -> list[Record]:
+    """Build an event for each pair of prop id and change that belongs in the history."""
     recorded_changes = [
         (prop_id, change)
         for prop_id, change in changes
         if change.column_name in EVENT_TYPES and change.old_value != change.new_value
     ]
-    if not recorded_changes:
-        return
     warehouse_names: dict[UUID, str] = {}
     if any(change.column_name == "warehouse_id" for _, change in recorded_changes):
         query = select(Warehouse.id, Warehouse.name).filter_by(production_id=write.production_id)
         warehouse_names = dict((await write.session.execute(query)).all())
-    events = [
-        {
-            "prop_id": prop_id,
-            "user_id": write.user_id,
-            "type": EVENT_TYPES[change.column_name],
-            "from_value": format_event_value(change.old_value, warehouse_names),
-            "to_value": format_event_value(change.new_value, warehouse_names),
-            "occurred_at": occurred_at,
-            "is_superseded": change.is_superseded,
-        }
+    return [
+        build_event(
+            write,
+            prop_id,
+            EVENT_TYPES[change.column_name],
+            occurred_at,
+            from_value=format_event_value(change.old_value, warehouse_names),
+            to_value=format_event_value(change.new_value, warehouse_names),
+            is_superseded=change.is_superseded,
+        )
         for prop_id, change in recorded_changes
     ]
-    await insert_events(write, events)
 
 
 async def list_events(session: AsyncSession, prop_id: UUID) -> list[schemas.PropEvent]:

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from pullsheet.database import match_ids
+from pullsheet.database import match_ids_parameter
 from pullsheet.sync.writes import ProductionWrite, build_foreign_id_error
 from pullsheet.tags.models import Actor, Decor, Tag
 from pullsheet.warehouses.models import Warehouse
@@ -15,6 +15,10 @@ REFERENCED_MODELS: dict[str, type[Warehouse] | type[Tag]] = {
     "warehouse_id": Warehouse,
     "actor_id": Actor,
     "decor_id": Decor,
+}
+SELECT_OWNERS = {
+    model: select(model.id, model.production_id).where(match_ids_parameter(model.id))
+    for model in REFERENCED_MODELS.values()
 }
 
 
@@ -42,8 +46,7 @@ async def drop_dangling_references(
 async def find_existing_ids(
     write: ProductionWrite, model: type[Warehouse] | type[Tag], ids: set[UUID]
 ) -> set[UUID]:
-    query = select(model.id, model.production_id).where(match_ids(model.id, ids))
-    rows = (await write.session.execute(query)).all()
+    rows = (await write.connection.execute(SELECT_OWNERS[model], {"ids": list(ids)})).all()
     for id, production_id in rows:
         if production_id != write.production_id:
             raise build_foreign_id_error(model, id)

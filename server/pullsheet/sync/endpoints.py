@@ -1,54 +1,44 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
-from sqlalchemy import bindparam, select
+from fastapi import APIRouter, Request, Response
+from pydantic import BaseModel, Field
 
 from pullsheet.accounts.dependencies import CurrentSessionId
-from pullsheet.accounts.models import UserSession
-from pullsheet.accounts.sessions import InvalidTokenError, keep_session_alive
-from pullsheet.database import AppDatabase
-from pullsheet.errors import describe_errors
-from pullsheet.productions.models import Membership, Production
-from pullsheet.sync.cursor import Cursor
-from pullsheet.sync.feed import MAX_PAGE_SIZE, build_empty_page, read_page
+from pullsheet.errors import describe_errors, validate_request
+from pullsheet.sync.feed import MAX_PAGE_SIZE
+from pullsheet.sync.reader import FeedReader, Poll
 from pullsheet.sync.schemas import ChangePage
 
 router = APIRouter(tags=["sync"], responses=describe_errors(401, 403, 404, 410))
 
-# `epoch` and `revision` are null unless the session's user is a member of the production.
-SELECT_POLL_STATE = (
-    select(UserSession.user_id, UserSession.expires_at, Production.epoch, Production.revision)
-    .outerjoin_from(
-        UserSession,
-        Membership,
-        (Membership.user_id == UserSession.user_id)
-        & (Membership.production_id == bindparam("production_id")),
-    )
-    .outerjoin(Production, Production.id == Membership.production_id)
-    .where(UserSession.id == bindparam("session_id"))
+
+class PollParameters(BaseModel):
+    """Validated in one call. As arguments of the route, they would cost a quarter of a poll."""
+
+    id: UUID
+    cursor: str = ""
+    limit: int = Field(MAX_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+
+
+OPENAPI_PARAMETERS = [
+    {
+        "name": name,
+        "in": "path" if name == "id" else "query",
+        "required": name == "id",
+        "schema": schema,
+    }
+    for name, schema in PollParameters.model_json_schema()["properties"].items()
+]
+
+
+@router.get(
+    "/productions/{id}/changes",
+    response_model=ChangePage,
+    openapi_extra={"parameters": OPENAPI_PARAMETERS},
 )
-
-
-@router.get("/productions/{id}/changes", response_model=ChangePage)
-async def list_changes(
-    id: UUID,
-    session_id: CurrentSessionId,
-    database: AppDatabase,
-    cursor: str = "",
-    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
-) -> ChangePage | Response:
+async def list_changes(request: Request, session_id: CurrentSessionId) -> Response:
     """List the changes after `cursor`. If there are none, this costs one query."""
-    async with database.autocommit_engine.connect() as connection:
-        parameters = {"production_id": id, "session_id": session_id}
-        state = (await connection.execute(SELECT_POLL_STATE, parameters)).first()
-    if state is None:
-        raise InvalidTokenError
-    user_id, expires_at, epoch, revision = state
-    await keep_session_alive(database, session_id, expires_at)
-
-    head = Cursor(epoch, revision)
-    if epoch is not None and cursor == head.encode():
-        return build_empty_page(head)
-    async with database.begin() as session:
-        return await read_page(session, id, user_id, cursor, limit)
+    parameters = validate_request(PollParameters, {**request.query_params, **request.path_params})
+    feed_reader: FeedReader = request.app.state.feed_reader
+    poll = Poll(session_id, parameters.id)
+    return await feed_reader.answer_poll(poll, parameters.cursor, parameters.limit)

@@ -1,10 +1,11 @@
 """Reads one page of the change feed."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from fastapi import Response
-from sqlalchemy import BigInteger, Text, bindparam, cast, null, select, tuple_, union_all
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import BigInteger, Row, Text, bindparam, cast, null, select, tuple_, union_all
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from pullsheet.database import get_current_time
 from pullsheet.productions.access import require_role
@@ -45,6 +46,9 @@ SELECT_CHANGES = (
 )
 
 
+Change = Row[int, UUID, str | None]
+
+
 def build_empty_page(cursor: Cursor) -> ChangePage:
     return ChangePage(
         cursor=cursor.encode(),
@@ -55,6 +59,30 @@ def build_empty_page(cursor: Cursor) -> ChangePage:
     )
 
 
+async def read_changes(
+    connection: AsyncConnection, production_id: UUID, cursor: Cursor, page_size: int
+) -> Sequence[Change]:
+    """Read one row more than `page_size`, which tells whether another page follows."""
+    parameters = {
+        "production_id": production_id,
+        "revision": cursor.revision,
+        "last_id": cursor.last_id,
+        "limit": page_size + 1,
+    }
+    return (await connection.execute(SELECT_CHANGES, parameters)).all()
+
+
+def render_page(page: ChangePage, head: Cursor, changes: Sequence[Change], size: int) -> Response:
+    if len(changes) > size:
+        changes = changes[:size]
+        page.has_more = True
+        page.cursor = Cursor(head.epoch, changes[-1].revision, changes[-1].id).encode()
+    page.deleted_prop_ids = [id for _, id, prop_json in changes if prop_json is None]
+    fields = page.model_dump(mode="json", exclude={"props"})
+    prop_jsons = (prop_json for _, _, prop_json in changes if prop_json)
+    return build_page_response(fields, "props", prop_jsons)
+
+
 async def read_page(
     session: AsyncSession,
     production_id: UUID,
@@ -63,27 +91,15 @@ async def read_page(
     limit: int,
 ) -> Response:
     """Read the changes after `cursor_text`. `session` must not have begun a transaction."""
-    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    connection = await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     role = await require_role(session, production_id, user_id)
     production = await session.get_one(Production, production_id)
     head = Cursor(production.epoch, production.revision)
     cursor = parse_cursor(cursor_text, head)
     page_size = limit if cursor_text else min(limit, FIRST_PAGE_SIZE)
+    changes = await read_changes(connection, production_id, cursor, page_size)
 
-    parameters = {
-        "production_id": production_id,
-        "revision": cursor.revision,
-        "last_id": cursor.last_id,
-        "limit": page_size + 1,
-    }
-    rows = (await session.execute(SELECT_CHANGES, parameters)).all()
     page = build_empty_page(head)
-    if len(rows) > page_size:
-        rows = rows[:page_size]
-        page.has_more = True
-        page.cursor = Cursor(head.epoch, rows[-1].revision, rows[-1].id).encode()
-    page.deleted_prop_ids = [id for _, id, prop_json in rows if prop_json is None]
-
     if production.collections_revision > cursor.revision:
         actors = await list_tags(session, models.Actor, production_id)
         decors = await list_tags(session, models.Decor, production_id)
@@ -92,6 +108,4 @@ async def read_page(
         page.warehouses = await list_warehouses(session, production_id)
         page.actors = [schemas.Actor.model_validate(actor) for actor in actors]
         page.decors = [schemas.Decor.model_validate(decor) for decor in decors]
-
-    fields = page.model_dump(mode="json", exclude={"props"})
-    return build_page_response(fields, "props", (prop_json for *_, prop_json in rows if prop_json))
+    return render_page(page, head, changes, page_size)

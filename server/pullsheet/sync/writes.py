@@ -4,16 +4,21 @@ from dataclasses import dataclass
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import Select, bindparam, exists, select, update
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from pullsheet.database import CHANGED_PRODUCTION_IDS, Base
 from pullsheet.errors import ApiError
 from pullsheet.productions.access import require_role
 from pullsheet.productions.models import Production, Role
 from pullsheet.props.models import Prop
-from pullsheet.sync.tombstones import build_missing_error, find_tombstone, refuse_deleted_id
-from pullsheet.tags.models import Tag
+from pullsheet.sync.models import Tombstone
+from pullsheet.sync.tombstones import (
+    build_deleted_error,
+    build_missing_error,
+    find_tombstone,
+)
+from pullsheet.tags.models import Actor, Decor, Tag
 from pullsheet.warehouses.models import Warehouse
 
 Entity = TypeVar("Entity", bound=Prop | Warehouse | Tag)
@@ -23,7 +28,6 @@ INCREMENT_REVISION = (
     .where(Production.id == bindparam("production_id"))
     .values(revision=Production.revision + 1)
     .returning(Production.revision)
-    .execution_options(synchronize_session=False)
 )
 
 
@@ -32,6 +36,8 @@ class ProductionWrite:
     """A transaction that holds the lock of a production. It stamps rows with `revision`."""
 
     session: AsyncSession
+    # The connection of `session`. It runs statements without the ORM's overhead, or its flush.
+    connection: AsyncConnection
     production_id: UUID
     revision: int
     user_id: UUID
@@ -40,7 +46,8 @@ class ProductionWrite:
 
 async def increment_revision(session: AsyncSession, production_id: UUID) -> int:
     """Lock the production until the transaction ends, and return its new revision."""
-    revision = await session.scalar(INCREMENT_REVISION, {"production_id": production_id})
+    connection = await session.connection()
+    revision = await connection.scalar(INCREMENT_REVISION, {"production_id": production_id})
     if revision is None:
         raise await build_missing_error(session, Production, production_id)
     session.info.setdefault(CHANGED_PRODUCTION_IDS, set()).add(production_id)
@@ -63,11 +70,29 @@ async def begin_write(
     revision = await increment_revision(session, production_id)
     # A separate statement sees a role change that was committed while this one awaited the lock.
     role = await require_role(session, production_id, user_id, minimum_role)
-    return ProductionWrite(session, production_id, revision, user_id, role)
+    return ProductionWrite(
+        session, await session.connection(), production_id, revision, user_id, role
+    )
+
+
+def build_owner_query(model: type[Prop | Warehouse | Tag]) -> Select[UUID | None, bool]:
+    """Select the production id of row `id`, or null, and whether `id` has a tombstone."""
+    production_id = select(model.production_id).where(model.id == bindparam("id"))
+    is_deleted = exists().where(
+        Tombstone.table_name == model.__tablename__, Tombstone.id == bindparam("id")
+    )
+    return select(production_id.scalar_subquery(), is_deleted)
+
+
+OWNER_QUERIES: dict[type[Base], Select[UUID | None, bool]] = {
+    model: build_owner_query(model) for model in (Prop, Warehouse, Actor, Decor)
+}
 
 
 async def find_production_id(session: AsyncSession, model: type[Entity], id: UUID) -> UUID | None:
-    return await session.scalar(select(model.production_id).where(model.id == id))
+    connection = await session.connection()
+    production_id, _ = (await connection.execute(OWNER_QUERIES[model], {"id": id})).one()
+    return production_id
 
 
 async def get_production_id(session: AsyncSession, model: type[Entity], id: UUID) -> UUID:
@@ -119,9 +144,12 @@ async def find_created_entity(
     write: ProductionWrite, model: type[Entity], id: UUID
 ) -> Entity | None:
     """Return the row that an earlier request created as `id`, or None if `id` is unused."""
-    entity = await write.session.get(model, id)
-    if entity is None:
-        await refuse_deleted_id(write.session, model, id)
-    elif entity.production_id != write.production_id:
+    result = await write.connection.execute(OWNER_QUERIES[model], {"id": id})
+    production_id, is_deleted = result.one()
+    if is_deleted:
+        raise build_deleted_error(model, id)
+    if production_id is None:
+        return None
+    if production_id != write.production_id:
         raise build_foreign_id_error(model, id)
-    return entity
+    return await write.session.get_one(model, id)

@@ -37,7 +37,7 @@ async def update_warehouse(
 ) -> None:
     if await find_operation_result(write, warehouse.id, body.operation_id) is None:
         warehouse.assign_values(body.to_values(exclude={"operation_id"}))
-        record_operation(write, warehouse.id, body.operation_id, {})
+        await record_operation(write, warehouse.id, body.operation_id, {})
         await stamp_collections(write.session, write.production_id)
 
 
