@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ChangePasswordScreen } from "~/app/authenticated/ChangePasswordScreen";
 import { DeleteAccountScreen } from "~/app/authenticated/DeleteAccountScreen";
+import { InviteScannerScreen } from "~/app/authenticated/InviteScannerScreen";
 import { LanguageScreen } from "~/app/authenticated/LanguageScreen";
 import { ProductionNavigator } from "~/app/authenticated/ProductionNavigator";
 import { ProductionsScreen } from "~/app/authenticated/ProductionsScreen";
@@ -51,11 +52,12 @@ export function RootNavigator(): ReactElement {
             <>
               <Stack.Screen name="Productions" component={ProductionsScreen} />
               <Stack.Screen name="Production" component={ProductionNavigator} />
-              <Stack.Screen
-                name="ShareReceiver"
-                component={ShareReceiverScreen}
-                options={{ animation: "slide_from_bottom", gestureEnabled: false }}
-              />
+              <Stack.Group
+                screenOptions={{ animation: "slide_from_bottom", gestureEnabled: false }}
+              >
+                <Stack.Screen name="InviteScanner" component={InviteScannerScreen} />
+                <Stack.Screen name="ShareReceiver" component={ShareReceiverScreen} />
+              </Stack.Group>
               <Stack.Screen name="WaitingChanges" component={WaitingChangesScreen} />
               <Stack.Screen name="Profile" component={ProfileScreen} />
               <Stack.Screen name="Language" component={LanguageScreen} />

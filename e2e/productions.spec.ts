@@ -140,6 +140,16 @@ test.describe("invite code", () => {
     await expect(page.getByRole("dialog")).toContainText("Night Shift");
   });
 
+  test("a user without a production scans it", async ({ server, production, openPhone }) => {
+    const phone = await openPhone({ account: await server.signUp() });
+    await getButton(phone.page, "Join with code").click();
+    await getButton(phone.page, "Scan QR code").click();
+
+    await phone.scan(production.inviteUrl);
+
+    await expect(phone.page.getByRole("dialog")).toContainText(production.name);
+  });
+
   test("the whole shared message can be pasted", async ({
     server,
     crew,

@@ -24,6 +24,7 @@ export type RootParamList = {
   ForgotPassword: { email: string };
   Productions: undefined;
   Production: { productionId: string };
+  InviteScanner: undefined;
   ShareReceiver: undefined;
   WaitingChanges: undefined;
   Profile: undefined;

@@ -1,30 +1,47 @@
-import { useIsFocused } from "@react-navigation/native";
-import { StatusBar } from "expo-status-bar";
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { ThemeProvider } from "react-native-paper";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { CameraPermissionNotice } from "~/components/capture/CameraPermissionNotice";
-import { ScannerView } from "~/components/scanner/ScannerView";
-import { darkTheme, fixedColors } from "~/constants/theme";
-import { useCameraAccess } from "~/hooks/useCameraAccess";
+import { SegmentedControl } from "~/components/common/SegmentedControl";
+import { ReturnPanel } from "~/components/scanner/ReturnPanel";
+import { ScanFeedback } from "~/components/scanner/ScanFeedback";
+import { ScannerLayout } from "~/components/scanner/ScannerLayout";
+import { useScanner, type ScanMode } from "~/hooks/useScanner";
 import type { ScreenProps } from "~/types/navigation";
 
-export function ScannerScreen({ navigation, route }: ScreenProps<"Scanner">): ReactElement {
-  const access = useCameraAccess();
-  const isFocused = useIsFocused();
+const SCAN_MODES: readonly ScanMode[] = ["lookUp", "return"];
 
-  if (access === "denied") return <CameraPermissionNotice onClose={navigation.goBack} />;
+/** Starts in Return mode when the route names a warehouse. */
+export function ScannerScreen({ route }: ScreenProps<"Scanner">): ReactElement {
+  const { t } = useTranslation();
+  const [warehouseId, setWarehouseId] = useState(route.params?.warehouseId);
+  const scanner = useScanner(warehouseId === undefined ? "lookUp" : "return", warehouseId);
+
+  const feedback = (
+    <View role="status" aria-live="polite">
+      <ScanFeedback mode={scanner.mode} result={scanner.result} onReturn={scanner.returnProp} />
+    </View>
+  );
+
   return (
-    <ThemeProvider theme={darkTheme}>
-      {isFocused && <StatusBar style="light" />}
-      <View style={styles.screen}>
-        {access === "granted" && <ScannerView initialWarehouseId={route.params?.warehouseId} />}
-      </View>
-    </ThemeProvider>
+    <ScannerLayout
+      onScan={scanner.handleScan}
+      header={
+        <SegmentedControl
+          label={t("scanner.mode")}
+          segments={SCAN_MODES.map((value) => ({ value, label: t(`scanner.modes.${value}`) }))}
+          value={scanner.mode}
+          onChange={scanner.changeMode}
+        />
+      }
+    >
+      {scanner.mode === "return" ? (
+        <ReturnPanel warehouseId={warehouseId} onChangeWarehouse={setWarehouseId}>
+          {feedback}
+        </ReturnPanel>
+      ) : (
+        feedback
+      )}
+    </ScannerLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: fixedColors.media },
-});

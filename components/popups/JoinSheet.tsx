@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -17,11 +18,17 @@ interface JoinSheetProps {
 /** Looks an invite code up, then asks whether to join its production. */
 export function JoinSheet({ initialCode, onClose }: JoinSheetProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [match, setMatch] = useState<{ code: string; invite: Invite } | null>(null);
 
   function enterProduction(productionId: string): void {
     onClose();
     showProduction(productionId);
+  }
+
+  function openScanner(): void {
+    onClose();
+    navigation.navigate("InviteScanner");
   }
 
   const enterAsMember = useEffectEvent((productionId: string) => {
@@ -47,6 +54,7 @@ export function JoinSheet({ initialCode, onClose }: JoinSheetProps): ReactElemen
         <InviteCodeForm
           initialCode={initialCode}
           onFound={(code, invite) => setMatch({ code, invite })}
+          onScanPress={openScanner}
         />
       )}
     </Sheet>

@@ -3,8 +3,9 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { getInvite } from "~/api/productions";
-import { SubmitButton } from "~/components/common/SubmitButton";
+import { Button } from "~/components/common/Button";
 import { FormField } from "~/components/common/FormField";
+import { SubmitButton } from "~/components/common/SubmitButton";
 import { useFormSubmission } from "~/hooks/useFormSubmission";
 import { getApiClient } from "~/hooks/useSessionStore";
 import type { Invite } from "~/types/entities";
@@ -13,9 +14,14 @@ import { parseInviteCode } from "~/utils/links";
 interface InviteCodeFormProps {
   initialCode: string;
   onFound: (code: string, invite: Invite) => void;
+  onScanPress: () => void;
 }
 
-export function InviteCodeForm({ initialCode, onFound }: InviteCodeFormProps): ReactElement {
+export function InviteCodeForm({
+  initialCode,
+  onFound,
+  onScanPress,
+}: InviteCodeFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { text: initialCode } });
   const lookup = useFormSubmission(
@@ -51,6 +57,12 @@ export function InviteCodeForm({ initialCode, onFound }: InviteCodeFormProps): R
         onSubmitEditing={lookup.submit}
       />
       <SubmitButton label={t("productions.join.continue")} submission={lookup} />
+      <Button
+        variant="secondary"
+        icon="qrcode-scan"
+        label={t("productions.scan.action")}
+        onPress={onScanPress}
+      />
     </>
   );
 }

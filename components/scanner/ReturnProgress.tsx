@@ -27,7 +27,7 @@ export function ReturnProgress({
   return (
     <View>
       <View style={styles.header}>
-        <Text variant="titleLarge" style={styles.count}>
+        <Text variant="titleLarge">
           {t("common.returnedOfTotal", { returnedCount: counts.returned, totalCount })}
         </Text>
         <Pressable
@@ -48,13 +48,18 @@ export function ReturnProgress({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.md, marginTop: -spacing.sm },
-  count: { maxWidth: "70%" },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+    marginTop: -spacing.sm,
+  },
   warehouse: {
-    flex: 1,
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "flex-end",
     minHeight: MIN_TOUCH_SIZE,
   },
   name: { flexShrink: 1 },

@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { Text } from "~/components/common/Text";
 import { radius, spacing } from "~/constants/theme";
 import { useAnnouncement } from "~/hooks/useAnnouncement";
+
+/** From this text size, the action has a line of its own. */
+const MIN_STACKED_FONT_SCALE = 1.3;
 
 interface ScanResultRowProps {
   /** Fills the row's square. */
@@ -22,6 +25,7 @@ export function ScanResultRow({
   action,
   children,
 }: ScanResultRowProps): ReactElement {
+  const isStacked = useWindowDimensions().fontScale >= MIN_STACKED_FONT_SCALE;
   useAnnouncement(`${title}. ${announcement}`);
   return (
     <View style={styles.row}>
@@ -32,14 +36,15 @@ export function ScanResultRow({
         </Text>
         {children}
       </View>
-      {action && <View style={styles.action}>{action}</View>}
+      {action && <View style={isStacked ? styles.stackedAction : styles.action}>{action}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.md },
   picture: { width: 72, height: 72, borderRadius: radius.control, overflow: "hidden" },
   texts: { flex: 1, alignItems: "flex-start", gap: spacing.xs },
+  stackedAction: { width: "100%" },
   action: { maxWidth: "34%", marginEnd: -spacing.sm },
 });
