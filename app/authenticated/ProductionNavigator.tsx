@@ -13,6 +13,7 @@ import { ScannerScreen } from "~/app/authenticated/ScannerScreen";
 import { SearchScreen } from "~/app/authenticated/SearchScreen";
 import { WarehouseFormScreen } from "~/app/authenticated/WarehouseFormScreen";
 import { WarehouseScreen } from "~/app/authenticated/WarehouseScreen";
+import { ProductionSummaryRecorder } from "~/components/productions/ProductionSummaryRecorder";
 import { useOpenProduction, useProductionLoadState } from "~/hooks/useOpenProduction";
 import { ProductionIdProvider } from "~/hooks/useProductionId";
 import type { ProductionParamList, ScreenProps } from "~/types/navigation";
@@ -54,6 +55,7 @@ export function ProductionNavigator({
           options={{ animation: "fade", gestureEnabled: false }}
         />
       </Stack.Navigator>
+      <ProductionSummaryRecorder />
     </ProductionIdProvider>
   );
 }

@@ -7,10 +7,12 @@ import { Icon } from "~/components/common/Icon";
 import { IconAvatar } from "~/components/common/IconAvatar";
 import { Pill } from "~/components/common/Pill";
 import { Text } from "~/components/common/Text";
+import { ProductionPreview } from "~/components/productions/ProductionPreview";
 import { RolePill } from "~/components/productions/RolePill";
 import { radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
+import { useProductionSummary } from "~/hooks/useProductionSummaryStore";
 import { useWaitingCount } from "~/hooks/useWaitingChanges";
 import type { Production } from "~/types/entities";
 
@@ -24,6 +26,7 @@ export function ProductionCard({ production, onPress }: ProductionCardProps): Re
   const { colors } = useAppTheme();
   const styles = useStyles();
   const { id, name, role } = production;
+  const summary = useProductionSummary(id);
   const waitingCount = useWaitingCount(id);
   const waitingLabel = waitingCount > 0 && t("productions.waitingCount", { count: waitingCount });
 
@@ -35,18 +38,21 @@ export function ProductionCard({ production, onPress }: ProductionCardProps): Re
       onPress={onPress}
       style={styles.card}
     >
-      <View style={styles.row}>
-        <IconAvatar isSquare id={id} icon="movie-open" size={56} />
-        <View style={styles.texts}>
-          <Text variant="titleMedium" numberOfLines={2}>
-            {name}
-          </Text>
-          <View style={styles.pills}>
-            <RolePill role={role} />
-            {waitingLabel && <Pill icon="cloud-upload-outline" label={waitingLabel} />}
+      <View>
+        <View style={styles.row}>
+          <IconAvatar isSquare id={id} icon="movie-open" size={56} />
+          <View style={styles.texts}>
+            <Text variant="titleMedium" numberOfLines={2}>
+              {name}
+            </Text>
+            <View style={styles.pills}>
+              <RolePill role={role} />
+              {waitingLabel && <Pill icon="cloud-upload-outline" label={waitingLabel} />}
+            </View>
           </View>
+          <Icon name="chevron-right" size={22} color={colors.onSurfaceVariant} />
         </View>
-        <Icon name="chevron-right" size={22} color={colors.onSurfaceVariant} />
+        {summary && <ProductionPreview {...summary} />}
       </View>
     </TouchableRipple>
   );

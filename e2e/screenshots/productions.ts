@@ -2,9 +2,9 @@ import { DEMO_PASSWORD } from "~/dev/seed/Account";
 import { getButton, getField } from "~/e2e/support/accountSteps";
 import { test } from "~/e2e/support/screenshotFixtures";
 
-test("productions", async ({ server, openPhone, capture, formatName, t }) => {
-  const [account, colleague] = await Promise.all([server.signUp(), server.signUp()]);
-  const invitingProduction = await colleague.createProduction(formatName("Night Shift", 80));
+test("productions", async ({ server, demo, openPhone, capture, formatName, t }) => {
+  const account = await server.signUp();
+  const { admin: colleague, production: invitingProduction } = demo;
   const listUrl = `${server.apiUrl}/productions`;
   const phone = await openPhone();
   const { page } = phone;
@@ -33,7 +33,11 @@ test("productions", async ({ server, openPhone, capture, formatName, t }) => {
   await getButton(page, t("common.close")).click();
   await getButton(page, t("productions.join.title")).click();
   await capture("join-code");
-  await phone.openLink("pullsheet://join/ABCD2345");
+  await getButton(page, t("productions.scan.action")).click();
+  await capture("join-scan");
+  await phone.scan("https://example.com/menu");
+  await capture("join-scan-unknown");
+  await phone.scan("pullsheet://join/ABCD2345");
   await page.getByText(t("errors.invalid_code")).waitFor();
   await capture("join-invalid-code");
   await phone.openLink(invitingProduction.inviteUrl);
@@ -48,6 +52,10 @@ test("productions", async ({ server, openPhone, capture, formatName, t }) => {
   await getButton(page, t("account.profile.title")).click();
   await getButton(page, t("common.back")).click();
   await page.getByText("Harbour Lights").waitFor();
+  await page.getByRole("button", { name: invitingProduction.name }).click();
+  await page.getByText(demo.warehouses[0].name).waitFor();
+  await page.waitForFunction(() => localStorage.productionSummaries?.includes("statusCounts"));
+  await getButton(page, t("common.back")).click();
   await capture("list");
   await phone.setOffline(true);
   await capture("list-offline");
