@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { StyleSheet, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -6,17 +6,26 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { PaperProvider, Portal } from "react-native-paper";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 
+import { Icon } from "~/components/common/Icon";
 import { ToastHost } from "~/components/popups/ToastHost";
-import { darkTheme, lightTheme } from "~/constants/theme";
+import { darkTheme, fixedColors, lightTheme } from "~/constants/theme";
 import { usePreferencesStore } from "~/hooks/usePreferencesStore";
 import { ServicesProvider } from "~/hooks/useServices";
 import type { Services } from "~/services/types";
+import type { IconName } from "~/types/icons";
 import { i18n } from "~/utils/i18n";
 
 interface AppProvidersProps {
   services: Services;
   children: ReactNode;
 }
+
+// Paper's own parts, such as the calendar's arrows, draw their icons like the rest of the app.
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
+  icon: ({ name, color = fixedColors.media, size }) => (
+    <Icon name={name as IconName} color={color} size={size} />
+  ),
+};
 
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
   const systemScheme = useColorScheme();
@@ -29,7 +38,10 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
         <I18nextProvider i18n={i18n}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <PaperProvider theme={scheme === "light" ? lightTheme : darkTheme}>
+              <PaperProvider
+                theme={scheme === "light" ? lightTheme : darkTheme}
+                settings={PAPER_SETTINGS}
+              >
                 {/* Sheets render into this host, so toasts stay above them. */}
                 <Portal.Host>{children}</Portal.Host>
                 <ToastHost />

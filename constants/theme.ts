@@ -22,7 +22,7 @@ function createFont(family: string, fontSize: number, lineHeight: number) {
 
 const regularFonts = configureFonts({ config: { fontFamily: fontFamily.regular } });
 
-const fonts = {
+export const fonts = {
   ...regularFonts,
   displaySmall: { ...createFont(fontFamily.bold, 40, 48), letterSpacing: -1 },
   headlineMedium: createFont(fontFamily.bold, 28, 34),
@@ -42,6 +42,7 @@ const fonts = {
 export const fixedColors = {
   accent: "#FFB627",
   onAccent: "#1A1300",
+  textSelection: "rgba(255, 182, 39, 0.35)",
   destructive: "#B8281F",
   onDestructive: "#FFFFFF",
   media: "#000000",

@@ -8,7 +8,7 @@ import { IconButton } from "~/components/common/IconButton";
 import { Screen } from "~/components/common/Screen";
 import { ScrollBody } from "~/components/common/ScrollBody";
 import { TextField } from "~/components/common/TextField";
-import { ConfirmSheet } from "~/components/popups/ConfirmSheet";
+import { DiscardSheet } from "~/components/popups/DiscardSheet";
 import { ConflictingNote } from "~/components/propDetail/ConflictingNote";
 import { MAX_NOTE_LENGTH } from "~/constants/limits";
 import { useAsyncAction } from "~/hooks/useAsyncAction";
@@ -112,15 +112,7 @@ export function NoteEditorScreen({ navigation, route }: ScreenProps<"NoteEditor"
         />
       </ScrollBody>
       {isDiscarding && (
-        <ConfirmSheet
-          isDestructive
-          title={t("common.discardTitle")}
-          message={t("common.discardMessage")}
-          confirmLabel={t("common.discard")}
-          cancelLabel={t("common.keepEditing")}
-          onConfirm={closeWithoutDraft}
-          onClose={() => setIsDiscarding(false)}
-        />
+        <DiscardSheet onDiscard={closeWithoutDraft} onClose={() => setIsDiscarding(false)} />
       )}
     </Screen>
   );

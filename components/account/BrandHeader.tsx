@@ -29,7 +29,7 @@ export function BrandHeader(): ReactElement {
           {t("common.appName")}
         </Text>
         {!isCompact && (
-          <Text variant="bodyLarge" color="onAccent">
+          <Text variant="bodyLarge" color="onAccent" maxFontSizeMultiplier={1.3}>
             {t("account.tagline")}
           </Text>
         )}

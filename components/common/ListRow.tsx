@@ -58,7 +58,13 @@ export function ListRow({
         )}
       </View>
       {trailing}
-      {isSelected && <Icon name="check" size={22} color={colors.link} />}
+      {isSelected !== undefined && (
+        <Icon
+          name={isSelected ? "check-circle" : "circle-outline"}
+          size={22}
+          color={isSelected ? colors.link : colors.outline}
+        />
+      )}
       {hasChevron && <Icon name="chevron-right" size={22} color={colors.onSurfaceVariant} />}
     </View>
   );

@@ -11,6 +11,8 @@ export interface Segment<Value extends string> {
   value: Value;
   label: string;
   isDisabled?: boolean;
+  /** Precedes the label with a dot while selected, like a status pill. */
+  hasDot?: boolean;
   /** Colours while selected; the accent by default. */
   selectedColors?: { content: ColorName; fill: ColorName };
 }
@@ -52,13 +54,19 @@ export function SegmentedControl<Value extends string>({
               segment.isDisabled && styles.disabled,
             ]}
           >
-            <Text
-              variant="labelLarge"
-              color={isSelected ? content : "onSurfaceVariant"}
-              style={styles.label}
-            >
-              {segment.label}
-            </Text>
+            <View style={styles.content}>
+              {isSelected && segment.hasDot && (
+                <View style={[styles.dot, { backgroundColor: colors[content] }]} />
+              )}
+              <Text
+                variant="labelLarge"
+                color={isSelected ? content : "onSurfaceVariant"}
+                maxFontSizeMultiplier={1.5}
+                style={styles.label}
+              >
+                {segment.label}
+              </Text>
+            </View>
           </TouchableRipple>
         );
       })}
@@ -82,5 +90,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.control,
   },
   disabled: { opacity: 0.4 },
-  label: { textAlign: "center" },
+  content: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+  },
+  dot: { width: 8, height: 8, borderRadius: radius.pill },
+  label: { flexShrink: 1, textAlign: "center" },
 }));

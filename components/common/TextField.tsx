@@ -1,6 +1,12 @@
 import { useState, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View, type TextInputInstance, type TextInputProps } from "react-native";
+import {
+  Platform,
+  TextInput,
+  View,
+  type TextInputInstance,
+  type TextInputProps,
+} from "react-native";
 
 import { ErrorText } from "~/components/common/ErrorText";
 import { Icon } from "~/components/common/Icon";
@@ -59,7 +65,9 @@ export function TextField({
           placeholder={isLabelHidden ? label : undefined}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.link}
-          selectionColor={colors.accent}
+          selectionHandleColor={colors.link}
+          // Android paints this colour behind selected text as it is, while iOS derives a tint from it.
+          selectionColor={Platform.OS === "android" ? colors.textSelection : colors.link}
           keyboardAppearance={dark ? "dark" : "light"}
           maxFontSizeMultiplier={2}
           secureTextEntry={secureTextEntry && !isRevealed}

@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
-import { ConfirmSheet } from "~/components/popups/ConfirmSheet";
+import { DiscardSheet } from "~/components/popups/DiscardSheet";
 
 /** Asks before the user leaves the screen while `hasUnsavedChanges` is true. */
 export function DiscardGuard({
@@ -10,7 +9,6 @@ export function DiscardGuard({
 }: {
   hasUnsavedChanges: boolean;
 }): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -18,13 +16,8 @@ export function DiscardGuard({
 
   if (!blockedAction) return null;
   return (
-    <ConfirmSheet
-      isDestructive
-      title={t("common.discardTitle")}
-      message={t("common.discardMessage")}
-      confirmLabel={t("common.discard")}
-      cancelLabel={t("common.keepEditing")}
-      onConfirm={() => navigation.dispatch(blockedAction)}
+    <DiscardSheet
+      onDiscard={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
   );

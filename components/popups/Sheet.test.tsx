@@ -1,9 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
-import { BackHandler, Platform } from "react-native";
+import { AccessibilityInfo, BackHandler, Platform } from "react-native";
 
 import { Sheet } from "~/components/popups/Sheet";
 import { useSheetStore } from "~/hooks/useSheetStore";
 import { renderComponent } from "~/tests/renderScreen";
+import { navigationRef } from "~/utils/navigation";
 
 it("closes on the hardware back button, which only Android has", async () => {
   const addEventListener = jest.spyOn(BackHandler, "addEventListener");
@@ -31,4 +32,27 @@ it("stops hiding the screen from screen readers once it is closed", async () => 
   await screen.unmount();
 
   expect(useSheetStore.getState().openCount).toBe(0);
+});
+
+it("hides while another screen covers its own", async () => {
+  await renderComponent(
+    <Sheet title="Title" onClose={jest.fn()}>
+      {null}
+    </Sheet>,
+  );
+
+  await act(() => navigationRef.navigate("Previous" as never));
+
+  expect(screen.queryByRole("heading", { name: "Title" })).not.toBeOnTheScreen();
+  expect(useSheetStore.getState().openCount).toBe(0);
+});
+
+it("announces its title", async () => {
+  await renderComponent(
+    <Sheet title="Delete prop?" onClose={jest.fn()}>
+      {null}
+    </Sheet>,
+  );
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Delete prop?");
 });

@@ -1,5 +1,6 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, type ReactElement, type ReactNode } from "react";
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Portal } from "react-native-paper";
 import Animated, {
@@ -37,15 +38,18 @@ const ENTER_TIMING = { duration: 200, easing: Easing.out(Easing.cubic) };
 
 /** The app's dialog: a bottom sheet within reach of the thumb, open for as long as it is mounted. */
 export function Sheet(sheetProps: SheetProps): ReactElement {
-  useBackHandler(sheetProps.onClose);
+  // A share or link can open another screen above the sheet's own, which the portal would cover.
+  const isFocused = useIsFocused();
+  useBackHandler(sheetProps.onClose, isFocused);
   useEffect(() => {
+    if (!isFocused) return;
     Keyboard.dismiss();
     return registerOpenSheet();
-  }, []);
+  }, [isFocused]);
 
   return (
     <Portal>
-      <SheetPanel {...sheetProps} />
+      <SheetPanel {...sheetProps} isHidden={!isFocused} />
     </Portal>
   );
 }
@@ -55,8 +59,9 @@ function SheetPanel({
   onClose,
   hasRows = false,
   hasInput = false,
+  isHidden,
   children,
-}: SheetProps): ReactElement {
+}: SheetProps & { isHidden: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -70,13 +75,18 @@ function SheetPanel({
     progress.set(withTiming(1, ENTER_TIMING));
   }, [progress]);
 
+  // Neither platform announces a dialog that is a view within the same window.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
     <View
       role="dialog"
       aria-modal
       aria-label={title}
       onAccessibilityEscape={onClose}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
       <KeyboardAvoidingView
@@ -115,6 +125,7 @@ function SheetPanel({
 
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },
+  hidden: { display: "none" },
   container: { flex: 1 },
   dismissArea: { flexGrow: 1 },
   panel: {

@@ -37,7 +37,9 @@ export function PhotoGallery({
       {total === 0 ? (
         <View style={styles.placeholder}>
           <Icon name="cloud-upload-outline" size={40} color={colors.onSurfaceVariant} />
-          <Text color="onSurfaceVariant">{t("propDetail.photos.uploading")}</Text>
+          <Text color="onSurfaceVariant" style={styles.placeholderText}>
+            {t("propDetail.photos.uploading")}
+          </Text>
         </View>
       ) : (
         <FlatList
@@ -87,6 +89,7 @@ export function PhotoGallery({
 const useStyles = createThemedStyles((colors) => ({
   gallery: { backgroundColor: colors.surfaceVariant },
   placeholder: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
+  placeholderText: { paddingHorizontal: spacing.xl, textAlign: "center" },
   counter: { position: "absolute", left: spacing.lg, bottom: spacing.xl },
   addButton: { position: "absolute", right: spacing.md, bottom: spacing.md, maxWidth: "70%" },
 }));

@@ -18,6 +18,7 @@ export function StatusSelector({ status, onChange }: StatusSelectorProps): React
     value,
     label: t(`common.status.${value}`),
     isDisabled: value !== status && !canChangeStatus(status, value),
+    hasDot: true,
     selectedColors: { content: value, fill: `${value}Container` },
   }));
 

@@ -1,4 +1,4 @@
-import { test } from "~/e2e/support/screenshotFixtures";
+import { createProp, test } from "~/e2e/support/screenshotFixtures";
 
 function findProp(demo, name) {
   return demo.props.find((prop) => prop.name.startsWith(name));
@@ -89,4 +89,19 @@ test("notes, the viewer and missing props", async ({ demo, openPhone, capture, t
   await phone.openLink(`pullsheet://props/${propWithoutPhoto.id}`);
   await page.getByText(t("propDetail.photos.uploading")).waitFor();
   await capture("photo-uploading");
+});
+
+test("crash", async ({ server, crew, production, openPhone, capture, t }) => {
+  const prop = await createProp(crew.admin, production.id);
+  const phone = await openPhone({ account: crew.admin });
+  // Formatting an invalid date throws while the history renders.
+  await phone.page.route(`${server.apiUrl}/props/${prop.id}/events`, async (route) => {
+    const response = await route.fetch();
+    const json = (await response.json()).map((event) => ({ ...event, at: "invalid" }));
+    await route.fulfill({ response, json });
+  });
+
+  await phone.openLink(`pullsheet://props/${prop.id}`);
+  await phone.page.getByRole("button", { name: t("common.crash.restart") }).waitFor();
+  await capture("crash");
 });

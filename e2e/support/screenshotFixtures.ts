@@ -66,6 +66,8 @@ export const test = base.extend<ScreenshotFixtures & Pick<ScreenshotOptions, "ha
     const directory = path.join(SCREENSHOT_DIRECTORY, path.parse(file).name, project.name);
     await provide(async (name, page = browser.contexts().at(-1)!.pages()[0]!) => {
       const imagePath = path.join(directory, `${name}.png`);
+      // A phone has no pointer to hover over the last control that was tapped.
+      await page.mouse.move(0, 0);
       await takeStableScreenshot(page, imagePath);
       addToContactSheet(imagePath);
       expect.soft(await findSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
