@@ -1,7 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
 
-import { useBackHandler } from "~/hooks/useBackHandler";
 import type { Prop } from "~/types/entities";
 import { playHaptic } from "~/utils/haptics";
 
@@ -34,13 +32,6 @@ export function usePropSelection(selectableProps: readonly Prop[]): PropSelectio
     });
   }, []);
 
-  function exitSelectMode(): void {
-    setSelectedIds(null);
-  }
-
-  const isFocused = useIsFocused();
-  useBackHandler(exitSelectMode, isFocused && selectedIds !== null);
-
   return {
     selectedIds,
     selectedProps,
@@ -48,6 +39,6 @@ export function usePropSelection(selectableProps: readonly Prop[]): PropSelectio
     selectProps: (props) =>
       setSelectedIds(new Set([...selectedProps, ...props].map((prop) => prop.id))),
     clearSelection: () => setSelectedIds(new Set()),
-    exitSelectMode,
+    exitSelectMode: () => setSelectedIds(null),
   };
 }

@@ -23,6 +23,11 @@ function getSearchText(prop: Prop): string {
   return searchText;
 }
 
+/** Normalises the text of `props` ahead of their first search. */
+export function prepareSearch(props: readonly Prop[]): void {
+  props.forEach(getSearchText);
+}
+
 function getSearchTerms(query: string): string[] {
   return normalizeText(query)
     .split(TERM_SEPARATORS)
@@ -45,15 +50,17 @@ function createTermMatcher(term: string, context: SearchContext): (prop: Prop) =
 
   // "14" also finds 142 while the user is typing; "#14" finds only 14.
   const matchesNumber = (prop: Prop): boolean =>
-    serialNumber !== undefined &&
-    (prop.serialNumber === serialNumber || String(prop.serialNumber).startsWith(term));
+    prop.serialNumber === serialNumber || String(prop.serialNumber).startsWith(term);
 
-  return (prop) =>
+  const matchesLink = (prop: Prop): boolean =>
     matchingIds.has(prop.warehouseId) ||
     matchingIds.has(prop.decorId) ||
-    matchingIds.has(prop.actorId) ||
+    matchingIds.has(prop.actorId);
+
+  return (prop) =>
+    (matchingIds.size > 0 && matchesLink(prop)) ||
     (matchesUnnamed && prop.name === "") ||
-    matchesNumber(prop) ||
+    (serialNumber !== undefined && matchesNumber(prop)) ||
     getSearchText(prop).includes(term);
 }
 
@@ -70,6 +77,7 @@ export function searchProps(
   );
 
   const serialNumber = terms.map(parseSerialNumber).find((number) => number !== undefined);
+  if (serialNumber === undefined) return matches;
   const exactMatch = matches.find((prop) => prop.serialNumber === serialNumber);
   return exactMatch ? [exactMatch, ...matches.filter((prop) => prop !== exactMatch)] : matches;
 }

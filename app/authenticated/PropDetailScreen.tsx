@@ -43,7 +43,7 @@ export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail"
   const editProps = usePropEditor();
   const [popup, setPopup] = useState<Popup | null>(null);
   const [isPhotoVisible, setIsPhotoVisible] = useState(true);
-  // The sections below the first screenful render after it is visible.
+  // The photo, title and status start the screen's transition, and the rest renders during it.
   const hasLowerSections = useDeferredValue(true, false);
 
   if (!prop || !production) return <UnavailableProp />;
@@ -74,9 +74,9 @@ export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail"
         <View style={styles.content}>
           <PropHeading prop={prop} onRename={() => setPopup("rename")} />
           <StatusSelector status={prop.status} onChange={(status) => editProp({ status })} />
-          <PropFields prop={prop} onEdit={editProp} />
           {hasLowerSections && (
             <>
+              <PropFields prop={prop} onEdit={editProp} />
               <PropNote prop={prop} onEdit={() => navigation.navigate("NoteEditor", { propId })} />
               <LossAndDamage prop={prop} currency={production.currency} onEdit={editProp} />
               <PropHistory prop={prop} />

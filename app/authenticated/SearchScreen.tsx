@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PropBrowser } from "~/components/props/PropBrowser";
@@ -17,9 +17,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<"Search">): Reac
   const allProps = useProps();
   const [query, setQuery] = useState("");
   const [filters, setFilters] = useState<PropFilters>({ status: route.params?.status });
-  // The field shows each character at once, and fast typing skips the lists in between.
-  const deferredQuery = useDeferredValue(query);
-  const props = usePropSearch(deferredQuery, filters);
+  const props = usePropSearch(query, filters);
   // The selection outlives a query, so that props can be collected one number at a time.
   const selection = usePropSelection(allProps);
 
@@ -37,12 +35,12 @@ export function SearchScreen({ navigation, route }: ScreenProps<"Search">): Reac
       title={t("search.title")}
       subtitle={subtitle}
       props={props}
-      queryKey={JSON.stringify([deferredQuery, filters])}
+      queryKey={JSON.stringify([query, filters])}
       selection={selection}
       emptyState={
         <EmptySearchNotice
           hasProps={allProps.length > 0}
-          query={deferredQuery}
+          query={query}
           hasFilters={hasActiveFilter(filters)}
           onClearFilters={() => setFilters({})}
         />

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FloatingButton } from "~/components/common/FloatingButton";
@@ -26,21 +26,23 @@ export function WarehouseScreen({ navigation, route }: ScreenProps<"Warehouse">)
   const counts = useWarehouseCounts(warehouseId);
   const canManage = canManageProduction(useMembership());
   const allProps = useProps();
-  const [tabStatus, setTabStatus] = useState<PropStatus>("pulled");
-  // The tab is marked at once, and its rows follow.
-  const status = useDeferredValue(tabStatus);
+  const [status, setStatus] = useState<PropStatus>("pulled");
   const props = useMemo(
-    () => allProps.filter((prop) => prop.warehouseId === warehouseId && prop.status === status),
+    () => allProps.filter((prop) => prop.status === status && prop.warehouseId === warehouseId),
     [allProps, warehouseId, status],
   );
   const selection = usePropSelection(props);
   const totalCount = getTotalCount(counts);
+  const showCapture = useCallback(
+    () => navigation.navigate("Capture", { warehouseId }),
+    [navigation, warehouseId],
+  );
 
   if (warehouseId !== null && !warehouse) return <DeletedWarehouseNotice />;
 
   function selectTab(newStatus: PropStatus): void {
-    if (newStatus !== tabStatus) selection.exitSelectMode();
-    setTabStatus(newStatus);
+    if (newStatus !== status) selection.exitSelectMode();
+    setStatus(newStatus);
   }
 
   function showNewDocument(): void {
@@ -80,16 +82,10 @@ export function WarehouseScreen({ navigation, route }: ScreenProps<"Warehouse">)
             onPress: () => navigation.navigate("WarehouseForm", { warehouseId }),
           },
       ]}
-      mainButton={
-        <FloatingButton
-          icon="camera"
-          label={t("props.pull")}
-          onPress={() => navigation.navigate("Capture", { warehouseId })}
-        />
-      }
+      mainButton={<FloatingButton icon="camera" label={t("props.pull")} onPress={showCapture} />}
     >
       {warehouse && <WarehouseDetails warehouse={warehouse} />}
-      <StatusTabs counts={counts} selectedStatus={tabStatus} onSelect={selectTab} />
+      <StatusTabs counts={counts} selectedStatus={status} onSelect={selectTab} />
     </PropBrowser>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Pill } from "~/components/common/Pill";
@@ -8,7 +8,11 @@ import { formatWeekday } from "~/utils/dateFormat";
 import { getDueState } from "~/utils/dueDates";
 
 /** Renders nothing unless `dueDate` is near or past. */
-export function DuePill({ dueDate }: { dueDate: string | null }): ReactElement | null {
+export const DuePill = memo(function DuePill({
+  dueDate,
+}: {
+  dueDate: string | null;
+}): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
   if (dueDate === null) return null;
@@ -21,4 +25,4 @@ export function DuePill({ dueDate }: { dueDate: string | null }): ReactElement |
   const label =
     dueDate === today ? t("propFields.due.today") : t("propFields.due.weekday", { weekday });
   return <Pill tone="warning" label={label} />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -13,14 +13,16 @@ interface FloatingButtonProps {
 }
 
 /** A screen's main action. Content below it needs `useBottomClearance` as bottom padding. */
-export function FloatingButton(buttonProps: FloatingButtonProps): ReactElement {
+export const FloatingButton = memo(function FloatingButton(
+  buttonProps: FloatingButtonProps,
+): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.container, { bottom: insets.bottom + spacing.lg }]}>
       <Button {...buttonProps} style={styles.button} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: {

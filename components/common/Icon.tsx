@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import type { IconName } from "~/types/icons";
 
@@ -10,6 +10,6 @@ interface IconProps {
 }
 
 /** A decorative icon, hidden from screen readers. */
-export function Icon({ name, color, size = 24 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, color, size = 24 }: IconProps): ReactElement {
   return <MaterialCommunityIcons aria-hidden name={name} color={color} size={size} />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
@@ -16,7 +16,7 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -42,7 +42,7 @@ export function IconButton({
       <Icon name={icon} color={color} />
     </TouchableRipple>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

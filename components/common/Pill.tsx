@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "~/components/common/Icon";
@@ -25,7 +25,12 @@ interface PillProps {
   hasDot?: boolean;
 }
 
-export function Pill({ label, tone = "neutral", icon, hasDot = false }: PillProps): ReactElement {
+export const Pill = memo(function Pill({
+  label,
+  tone = "neutral",
+  icon,
+  hasDot = false,
+}: PillProps): ReactElement {
   const { colors } = useAppTheme();
   const { content, fill } = TONE_COLORS[tone];
   return (
@@ -37,7 +42,7 @@ export function Pill({ label, tone = "neutral", icon, hasDot = false }: PillProp
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import type { ReactElement } from "react";
+import { memo, useDeferredValue, type ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Icon } from "~/components/common/Icon";
@@ -19,23 +19,33 @@ interface PropPhotoProps {
 export function PropPhoto({ photo, style }: PropPhotoProps): ReactElement {
   const { colors } = useAppTheme();
   const styles = useStyles();
-  const source = usePhotoSource(photo, "thumbnail");
+  // A screenful of images would delay the rows' text, so they follow in a low-priority render.
+  const deferredPhoto = useDeferredValue<Photo | null>(photo ?? null, null);
+  const isOutdated = deferredPhoto?.id !== photo?.id;
 
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <Icon name="image-outline" color={colors.outline} />
-      {source && (
-        <Image
-          source={source}
-          recyclingKey={photo?.id}
-          cachePolicy="memory-disk"
-          alt=""
-          style={StyleSheet.absoluteFill}
-        />
+      {deferredPhoto && (
+        <View collapsable={false} style={[StyleSheet.absoluteFill, isOutdated && styles.hidden]}>
+          <Thumbnail photo={deferredPhoto} />
+        </View>
       )}
     </View>
   );
 }
+
+const Thumbnail = memo(function Thumbnail({ photo }: { photo: Photo }): ReactElement {
+  return (
+    <Image
+      source={usePhotoSource(photo, "thumbnail")}
+      recyclingKey={photo.id}
+      cachePolicy="memory-disk"
+      alt=""
+      style={StyleSheet.absoluteFill}
+    />
+  );
+});
 
 const useStyles = createThemedStyles((colors) => ({
   frame: {
@@ -44,4 +54,5 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: "hidden",
     backgroundColor: colors.surfaceVariant,
   },
+  hidden: { opacity: 0 },
 }));

@@ -1,10 +1,14 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Pill } from "~/components/common/Pill";
 import type { PropStatus } from "~/types/entities";
 
-export function StatusPill({ status }: { status: PropStatus }): ReactElement {
+export const StatusPill = memo(function StatusPill({
+  status,
+}: {
+  status: PropStatus;
+}): ReactElement {
   const { t } = useTranslation();
   return <Pill hasDot tone={status} label={t(`common.status.${status}`)} />;
-}
+});

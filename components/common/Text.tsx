@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import type { MD3TypescaleKey } from "react-native-paper";
 
-import type { ColorName } from "~/constants/theme";
-import { useAppTheme } from "~/hooks/useAppTheme";
+import { fonts, type ColorName } from "~/constants/theme";
+import { createThemedStyles } from "~/hooks/createThemedStyles";
 
 interface TextProps extends NativeTextProps {
   variant?: `${MD3TypescaleKey}`;
@@ -17,12 +17,18 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors, fonts } = useAppTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...textProps}
-      style={[fonts[variant], { color: colors[color] }, style]}
+      style={[fontStyles[variant], colorStyles[color], style]}
     />
   );
 }
+
+const fontStyles = StyleSheet.create(fonts);
+
+const useColorStyles = createThemedStyles(({ elevation, ...colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState, type ReactElement } from "react";
+import { memo, useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
@@ -74,7 +74,7 @@ function useBannerContent(): BannerContent | null {
 }
 
 /** Says that the phone is offline or that changes are waiting, and opens their list. */
-export function SyncBanner(): ReactElement | null {
+export const SyncBanner = memo(function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
   const { colors } = useAppTheme();
   const styles = useStyles();
@@ -98,7 +98,7 @@ export function SyncBanner(): ReactElement | null {
       </View>
     </TouchableRipple>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   banner: { backgroundColor: colors.surfaceVariant },

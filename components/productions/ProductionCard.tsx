@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
@@ -21,13 +21,22 @@ interface ProductionCardProps {
   onPress: () => void;
 }
 
-export function ProductionCard({ production, onPress }: ProductionCardProps): ReactElement {
+export function ProductionCard(cardProps: ProductionCardProps): ReactElement {
+  // The card stays mounted below the open production, which shows a change first.
+  const waitingCount = useDeferredValue(useWaitingCount(cardProps.production.id));
+  return <CardContent {...cardProps} waitingCount={waitingCount} />;
+}
+
+const CardContent = memo(function CardContent({
+  production,
+  waitingCount,
+  onPress,
+}: ProductionCardProps & { waitingCount: number }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
   const { id, name, role } = production;
   const summary = useProductionSummary(id);
-  const waitingCount = useWaitingCount(id);
   const waitingLabel = waitingCount > 0 && t("productions.waitingCount", { count: waitingCount });
 
   return (
@@ -56,7 +65,7 @@ export function ProductionCard({ production, onPress }: ProductionCardProps): Re
       </View>
     </TouchableRipple>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   card: { borderRadius: radius.card, backgroundColor: colors.surface },

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { PropPhoto } from "~/components/common/PropPhoto";
@@ -16,15 +16,18 @@ interface FullPhotoProps {
 /** A photo at full size, over its thumbnail, which shows at once and also offline. */
 export function FullPhoto({ photo, isZoomable = false, style }: FullPhotoProps): ReactElement {
   const source = usePhotoSource(photo, "full");
+  const hasScreenRendered = useDeferredValue(true, false);
   return (
     <View aria-hidden style={style}>
       <PropPhoto photo={photo} style={StyleSheet.absoluteFill} />
-      <Image
-        source={source}
-        alt=""
-        allowDownscaling={!isZoomable}
-        style={StyleSheet.absoluteFill}
-      />
+      {hasScreenRendered && (
+        <Image
+          source={source}
+          alt=""
+          allowDownscaling={!isZoomable}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Icon } from "~/components/common/Icon";
@@ -13,7 +13,11 @@ interface CheckMarkProps {
   isOverPhoto?: boolean;
 }
 
-export function CheckMark({ purpose, isChecked, isOverPhoto }: CheckMarkProps): ReactElement {
+export const CheckMark = memo(function CheckMark({
+  purpose,
+  isChecked,
+  isOverPhoto,
+}: CheckMarkProps): ReactElement {
   const { colors } = useAppTheme();
   const styles = useStyles();
   const isSelection = purpose === "select";
@@ -32,7 +36,7 @@ export function CheckMark({ purpose, isChecked, isOverPhoto }: CheckMarkProps): 
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   mark: {

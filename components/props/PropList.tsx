@@ -1,8 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import {
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
+import { DeferredItem } from "~/components/props/DeferredItem";
 import { PropRow } from "~/components/props/PropRow";
 import { PropTile } from "~/components/props/PropTile";
 import { SlidingCell } from "~/components/props/SlidingCell";
@@ -24,7 +33,7 @@ export interface PropListProps extends Pick<PropItemProps, "scope"> {
 
 const MIN_TILE_COLUMN_COUNT = 3;
 const PREFERRED_TILE_WIDTH = 150;
-// Every row drawn past the screen adds to the time of a tab switch or a typed character.
+const MIN_ROW_HEIGHT = 100;
 const DRAW_DISTANCE = 150;
 // Anchoring the first visible row would hide a prop that a capture or Undo adds at the top.
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -44,10 +53,19 @@ export function PropList({
   const navigation = useNavigation();
   const editProps = usePropEditor();
   const bottomClearance = useBottomClearance();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isGrid = usePreferencesStore((state) => state.propLayout === "grid");
   const listRef = useRef<FlashListRef<Prop>>(null);
   const [swipedPropId, setSwipedPropId] = useState<string | null>(null);
+  const [listHeight, setListHeight] = useState(height);
+
+  const columnCount = isGrid
+    ? Math.max(MIN_TILE_COLUMN_COUNT, Math.floor(width / PREFERRED_TILE_WIDTH))
+    : 1;
+  const itemHeight = isGrid ? width / columnCount : MIN_ROW_HEIGHT;
+  // After a tab switch or a typed character, the items past the screen follow the visible ones.
+  const isNewQuery = useDeferredValue(queryKey) !== queryKey;
+  const urgentItemCount = isNewQuery ? Math.ceil(listHeight / itemHeight) * columnCount : Infinity;
 
   useLayoutEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -74,15 +92,20 @@ export function PropList({
   );
 
   const renderItem = useCallback<ListRenderItem<Prop>>(
-    ({ item: prop }) => {
+    ({ item: prop, index }) => {
       const itemProps = { prop, scope, actions, isSelected: selectedIds?.has(prop.id) };
-      if (isGrid) return <PropTile {...itemProps} />;
-      return <PropRow {...itemProps} isSwiped={prop.id === swipedPropId} />;
+      return (
+        <DeferredItem isDeferred={index >= urgentItemCount}>
+          {isGrid ? (
+            <PropTile {...itemProps} />
+          ) : (
+            <PropRow {...itemProps} isSwiped={prop.id === swipedPropId} />
+          )}
+        </DeferredItem>
+      );
     },
-    [actions, isGrid, scope, selectedIds, swipedPropId],
+    [actions, isGrid, scope, selectedIds, swipedPropId, urgentItemCount],
   );
-
-  const tileColumnCount = Math.max(MIN_TILE_COLUMN_COUNT, Math.floor(width / PREFERRED_TILE_WIDTH));
 
   return (
     <FlashList
@@ -92,13 +115,14 @@ export function PropList({
       keyExtractor={getPropId}
       renderItem={renderItem}
       drawDistance={DRAW_DISTANCE}
-      numColumns={isGrid ? tileColumnCount : 1}
+      numColumns={columnCount}
       CellRendererComponent={isGrid ? undefined : SlidingCell}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       ListEmptyComponent={emptyState}
       refreshControl={<ProductionRefreshControl />}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
       onScroll={() => setSwipedPropId(null)}
       contentContainerStyle={[
         props.length === 0 && styles.emptyContent,

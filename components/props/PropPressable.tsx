@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
@@ -25,10 +25,13 @@ export function PropPressable({
 }: PropPressableProps): ReactElement {
   const { t } = useTranslation();
   const isSelecting = isSelected !== undefined;
-  const gestureActions = [
-    { name: "longpress", label: t("props.selection.start") },
-    ...(prop.status === "pulled" ? [{ name: "markMissing", label: t("props.markMissing") }] : []),
-  ];
+  const gestureActions = useMemo(
+    () => [
+      { name: "longpress", label: t("props.selection.start") },
+      ...(prop.status === "pulled" ? [{ name: "markMissing", label: t("props.markMissing") }] : []),
+    ],
+    [prop.status, t],
+  );
 
   return (
     <Pressable

@@ -40,45 +40,44 @@ export const PropRow = memo(function PropRow({
       isEnabled={canSwipe}
       isSwiped={isSwiped && canSwipe}
       actions={actions}
+      style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <View style={[styles.row, isSelected && styles.selectedRow]}>
-        <PropPressable prop={prop} isSelected={isSelected} actions={actions} style={styles.content}>
-          <PropPhoto photo={prop.photos[0]} style={styles.photo} />
-          <View style={styles.texts}>
-            <Text variant="titleMedium" numberOfLines={1}>
-              {title}
+      <PropPressable prop={prop} isSelected={isSelected} actions={actions} style={styles.content}>
+        <PropPhoto photo={prop.photos[0]} style={styles.photo} />
+        <View style={styles.texts}>
+          <Text variant="titleMedium" numberOfLines={1}>
+            {title}
+          </Text>
+          {details !== "" && (
+            <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+              {details}
             </Text>
-            {details !== "" && (
-              <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
-                {details}
+          )}
+          {prop.currentLocation !== "" && prop.status !== "returned" && (
+            <View style={styles.location}>
+              <Icon name="map-marker" size={14} color={colors.onSurfaceVariant} />
+              <Text variant="bodySmall" numberOfLines={1} style={styles.locationText}>
+                {prop.currentLocation}
               </Text>
-            )}
-            {prop.currentLocation !== "" && prop.status !== "returned" && (
-              <View style={styles.location}>
-                <Icon name="map-marker" size={14} color={colors.onSurfaceVariant} />
-                <Text variant="bodySmall" numberOfLines={1} style={styles.locationText}>
-                  {prop.currentLocation}
-                </Text>
-              </View>
-            )}
-            <View style={styles.pills}>
-              <StatusPill status={prop.status} />
-              {dueDate && <DuePill dueDate={dueDate} />}
-              {prop.isDamaged && <Pill tone="warning" label={t("props.damaged")} />}
-              {prop.syncState && <SyncBadge isReadOnly prop={prop} />}
-            </View>
-          </View>
-          {isSelecting && (
-            <View style={styles.check}>
-              <CheckMark purpose="select" isChecked={isSelected} />
             </View>
           )}
-        </PropPressable>
-        {canRetry && !isSelecting && <RetryButton propId={prop.id} title={title} />}
-        {!isSelecting && (
-          <ReturnCheckbox prop={prop} actions={actions} title={title} style={styles.check} />
+          <View style={styles.pills}>
+            <StatusPill status={prop.status} />
+            {dueDate && <DuePill dueDate={dueDate} />}
+            {prop.isDamaged && <Pill tone="warning" label={t("props.damaged")} />}
+            {prop.syncState && <SyncBadge isReadOnly prop={prop} />}
+          </View>
+        </View>
+        {isSelecting && (
+          <View style={styles.check}>
+            <CheckMark purpose="select" isChecked={isSelected} />
+          </View>
         )}
-      </View>
+      </PropPressable>
+      {canRetry && !isSelecting && <RetryButton propId={prop.id} title={title} />}
+      {!isSelecting && (
+        <ReturnCheckbox prop={prop} actions={actions} title={title} style={styles.check} />
+      )}
     </SwipeToMarkMissing>
   );
 });

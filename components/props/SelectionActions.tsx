@@ -8,6 +8,7 @@ import { DeletePropsSheet } from "~/components/popups/DeletePropsSheet";
 import { SelectionBar, type SelectionBarButton } from "~/components/props/SelectionBar";
 import { usePropEditor } from "~/hooks/usePropEditor";
 import type { PropSelection } from "~/hooks/usePropSelection";
+import { useScreenBackHandler } from "~/hooks/useScreenBackHandler";
 import type { Prop, PropChanges, PropStatus } from "~/types/entities";
 import { canChangeStatus } from "~/utils/statusTransitions";
 
@@ -25,6 +26,7 @@ export function SelectionActions({
   // A snapshot, so that the deletion covers exactly the props that the confirmation names.
   const [propsToDelete, setPropsToDelete] = useState<Prop[] | null>(null);
   const propIds = selectedProps.map((prop) => prop.id);
+  useScreenBackHandler(exitSelectMode);
 
   function editSelection(changes: PropChanges): void {
     void editProps(propIds, changes);

@@ -1,6 +1,6 @@
 import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import Animated, {
   clamp,
@@ -21,6 +21,7 @@ interface SwipeToMarkMissingProps {
   /** True from the start of a swipe until the row closes. The list allows one such row. */
   isSwiped: boolean;
   actions: PropItemActions;
+  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -36,6 +37,7 @@ export function SwipeToMarkMissing({
   isEnabled,
   isSwiped,
   actions: { setSwipedPropId, changeStatus },
+  style,
   children,
 }: SwipeToMarkMissingProps): ReactElement {
   const offset = useSharedValue(0);
@@ -70,14 +72,14 @@ export function SwipeToMarkMissing({
   }, [isSwiped, offset, propId]);
 
   return (
-    <View style={styles.container}>
+    <>
       {isSwiped && <MarkMissingButton onPress={() => changeStatus(propId, "missing")} />}
       <GestureDetector gesture={panGesture}>
-        <Animated.View testID="swipe-row" style={slideStyle}>
+        <Animated.View testID="swipe-row" style={[style, slideStyle]}>
           {children}
         </Animated.View>
       </GestureDetector>
-    </View>
+    </>
   );
 }
 
@@ -104,7 +106,6 @@ function MarkMissingButton({ onPress }: { onPress: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { overflow: "hidden" },
   button: {
     position: "absolute",
     top: 0,

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
@@ -11,43 +11,50 @@ import type { PropStatus } from "~/types/entities";
 
 const STATUSES = ["pulled", "returned", "missing"] as const;
 
-export function StatusCounters({
-  onPress,
-}: {
+interface StatusCountersProps {
   onPress: (status: PropStatus) => void;
-}): ReactElement {
-  const { t } = useTranslation();
+}
+
+export function StatusCounters({ onPress }: StatusCountersProps): ReactElement {
   const styles = useStyles();
-  const counts = useStatusCounts();
+  // Home stays mounted below a list, which shows a change first.
+  const counts = useDeferredValue(useStatusCounts());
 
   return (
     <View style={styles.counters}>
       {STATUSES.map((status) => (
-        <TouchableRipple
-          key={status}
-          borderless
-          role="button"
-          onPress={() => onPress(status)}
-          style={styles.counter}
-        >
-          <View>
-            <Text variant="headlineSmall" color={status} numberOfLines={1} adjustsFontSizeToFit>
-              {t("props.count", { value: counts[status] })}
-            </Text>
-            <Text
-              variant="bodySmall"
-              color="onSurfaceVariant"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {t(`common.status.${status}`)}
-            </Text>
-          </View>
-        </TouchableRipple>
+        <StatusCounter key={status} status={status} count={counts[status]} onPress={onPress} />
       ))}
     </View>
   );
 }
+
+const StatusCounter = memo(function StatusCounter({
+  status,
+  count,
+  onPress,
+}: StatusCountersProps & { status: PropStatus; count: number }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      onPress={() => onPress(status)}
+      style={styles.counter}
+    >
+      <View>
+        <Text variant="headlineSmall" color={status} numberOfLines={1} adjustsFontSizeToFit>
+          {t("props.count", { value: count })}
+        </Text>
+        <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1} adjustsFontSizeToFit>
+          {t(`common.status.${status}`)}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+});
 
 const useStyles = createThemedStyles((colors) => ({
   counters: { flexDirection: "row", gap: spacing.sm },

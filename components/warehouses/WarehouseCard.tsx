@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -19,7 +19,11 @@ interface WarehouseCardProps {
   dueDate: string | null;
 }
 
-export function WarehouseCard({ warehouse, counts, dueDate }: WarehouseCardProps): ReactElement {
+export const WarehouseCard = memo(function WarehouseCard({
+  warehouse,
+  counts,
+  dueDate,
+}: WarehouseCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const totalCount = getTotalCount(counts);
@@ -53,7 +57,7 @@ export function WarehouseCard({ warehouse, counts, dueDate }: WarehouseCardProps
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   card: {

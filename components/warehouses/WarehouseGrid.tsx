@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, useMemo, type ReactElement } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { WarehouseGridCell } from "~/components/warehouses/WarehouseGridCell";
@@ -10,7 +10,9 @@ const PREFERRED_CARD_WIDTH = 190;
 
 export function WarehouseGrid(): ReactElement {
   const warehouses = useWarehouses();
-  const dueDates = getEarliestDueDates(useProps(), warehouses);
+  // Home stays mounted below a list, whose own update must not wait for this pass over all props.
+  const props = useDeferredValue(useProps());
+  const dueDates = useMemo(() => getEarliestDueDates(props, warehouses), [props, warehouses]);
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.max(1, Math.round(width / (PREFERRED_CARD_WIDTH * fontScale)));
 

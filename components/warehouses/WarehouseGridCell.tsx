@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement } from "react";
+import { memo, useDeferredValue, type ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
 import { WarehouseCard } from "~/components/warehouses/WarehouseCard";
@@ -22,7 +22,7 @@ export const WarehouseGridCell = memo(function WarehouseGridCell({
 }: WarehouseGridCellProps): ReactElement | null {
   const navigation = useNavigation();
   const warehouseId = warehouse?.id ?? null;
-  const counts = useWarehouseCounts(warehouseId);
+  const counts = useDeferredValue(useWarehouseCounts(warehouseId));
   const isEmpty = getTotalCount(counts) === 0;
   if (isEmpty && !warehouse) return null;
 
