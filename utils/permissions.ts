@@ -6,7 +6,7 @@ export interface Membership {
 }
 
 /** Covers warehouses, actors and decors, and deleting what other members created. */
-export function canManageProduction({ role }: Membership): boolean {
+export function canManageProduction({ role }: Pick<Membership, "role">): boolean {
   return role === "admin" || role === "manager";
 }
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import {
   buildFiles,
@@ -11,18 +11,23 @@ import {
 } from "~/tests/capture/setUpCapture";
 
 import { CaptureScreen } from "~/app/authenticated/CaptureScreen";
+import { showToast } from "~/hooks/useToastStore";
+import { mockBackButton } from "~/tests/backButton";
 import { buildActor, buildDecor, buildWarehouse } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
-import { openTestProduction } from "~/tests/openTestProduction";
+import { openTestProduction, type ProductionContent } from "~/tests/openTestProduction";
 import { renderScreen } from "~/tests/renderScreen";
 
 const warehouse = buildWarehouse({ name: "Stage B" });
 const decor = buildDecor({ name: "Diner" });
 const actor = buildActor({ name: "Detective" });
 
-async function renderCapture(params: object = { warehouseId: warehouse.id }) {
+async function renderCapture(
+  params: object = { warehouseId: warehouse.id },
+  overrides: ProductionContent = {},
+) {
   const services = createFakeServices();
-  const content = { warehouses: [warehouse], decors: [decor], actors: [actor] };
+  const content = { warehouses: [warehouse], decors: [decor], actors: [actor], ...overrides };
   const { engine, productionId } = await openTestProduction(services, content);
   const rendered = await renderScreen(CaptureScreen, { services, productionId, params });
   return { ...rendered, services, getProps: () => engine.store.getState().openProduction!.props };
@@ -42,6 +47,20 @@ describe("camera", () => {
     await pressButton("Take photo");
 
     expect(await screen.findByText("2 photos")).toBeOnTheScreen();
+  });
+
+  it("names the warehouse before the first shot", async () => {
+    await renderCapture();
+
+    expect(await screen.findByRole("button", { name: "Save to Stage B" })).toBeDisabled();
+  });
+
+  it("dismisses a toast, which would cover the shutter", async () => {
+    showToast({ message: "Lamp returned" });
+
+    await renderCapture();
+
+    expect(screen.queryByText("Lamp returned")).not.toBeOnTheScreen();
   });
 
   it("turns the torch on", async () => {
@@ -116,7 +135,44 @@ describe("camera", () => {
   });
 });
 
+describe("a production without decors", () => {
+  it("lets a Manager create one for the new prop", async () => {
+    const { getProps } = await renderCapture(undefined, { role: "manager", decors: [] });
+    await pickPhotos(buildFiles(1));
+
+    await pressButton("Add a decor");
+    await fireEvent.changeText(screen.getByLabelText("Find or add a decor"), "Rooftop");
+    await pressButton("Add “Rooftop”");
+    await screen.findByRole("checkbox", { name: "Rooftop", checked: true });
+    await pressButton("Save 1 prop to Stage B");
+
+    await screen.findByText("Saved!");
+    expect(getProps()).toMatchObject([{ decorId: expect.any(String) }]);
+  });
+
+  it("shows a Member no decor field", async () => {
+    await renderCapture(undefined, { role: "member", decors: [] });
+
+    await pickPhotos(buildFiles(1));
+
+    await screen.findByRole("heading", { name: "Actor" });
+    expect(screen.queryByRole("heading", { name: "Decor" })).not.toBeOnTheScreen();
+  });
+});
+
 describe("R11", () => {
+  it("returns from the permission notice to the form on Android's back button", async () => {
+    fakeCamera.isGranted = false;
+    const pressBackButton = mockBackButton();
+    await renderCapture();
+    await pickPhotos(buildFiles(1), "Choose from library");
+    await pressButton("Camera");
+
+    await pressBackButton();
+
+    expect(screen.queryAllByText("Pull 1 prop")).toHaveLength(Platform.OS === "android" ? 1 : 0);
+  });
+
   it("offers Settings when camera access is denied", async () => {
     fakeCamera.isGranted = false;
     const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();

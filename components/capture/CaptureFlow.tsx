@@ -71,10 +71,10 @@ export function CaptureFlow({
   if (hasNewShare) setSavedBatch(null);
 
   function getSaveLabel(): string {
-    if (count === 0) return t("common.save");
-    return warehouse
+    if (!warehouse) return count > 0 ? t("capture.save", { count }) : t("common.save");
+    return count > 0
       ? t("capture.saveTo", { count, warehouse: warehouse.name })
-      : t("capture.save", { count });
+      : t("capture.saveToWarehouse", { warehouse: warehouse.name });
   }
 
   const saving = useAsyncAction(async (targetProductionId: string, keepsShooting: boolean) => {

@@ -1,10 +1,9 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useState, type ReactElement, type ReactNode } from "react";
 
 import { Screen } from "~/components/common/Screen";
 import { DiscardPhotosSheet } from "~/components/popups/DiscardPhotosSheet";
-import { useBackHandler } from "~/hooks/useBackHandler";
 import { countDraftPhotos } from "~/hooks/useDraftStore";
+import { useScreenBackHandler } from "~/hooks/useScreenBackHandler";
 import type { CaptureDraft } from "~/types/capture";
 
 interface DraftScreenProps {
@@ -19,7 +18,7 @@ export function DraftScreen({ title, draft, onDiscard, children }: DraftScreenPr
   const [isConfirming, setIsConfirming] = useState(false);
   const photoCount = countDraftPhotos(draft);
   const requestClose = photoCount > 0 ? () => setIsConfirming(true) : onDiscard;
-  useBackHandler(requestClose, useIsFocused());
+  useScreenBackHandler(requestClose);
 
   return (
     <Screen leading="close" title={title} onLeadingPress={requestClose}>

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from "react";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -7,7 +8,9 @@ import { CameraPermissionNotice } from "~/components/capture/CameraPermissionNot
 import { Viewfinder, type ViewfinderProps } from "~/components/capture/Viewfinder";
 import { Button } from "~/components/common/Button";
 import { fixedColors } from "~/constants/theme";
+import { useBackHandler } from "~/hooks/useBackHandler";
 import { useCameraAccess } from "~/hooks/useCameraAccess";
+import { hideToast } from "~/hooks/useToastStore";
 
 /** The viewfinder, or the reason why there is none, with the library available either way. */
 export function PhotoCamera(viewfinderProps: Omit<ViewfinderProps, "onMountError">): ReactElement {
@@ -15,6 +18,10 @@ export function PhotoCamera(viewfinderProps: Omit<ViewfinderProps, "onMountError
   const access = useCameraAccess();
   const [hasFailed, setHasFailed] = useState(false);
   const { onClose, onOpenLibrary } = viewfinderProps;
+  // The viewfinder has its own handler, which waits for a running shot.
+  useBackHandler(onClose, access !== "granted" || hasFailed);
+  // A toast from the previous screen would cover the shutter.
+  useEffect(() => hideToast(), []);
 
   const libraryButton = (
     <Button
@@ -24,7 +31,13 @@ export function PhotoCamera(viewfinderProps: Omit<ViewfinderProps, "onMountError
     />
   );
 
-  if (access === "pending") return <View style={styles.blank} />;
+  if (access === "pending") {
+    return (
+      <View style={styles.blank}>
+        <StatusBar style="light" />
+      </View>
+    );
+  }
   if (access === "denied") {
     return <CameraPermissionNotice onClose={onClose}>{libraryButton}</CameraPermissionNotice>;
   }

@@ -8,7 +8,7 @@ import { Screen } from "~/components/common/Screen";
 import { ScrollBody } from "~/components/common/ScrollBody";
 import { Text } from "~/components/common/Text";
 import { useAnnouncement } from "~/hooks/useAnnouncement";
-import { useBackHandler } from "~/hooks/useBackHandler";
+import { useScreenBackHandler } from "~/hooks/useScreenBackHandler";
 import { useIsOnline } from "~/hooks/useWaitingChanges";
 
 export interface SavedBatch {
@@ -35,7 +35,7 @@ export function SavedStep({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const onLeave = remainingCount > 0 ? onContinue : onDone;
-  useBackHandler(onLeave);
+  useScreenBackHandler(onLeave);
   useAnnouncement(message);
 
   const footer =

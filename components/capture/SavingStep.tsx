@@ -6,7 +6,7 @@ import { SaveProgressBar } from "~/components/capture/SaveProgressBar";
 import { Screen } from "~/components/common/Screen";
 import { ScrollBody } from "~/components/common/ScrollBody";
 import { MAX_BATCH_PHOTO_COUNT } from "~/constants/limits";
-import { useBackHandler } from "~/hooks/useBackHandler";
+import { useScreenBackHandler } from "~/hooks/useScreenBackHandler";
 import { useServices } from "~/hooks/useServices";
 import type { DraftPhoto, SaveProgress } from "~/types/capture";
 
@@ -22,7 +22,7 @@ export function SavingStep({ photos, progress }: SavingStepProps): ReactElement 
   // Saved photos leave the draft one by one; the card keeps showing the first ones.
   const [photoUris] = useState(() => photos.map((photo) => files.getUri(photo.fileName)));
   const photoCount = Math.min(photoUris.length, MAX_BATCH_PHOTO_COUNT);
-  useBackHandler(() => undefined);
+  useScreenBackHandler(() => undefined);
 
   return (
     <Screen leading="none" title={t("capture.title")}>

@@ -4,10 +4,11 @@ import { StyleSheet, View } from "react-native";
 
 import { Chip } from "~/components/common/Chip";
 import { Section } from "~/components/common/Section";
-import { OptionSheet } from "~/components/popups/OptionSheet";
+import { TagOptionSheet } from "~/components/popups/TagOptionSheet";
 import { spacing } from "~/constants/theme";
 import type { ProductionView } from "~/types/sync";
 import { listSuggestedTags } from "~/utils/captureDetails";
+import { canManageProduction } from "~/utils/permissions";
 
 interface TagChipsProps {
   kind: "decor" | "actor";
@@ -28,14 +29,15 @@ export function TagChips({
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const tags = production[`${kind}s`];
-  if (tags.length === 0) return null;
+  const canCreate = production.production !== null && canManageProduction(production.production);
+  if (tags.length === 0 && !canCreate) return null;
 
-  const title = t(`propFields.${kind}.label`);
   const recentIds = production.props.slice(0, RECENT_PROP_COUNT).map((prop) => prop[`${kind}Id`]);
   const suggestedTags = listSuggestedTags(tags, recentIds, selectedId);
+  const hasHiddenTags = suggestedTags.length < tags.length;
 
   return (
-    <Section title={title}>
+    <Section title={t(`propFields.${kind}.label`)}>
       <View style={styles.chips}>
         {suggestedTags.map(({ id, name }) => (
           <Chip
@@ -45,18 +47,28 @@ export function TagChips({
             onPress={() => onSelect(id === selectedId ? null : id)}
           />
         ))}
-        {suggestedTags.length < tags.length && (
+        {hasHiddenTags && (
           <Chip
             label={t("capture.all")}
             accessibilityLabel={t(kind === "decor" ? "capture.allDecors" : "capture.allActors")}
             onPress={() => setIsSheetOpen(true)}
           />
         )}
+        {!hasHiddenTags && canCreate && (
+          <Chip
+            label={t("common.add")}
+            accessibilityLabel={t(kind === "decor" ? "capture.addDecor" : "capture.addActor")}
+            trailingIcon="plus"
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
       </View>
       {isSheetOpen && (
-        <OptionSheet<string | null>
-          title={title}
-          options={tags.map(({ id, name }) => ({ value: id, title: name }))}
+        <TagOptionSheet
+          kind={kind}
+          productionId={production.id}
+          tags={tags}
+          canCreate={canCreate}
           selectedValue={selectedId}
           onSelect={onSelect}
           onClose={() => setIsSheetOpen(false)}

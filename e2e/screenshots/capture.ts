@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { getButton } from "~/e2e/support/captureSteps";
 import { createPhotos, test } from "~/e2e/support/screenshotFixtures";
+import { getProductionListKey } from "~/sync/storageKeys";
 
 const BROKEN_FILE = { name: "broken.jpg", mimeType: "image/jpeg", buffer: Buffer.from("text") };
 
@@ -19,7 +20,23 @@ function setFileWrites(page: Page, mode: "failing" | "stalled" | "working") {
   }, mode);
 }
 
+/** Makes the preview fail to start. The permission request, which has no constraints, succeeds. */
+function failCameraStart(page: Page) {
+  return page.evaluate(() => {
+    const { mediaDevices } = navigator;
+    const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+    mediaDevices.getUserMedia = (constraints) =>
+      constraints?.video === true
+        ? getUserMedia(constraints)
+        : Promise.reject(new DOMException("Camera in use", "NotReadableError"));
+  });
+}
+
 test("pulling props", async ({ demo, openPhone, capture, t }) => {
+  await demo.admin.request("POST", "/decors", {
+    productionId: demo.production.id,
+    name: "Rooftop",
+  });
   const phone = await openPhone({ account: demo.member });
   const { page } = phone;
   const warehouse = demo.warehouses[0]!.name;
@@ -49,6 +66,9 @@ test("pulling props", async ({ demo, openPhone, capture, t }) => {
   await page.getByRole("checkbox").first().click();
   await page.getByRole("checkbox").last().scrollIntoViewIfNeeded();
   await capture("details-filled");
+  await tap(t("capture.allDecors"));
+  await capture("all-decors");
+  await tap(t("common.close"));
   await tap(t("common.close"));
   await capture("discard");
   await tap(t("capture.discard.keep"));
@@ -76,7 +96,7 @@ test("pulling props", async ({ demo, openPhone, capture, t }) => {
   await capture("details-restored");
 });
 
-test("sharing and adding photos", async ({ server, demo, openPhone, capture, formatName, t }) => {
+test("sharing and adding photos", async ({ demo, openPhone, capture, formatName, t }) => {
   await demo.member.createProduction(formatName("The Last Ferry", 80));
   const share = [BROKEN_FILE, ...(await createPhotos(2))];
   const phone = await openPhone({ account: demo.member, share, isCameraDenied: true });
@@ -105,8 +125,57 @@ test("sharing and adding photos", async ({ server, demo, openPhone, capture, for
   await phone.pickPhotos(getButton(page, t("capture.library")), share);
   await getButton(page, t("capture.addPhotos.add", { count: 2 })).click({ trial: true });
   await capture("add-photos-left-out");
+});
 
-  const newcomer = await openPhone({ account: await server.signUp(), share: share.slice(1) });
-  await getButton(newcomer.page, t("capture.share.createOrJoin")).waitFor();
+test("sharing without a production", async ({ server, openPhone, capture, t }) => {
+  const account = await server.signUp();
+  const phone = await openPhone({ account });
+  const { page } = phone;
+  await phone.sharePhotos(await createPhotos(2));
+  await getButton(page, t("capture.share.createOrJoin")).waitFor();
   await capture("share-no-production");
+
+  // Without its stored list, the phone knows no productions until the server answers.
+  const loadingCapture = Promise.withResolvers<void>();
+  await page.route(`${server.apiUrl}/productions`, (route) =>
+    loadingCapture.promise.then(() => route.abort()),
+  );
+  await page.evaluate((key) => localStorage.removeItem(key), getProductionListKey(account.user.id));
+  await phone.launch();
+  await page.getByRole("heading", { name: t("capture.share.title") }).waitFor();
+  await capture("share-loading");
+  loadingCapture.resolve();
+  await page.getByText(t("capture.share.unavailableMessage")).waitFor();
+  await capture("share-unavailable");
+});
+
+test("a Manager's first props", async ({ crew, production, openPhone, capture, t }) => {
+  const phone = await openPhone({ account: crew.manager });
+  const { page } = phone;
+  const tap = (name: string) => getButton(page, name).last().click();
+  await page.getByRole("button", { name: production.name }).click();
+  await tap(t("props.pull"));
+  await phone.pickPhotos(getButton(page, t("capture.library")), await createPhotos(1));
+  await getButton(page, t("capture.addActor")).scrollIntoViewIfNeeded();
+  await capture("details-without-tags");
+  await tap(t("capture.addDecor"));
+  await page.getByLabel(t("propFields.decor.findOrAdd")).fill("Diner");
+  await capture("new-decor");
+  await tap(t("propFields.addNamed", { name: "Diner" }));
+  await tap(t("capture.save", { count: 1 }));
+  await tap(t("common.done"));
+
+  await page.getByRole("button", { name: t("warehouses.unassigned") }).click();
+  await page.getByRole("button", { name: "Diner" }).click();
+  await tap(t("propDetail.photos.add"));
+  await tap(t("capture.camera"));
+  await tap(t("capture.viewfinder.takePhoto"));
+  await getButton(page, t("capture.addPhotos.add", { count: 1 })).waitFor();
+  await capture("add-photos-camera");
+
+  await tap(t("capture.viewfinder.review"));
+  await failCameraStart(page);
+  await tap(t("capture.camera"));
+  await page.getByText(t("capture.unavailable.title")).waitFor();
+  await capture("camera-unavailable");
 });

@@ -1,0 +1,1 @@
+export const TAG_ICONS = { decor: "sofa-outline", actor: "drama-masks" } as const;
