@@ -22,6 +22,7 @@ import { usePreferencesStore } from "~/hooks/usePreferencesStore";
 import { usePropEditor } from "~/hooks/usePropEditor";
 import type { PropSelection } from "~/hooks/usePropSelection";
 import type { Prop } from "~/types/entities";
+import { getTileColumnCount } from "~/utils/tileColumns";
 
 export interface PropListProps extends Pick<PropItemProps, "scope"> {
   props: readonly Prop[];
@@ -31,8 +32,6 @@ export interface PropListProps extends Pick<PropItemProps, "scope"> {
   emptyState: ReactElement;
 }
 
-const MIN_TILE_COLUMN_COUNT = 3;
-const PREFERRED_TILE_WIDTH = 150;
 const MIN_ROW_HEIGHT = 100;
 const DRAW_DISTANCE = 150;
 // Anchoring the first visible row would hide a prop that a capture or Undo adds at the top.
@@ -53,15 +52,13 @@ export function PropList({
   const navigation = useNavigation();
   const editProps = usePropEditor();
   const bottomClearance = useBottomClearance();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isGrid = usePreferencesStore((state) => state.propLayout === "grid");
   const listRef = useRef<FlashListRef<Prop>>(null);
   const [swipedPropId, setSwipedPropId] = useState<string | null>(null);
   const [listHeight, setListHeight] = useState(height);
 
-  const columnCount = isGrid
-    ? Math.max(MIN_TILE_COLUMN_COUNT, Math.floor(width / PREFERRED_TILE_WIDTH))
-    : 1;
+  const columnCount = isGrid ? getTileColumnCount(width, fontScale) : 1;
   const itemHeight = isGrid ? width / columnCount : MIN_ROW_HEIGHT;
   // After a tab switch or a typed character, the items past the screen follow the visible ones.
   const isNewQuery = useDeferredValue(queryKey) !== queryKey;

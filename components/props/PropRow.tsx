@@ -45,7 +45,7 @@ export const PropRow = memo(function PropRow({
       <PropPressable prop={prop} isSelected={isSelected} actions={actions} style={styles.content}>
         <PropPhoto photo={prop.photos[0]} style={styles.photo} />
         <View style={styles.texts}>
-          <Text variant="titleMedium" numberOfLines={1}>
+          <Text variant="titleMedium" numberOfLines={2}>
             {title}
           </Text>
           {details !== "" && (

@@ -55,12 +55,12 @@ export const PropTile = memo(function PropTile({
         )}
       </PropPressable>
       <View aria-hidden style={styles.pills}>
-        {notice && <Pill {...notice} />}
         <Pill
           tone="media"
           icon={prop.syncState && "cloud-upload-outline"}
           label={numberLabel ?? title}
         />
+        {notice && <Pill {...notice} />}
       </View>
       {canRetry && !isSelecting && (
         <View style={styles.retry}>
@@ -89,7 +89,8 @@ const styles = StyleSheet.create({
     right: 6,
     bottom: 6,
     left: 6,
-    alignItems: "flex-start",
+    flexDirection: "row",
+    flexWrap: "wrap-reverse",
     gap: 2,
     pointerEvents: "none",
   },

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Button } from "~/components/common/Button";
 import { EmptyState } from "~/components/common/EmptyState";
@@ -54,13 +55,16 @@ export function EmptySearchNotice({
     );
   }
 
+  // The wrapper does not grow, which keeps the message at the top and so above the keyboard.
   return (
-    <EmptyState
-      icon="magnify"
-      title={t("common.noMatches", { query: query.trim() })}
-      message={t(hasFilters ? "search.noMatches.messageWithFilters" : "search.noMatches.message")}
-    >
-      {clearButton}
-    </EmptyState>
+    <View>
+      <EmptyState
+        icon="magnify"
+        title={t("common.noMatches", { query: query.trim() })}
+        message={t(hasFilters ? "search.noMatches.messageWithFilters" : "search.noMatches.message")}
+      >
+        {clearButton}
+      </EmptyState>
+    </View>
   );
 }

@@ -48,7 +48,13 @@ const StatusCounter = memo(function StatusCounter({
         <Text variant="headlineSmall" color={status} numberOfLines={1} adjustsFontSizeToFit>
           {t("props.count", { value: count })}
         </Text>
-        <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={1.6}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {t(`common.status.${status}`)}
         </Text>
       </View>

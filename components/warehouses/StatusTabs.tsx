@@ -18,6 +18,8 @@ const TABS = [
   { status: "missing", labelKey: "common.status.missing" },
   { status: "returned", labelKey: "props.archive" },
 ] as const;
+// The tabs do not scroll away, so their text scales less than the list's.
+const MAX_FONT_SCALE = 1.4;
 
 export function StatusTabs({ counts, selectedStatus, onSelect }: StatusTabsProps): ReactElement {
   const { t } = useTranslation();
@@ -42,6 +44,7 @@ export function StatusTabs({ counts, selectedStatus, onSelect }: StatusTabsProps
             <Text
               variant="labelLarge"
               color={isSelected ? "onSurface" : "onSurfaceVariant"}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.label}
             >
               {t(labelKey)} {t("props.count", { value: counts[status] })}

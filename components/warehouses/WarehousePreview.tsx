@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { WarehouseCard } from "~/components/warehouses/WarehouseCard";
 import { useWarehouseCounts } from "~/hooks/useOpenProduction";
+import { ZERO_COUNTS } from "~/sync/view/counts";
 import type { WarehouseFields } from "~/types/entities";
 
 interface WarehousePreviewProps {
@@ -13,11 +14,12 @@ interface WarehousePreviewProps {
   warehouseId: string | undefined;
 }
 
-const EMPTY_COUNTS = { pulled: 0, returned: 0, missing: 0 };
+const CARD_WIDTH = 184;
 
 /** Shows the form's values as Home's card. */
 export function WarehousePreview({ control, warehouseId }: WarehousePreviewProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const counts = useWarehouseCounts(warehouseId ?? null);
   const [name, colorIndex, iconIndex, dueDate] = useWatch({
     control,
@@ -25,10 +27,10 @@ export function WarehousePreview({ control, warehouseId }: WarehousePreviewProps
   });
 
   return (
-    <View aria-hidden style={styles.preview}>
+    <View aria-hidden style={[styles.preview, { width: CARD_WIDTH * fontScale }]}>
       <WarehouseCard
         warehouse={{ name: name.trim() || t("warehouses.form.previewName"), colorIndex, iconIndex }}
-        counts={warehouseId ? counts : EMPTY_COUNTS}
+        counts={warehouseId ? counts : ZERO_COUNTS}
         dueDate={dueDate}
       />
     </View>
@@ -36,5 +38,5 @@ export function WarehousePreview({ control, warehouseId }: WarehousePreviewProps
 }
 
 const styles = StyleSheet.create({
-  preview: { width: 184, alignSelf: "center" },
+  preview: { maxWidth: "100%", alignSelf: "center" },
 });

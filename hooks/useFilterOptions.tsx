@@ -1,22 +1,27 @@
 import { useTranslation } from "react-i18next";
 
+import { WarehouseIcon } from "~/components/common/WarehouseIcon";
+import type { Option } from "~/components/popups/OptionSheet";
+import { TAG_ICONS } from "~/constants/tags";
 import { useActors, useDecors, useWarehouses } from "~/hooks/useOpenProduction";
+import type { IconName } from "~/types/icons";
 import type { FilterField } from "~/utils/propFilters";
 
 export interface FilterOptions {
   label: string;
-  options: { value: string | null; title: string }[];
+  options: Option<string | null>[];
 }
 
 const STATUSES = ["pulled", "returned", "missing"] as const;
 
-function listOptions(
-  entities: readonly { id: string; name: string }[],
+function listTagOptions(
+  tags: readonly { id: string; name: string }[],
+  icon: IconName,
   noneTitle: string,
 ): FilterOptions["options"] {
   return [
-    ...entities.map(({ id, name }) => ({ value: id, title: name })),
-    { value: null, title: noneTitle },
+    ...tags.map(({ id, name }) => ({ value: id, title: name, icon })),
+    { value: null, title: noneTitle, icon: "cancel" },
   ];
 }
 
@@ -30,15 +35,19 @@ export function useFilterOptions(): Record<FilterField, FilterOptions> {
     },
     warehouseId: {
       label: t("propFields.warehouse.label"),
-      options: listOptions(useWarehouses(), t("common.unassigned")),
+      options: [...useWarehouses(), null].map((warehouse) => ({
+        value: warehouse?.id ?? null,
+        title: warehouse?.name ?? t("common.unassigned"),
+        leading: <WarehouseIcon warehouse={warehouse} size={32} />,
+      })),
     },
     decorId: {
       label: t("propFields.decor.label"),
-      options: listOptions(useDecors(), t("propFields.decor.none")),
+      options: listTagOptions(useDecors(), TAG_ICONS.decor, t("propFields.decor.none")),
     },
     actorId: {
       label: t("propFields.actor.label"),
-      options: listOptions(useActors(), t("propFields.actor.none")),
+      options: listTagOptions(useActors(), TAG_ICONS.actor, t("propFields.actor.none")),
     },
   };
 }
