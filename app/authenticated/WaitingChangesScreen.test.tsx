@@ -105,7 +105,7 @@ it("saves rejected photos to another warehouse", async () => {
   await outbox.queueRejectedPhoto("Chair");
   await renderList();
 
-  await pressButton("Save all 2 photos elsewhere");
+  await pressButton("Save 2 photos elsewhere");
   await pressButton(/Stage B/);
 
   await screen.findByText("2 props added to Stage B.");

@@ -10,7 +10,7 @@ import type { Prop } from "~/types/entities";
 
 interface SyncBadgeProps {
   prop: Pick<Prop, "id" | "photos" | "syncState">;
-  /** Shows the retry badge without making it a button, for use inside another button. */
+  /** Shows a failure without the retry action, for a row that has a `RetryButton` beside it. */
   isReadOnly?: boolean;
 }
 
@@ -24,11 +24,10 @@ export function SyncBadge({ prop, isReadOnly = false }: SyncBadgeProps): ReactEl
     return <Pill label={t(hasUpload ? "outbox.badge.waitingUpload" : "outbox.badge.waiting")} />;
   }
 
+  const tone = prop.syncState === "failed" ? "missing" : "warning";
+  if (isReadOnly) return <Pill tone={tone} label={t("outbox.badge.notSent")} />;
+
   const label = t(hasUpload ? "outbox.badge.retryUpload" : "outbox.badge.retry");
-  const pill = (
-    <Pill tone={prop.syncState === "failed" ? "missing" : "warning"} icon="refresh" label={label} />
-  );
-  if (isReadOnly) return pill;
   return (
     <Pressable
       role="button"
@@ -37,7 +36,7 @@ export function SyncBadge({ prop, isReadOnly = false }: SyncBadgeProps): ReactEl
       onPress={() => getSyncEngine().retryProp(prop.id).catch(showErrorToast)}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
-      {pill}
+      <Pill tone={tone} icon="refresh" label={label} />
     </Pressable>
   );
 }

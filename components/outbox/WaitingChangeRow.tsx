@@ -30,7 +30,6 @@ interface WaitingChangeRowProps {
 }
 
 const THUMBNAIL_SIZE = 72;
-const NO_BREAK_SPACE = "\u00A0";
 
 const KIND_ICONS: Record<ChangeKind, IconName> = {
   capture: "camera-outline",
@@ -68,11 +67,6 @@ export const WaitingChangeRow = memo(function WaitingChangeRow({
   const canRetry = hasFile && (state === "retrying" || state === "failed");
   const showsReason = state !== "queued" && state !== "uploading";
   const rejectedNote = state === "rejected" ? change.changes?.note : undefined;
-  const facts = [
-    getChangeSummary(change),
-    productionName,
-    formatDayAndTime(new Date(change.createdAt)).replaceAll(" ", NO_BREAK_SPACE),
-  ];
 
   async function copyNote(note: string): Promise<void> {
     await setStringAsync(note);
@@ -95,14 +89,18 @@ export const WaitingChangeRow = memo(function WaitingChangeRow({
               {title}
             </Text>
             <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={2}>
-              {facts.filter(Boolean).join(" · ")}
+              {[getChangeSummary(change), productionName].filter(Boolean).join(" · ")}
             </Text>
             <View style={styles.status}>
               <Pill tone={STATE_TONES[state]} label={t(`outbox.state.${state}`)} />
-              {state === "uploading" && change.photo && (
+              {state === "uploading" && change.photo ? (
                 <View style={styles.progress}>
                   <ProgressBar label={title} progress={progress ?? 0} color={colors.pulled} />
                 </View>
+              ) : (
+                <Text variant="bodySmall" color="onSurfaceVariant">
+                  {formatDayAndTime(new Date(change.createdAt))}
+                </Text>
               )}
             </View>
           </View>
@@ -175,8 +173,15 @@ const useStyles = createThemedStyles((colors) => ({
   body: { flex: 1 },
   header: { flexDirection: "row", alignItems: "center" },
   texts: { flex: 1, gap: 2 },
-  status: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginTop: spacing.xs },
-  progress: { flex: 1 },
+  status: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginTop: spacing.xs,
+  },
+  progress: { flexGrow: 1, minWidth: 48 },
   detail: { marginTop: spacing.sm, paddingRight: spacing.md },
   // Aligns the label with the text above while keeping the full touch area.
   action: { alignSelf: "flex-start", marginLeft: -spacing.md, marginBottom: -spacing.sm },

@@ -21,9 +21,11 @@ test("home, warehouse and form", async ({ demo, openPhone, capture, t }) => {
 
   await pressButton(page, "Harbor Prop House");
   await capture("03-warehouse");
-  await page.getByRole("checkbox").first().click();
+  await page.getByRole("checkbox", { name: "Panelled door" }).click();
   await page.getByRole("button", { name: t("common.undo") }).waitFor();
-  await phone.swipe(page.getByRole("checkbox").first().locator(".."), { x: -180 });
+  await phone.swipe(page.getByRole("checkbox", { name: "Porcelain teapot" }).locator(".."), {
+    x: -180,
+  });
   await capture("04-swipe-and-undo");
   await pressButton(page, t("props.showGrid"));
   await capture("05-grid");
@@ -138,7 +140,7 @@ test("a Member's loading, error and offline states", async ({
   await page.getByRole("checkbox").click();
   await capture("29-all-back");
   await page.getByRole("tab", { name: t("props.archive") }).click();
-  await page.getByText(t("outbox.badge.retry")).waitFor();
+  await page.getByText(t("outbox.badge.notSent")).waitFor();
   await phone.setOffline(true);
   await capture("30-offline-retry-badge");
 });

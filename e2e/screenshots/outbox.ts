@@ -1,5 +1,5 @@
 import { getButton } from "~/e2e/support/captureSteps";
-import { createPhotos, createProp, test } from "~/e2e/support/screenshotFixtures";
+import { createPhotos, createProp, expect, test } from "~/e2e/support/screenshotFixtures";
 
 test("waiting changes", async ({ server, crew, production, openPhone, capture, formatName, t }) => {
   const { id: warehouseId, name: warehouse } = await crew.admin.createWarehouse(production.id, {
@@ -53,6 +53,41 @@ test("waiting changes", async ({ server, crew, production, openPhone, capture, f
   await tap(t("common.close"));
   await tap(t("common.back"));
   await capture("banner-rejected");
+});
+
+test("slow and failed uploads", async ({ server, crew, production, openPhone, capture, t }) => {
+  const phone = await openPhone({ account: crew.member });
+  const { page } = phone;
+  const tap = (name: string) => getButton(page, name).last().click();
+  const uploadingCapture = Promise.withResolvers<void>();
+  await page.route(`${server.apiUrl}/props/*/photos`, async (route) => {
+    await uploadingCapture.promise;
+    await route.fulfill({ status: 503, json: { code: "service_unavailable", detail: "" } });
+  });
+  await page.clock.install();
+  await page.getByRole("button", { name: production.name }).click();
+  await tap(t("props.pull"));
+  await phone.pickPhotos(getButton(page, t("capture.library")), await createPhotos(2));
+  await tap(t("capture.save", { count: 2 }));
+  await tap(t("common.done"));
+  await page.getByRole("button", { name: t("warehouses.unassigned") }).click();
+  await getButton(page, t("outbox.banner.uploading", { count: 2 }))
+    .last()
+    .waitFor();
+  await capture("banner-uploading");
+
+  uploadingCapture.resolve();
+  const failedBanner = getButton(page, t("outbox.banner.failed", { count: 2 })).last();
+  // Skips the backoff between the attempts.
+  await expect(async () => {
+    await page.clock.fastForward(10_000);
+    await expect(failedBanner).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  await capture("banner-failed");
+  await tap(t("props.showGrid"));
+  await capture("banner-failed-grid");
+  await failedBanner.click();
+  await capture("failed");
 });
 
 test("rejected note", async ({ crew, production, openPhone, capture, formatName, t }) => {
