@@ -23,9 +23,11 @@ interface SaveElsewhereSheetProps {
 export function SaveElsewhereSheet({ changes, onClose }: SaveElsewhereSheetProps): ReactElement {
   const { t } = useTranslation();
   const productions = useProductions() ?? [];
-  const [productionId, setProductionId] = useState(
-    productions.length === 1 ? productions[0]?.id : undefined,
-  );
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  // The production that rejected the photos can leave the list while this sheet is open.
+  const productionId = productions.find(
+    ({ id }) => id === chosenId || productions.length === 1,
+  )?.id;
   const production = useProductionSnapshot(productionId ?? null);
 
   async function savePhotos(
@@ -60,7 +62,7 @@ export function SaveElsewhereSheet({ changes, onClose }: SaveElsewhereSheetProps
             hasChevron
             icon="movie-open-outline"
             title={name}
-            onPress={() => setProductionId(id)}
+            onPress={() => setChosenId(id)}
           />
         ))}
       </Sheet>
