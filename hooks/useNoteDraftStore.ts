@@ -2,50 +2,60 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-import { subscribeToDataRemoval } from "~/hooks/useSessionStore";
+import { subscribeToDataRemoval, useSessionStore } from "~/hooks/useSessionStore";
 
 export interface NoteDraft {
   productionId: string;
+  propId: string;
   text: string;
   /** The prop's note when typing began. A different stored note is another member's edit. */
   baseNote: string;
 }
 
-interface NoteDraftState {
-  draftsByPropId: Record<string, NoteDraft>;
-}
+type StoredNoteDraft = NoteDraft & { userId: string | undefined };
 
-/** Unsaved note text, which outlives the editor and the app. */
-export const useNoteDraftStore = create<NoteDraftState>()(
-  persist(() => ({ draftsByPropId: {} }), {
+/** Unsaved note text. Like the outbox, it outlives a sign-out and shows only to its author. */
+export const useNoteDraftStore = create<{ drafts: StoredNoteDraft[] }>()(
+  persist(() => ({ drafts: [] as StoredNoteDraft[] }), {
     name: "noteDrafts",
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
 
-export function useNoteDraft(propId: string): NoteDraft | undefined {
-  return useNoteDraftStore((state) => state.draftsByPropId[propId]);
+function getUserId(): string | undefined {
+  return useSessionStore.getState().user?.id;
 }
 
-export function saveNoteDraft(propId: string, draft: NoteDraft): void {
-  useNoteDraftStore.setState(({ draftsByPropId }) => ({
-    draftsByPropId: { ...draftsByPropId, [propId]: draft },
+function isOwnDraft(draft: StoredNoteDraft, propId: string): boolean {
+  return draft.userId === getUserId() && draft.propId === propId;
+}
+
+function deleteDrafts(shouldDelete: (draft: StoredNoteDraft) => boolean): void {
+  useNoteDraftStore.setState(({ drafts }) => ({
+    drafts: drafts.filter((draft) => !shouldDelete(draft)),
   }));
 }
 
-function deleteNoteDrafts(shouldDelete: (propId: string, draft: NoteDraft) => boolean): void {
-  useNoteDraftStore.setState(({ draftsByPropId }) => ({
-    draftsByPropId: Object.fromEntries(
-      Object.entries(draftsByPropId).filter(([propId, draft]) => !shouldDelete(propId, draft)),
-    ),
+export function useNoteDraft(propId: string): NoteDraft | undefined {
+  return useNoteDraftStore(({ drafts }) => drafts.find((draft) => isOwnDraft(draft, propId)));
+}
+
+export function saveNoteDraft(newDraft: NoteDraft): void {
+  useNoteDraftStore.setState(({ drafts }) => ({
+    drafts: [
+      ...drafts.filter((draft) => !isOwnDraft(draft, newDraft.propId)),
+      { ...newDraft, userId: getUserId() },
+    ],
   }));
 }
 
 export function deleteNoteDraft(propId: string): void {
-  deleteNoteDrafts((draftPropId) => draftPropId === propId);
+  deleteDrafts((draft) => isOwnDraft(draft, propId));
 }
 
-subscribeToDataRemoval(({ productionId }) =>
-  deleteNoteDrafts((_, draft) => productionId === null || draft.productionId === productionId),
+subscribeToDataRemoval(({ userId, productionId, isAccountDeleted }) =>
+  deleteDrafts(
+    (draft) => draft.userId === userId && (isAccountDeleted || draft.productionId === productionId),
+  ),
 );

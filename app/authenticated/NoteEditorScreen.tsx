@@ -43,7 +43,7 @@ export function NoteEditorScreen({ navigation, route }: ScreenProps<"NoteEditor"
     setText(newText);
     setBaseNote(newBaseNote);
     if (newText === newBaseNote) deleteNoteDraft(propId);
-    else saveNoteDraft(propId, { productionId, text: newText, baseNote: newBaseNote });
+    else saveNoteDraft({ productionId, propId, text: newText, baseNote: newBaseNote });
   }
 
   function closeWithoutDraft(): void {
