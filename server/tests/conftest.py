@@ -19,6 +19,7 @@ from sqlalchemy import Engine, event
 
 from pullsheet.accounts.models import User
 from pullsheet.accounts.sessions import create_session
+from pullsheet.live.server import SELECT_ROOMS
 from pullsheet.main import create_app
 from pullsheet.productions.models import Membership, Role
 from pullsheet.settings import get_settings
@@ -162,11 +163,13 @@ def list_new_files(settings):
 
 @pytest.fixture
 def statements():
-    """The SQL statements that the application executes during the test."""
+    """The SQL statements that requests execute during the test."""
     executed_statements = []
 
-    def record_statement(_connection, _cursor, statement, *_):
-        executed_statements.append(statement)
+    def record_statement(_connection, _cursor, statement, _parameters, context, _is_many):
+        # Live updates are sent by a background task, at any time after a write.
+        if context.invoked_statement is not SELECT_ROOMS:
+            executed_statements.append(statement)
 
     event.listen(Engine, "before_cursor_execute", record_statement)
     yield executed_statements

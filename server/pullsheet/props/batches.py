@@ -1,6 +1,6 @@
 """Reads and writes any number of props, or of their events, with one statement each."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -55,7 +55,8 @@ INSERT_EVENTS = insert(PropEvent).from_select(
 )
 UPDATE_PROPS = (
     update(Prop)
-    .where(Prop.id == PROP_RECORDS.c.id)
+    # The planner cannot count the records, and without `ids` it joins them by scanning all props.
+    .where(Prop.id == PROP_RECORDS.c.id, match_ids_parameter(Prop.id))
     .values(
         revision=bindparam("new_revision"),
         **{name: PROP_RECORDS.c[name] for name in EDITED_COLUMNS},
@@ -79,9 +80,10 @@ def encode_records(model: type[Base], records: Iterable[Record]) -> dict[str, st
     return {model.__tablename__: to_json(list(records)).decode()}
 
 
-async def save_props(write: ProductionWrite, props: Iterable[Record], events: list[Record]) -> None:
+async def save_props(write: ProductionWrite, props: Collection[Record], events: list[Record]) -> None:
     records = encode_records(Prop, props) | encode_records(PropEvent, events)
-    await write.connection.execute(UPDATE_PROPS, {**records, "new_revision": write.revision})
+    parameters = {"ids": [prop["id"] for prop in props], "new_revision": write.revision}
+    await write.connection.execute(UPDATE_PROPS, records | parameters)
 
 
 async def insert_events(write: ProductionWrite, events: list[Record]) -> None:
