@@ -68,7 +68,9 @@ export function spawnApi(
 ): ChildProcess {
   const address = ["--host", host, "--port", String(port)];
   const command = ["uvicorn", "pullsheet.main:create_app", "--factory", "--log-level", "warning"];
-  return spawnModule([...command, ...address, ...extraArguments], environment, options);
+  const socketOptions = ["--ws-per-message-deflate", "false"];
+  const commandArguments = [...command, ...address, ...socketOptions, ...extraArguments];
+  return spawnModule(commandArguments, environment, options);
 }
 
 export function spawnCelery(

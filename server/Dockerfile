@@ -23,4 +23,6 @@ ENV PATH=/app/.venv/bin:$PATH \
     MEDIA_DIRECTORY=/var/lib/pullsheet/media
 USER pullsheet
 EXPOSE 8000
-CMD ["uvicorn", "pullsheet.main:create_app", "--factory", "--host", "0.0.0.0", "--port", "8000"]
+# The one socket event has no data, and compression would hold buffers for every phone.
+CMD ["uvicorn", "pullsheet.main:create_app", "--factory", "--host", "0.0.0.0", "--port", "8000", \
+    "--ws-per-message-deflate", "false"]
