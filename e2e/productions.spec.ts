@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import {
   getButton,
   getField,
@@ -210,4 +212,30 @@ test.describe("label link", () => {
     await expect(getVisibleText(page, "not from one of your productions")).toBeVisible();
     await expect(page.getByText(/Brass lamp|Night Shift/)).toHaveCount(0);
   });
+});
+
+test("a toast stays above both buttons of the footer", async ({ server, openPhone }) => {
+  const phone = await openPhone({ account: await server.signUp() });
+
+  await phone.openLink(`pullsheet://props/${randomUUID()}`);
+
+  const toast = phone.page.getByRole("status").filter({ hasText: "That label" });
+  const toastBox = (await toast.boundingBox())!;
+  const buttonBox = (await getButton(phone.page, "Create production").boundingBox())!;
+  expect(toastBox.y + toastBox.height).toBeLessThanOrEqual(buttonBox.y);
+});
+
+test("a card shows the progress of an opened production", async ({
+  crew,
+  production,
+  openPhone,
+}) => {
+  await createProp(crew.admin, production.id, { status: "returned" });
+  const { page } = await openPhone({ account: crew.member });
+  await getButton(page, `${production.name}, Member`).click();
+  await page.waitForFunction(() => localStorage.productionSummaries?.includes("statusCounts"));
+
+  await getButton(page, "Back").click();
+
+  await expect(getButton(page, /Night Shift, Member, 1 of 1 back/)).toBeVisible();
 });

@@ -41,7 +41,6 @@ export type ScreenProps<Name extends keyof AppParamList> = NativeStackScreenProp
 >;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this namespace.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
     interface RootParamList extends AppParamList {}

@@ -1,6 +1,7 @@
 import { useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AddPhotos } from "~/components/capture/AddPhotos";
 import { ActionSheet } from "~/components/popups/ActionSheet";
@@ -18,6 +19,7 @@ import { UnavailableProp } from "~/components/propDetail/UnavailableProp";
 import { MAX_PROP_NAME_LENGTH } from "~/constants/limits";
 import { MAX_CONTENT_WIDTH, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
+import { useBottomBarRegistration } from "~/hooks/useBottomBarStore";
 import { useBottomClearance } from "~/hooks/useBottomClearance";
 import { useMembership, useProduction, useProp } from "~/hooks/useOpenProduction";
 import { usePropEditor } from "~/hooks/usePropEditor";
@@ -37,6 +39,7 @@ export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail"
   const styles = useStyles();
   const galleryHeight = Math.round(useWindowDimensions().height * GALLERY_HEIGHT_FRACTION);
   const paddingBottom = useBottomClearance();
+  useBottomBarRegistration(useSafeAreaInsets().bottom + spacing.sm);
   const prop = useProp(propId);
   const production = useProduction();
   const membership = useMembership();

@@ -1,18 +1,17 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MAX_CONTENT_WIDTH, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
-import { registerBottomBar } from "~/hooks/useBottomBarStore";
+import { useBottomBarRegistration } from "~/hooks/useBottomBarStore";
 
 /** Stacks a screen's main buttons above the home bar. */
 export function BottomBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
-  useFocusEffect(useCallback(() => registerBottomBar(height), [height]));
+  useBottomBarRegistration(height);
 
   return (
     <View

@@ -22,8 +22,8 @@ export function ToastHost(): ReactElement | null {
 }
 
 const ToastBar = memo(function ToastBar({ toast }: { toast: Toast }): ReactElement {
-  const bottomBarHeight = useBottomBarStore((state) => state.bar?.height ?? 0);
-  const bottom = Math.max(useBottomClearance(), bottomBarHeight + spacing.xs);
+  const defaultBottom = useBottomClearance();
+  const bottom = useBottomBarStore(({ bar }) => (bar ? bar.height + spacing.sm : defaultBottom));
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { top } = useSafeAreaInsets();
   const hasOpenSheet = useSheetStore((state) => state.openCount > 0);

@@ -7,7 +7,7 @@ import { Icon } from "~/components/common/Icon";
 import { IconAvatar } from "~/components/common/IconAvatar";
 import { Pill } from "~/components/common/Pill";
 import { Text } from "~/components/common/Text";
-import { ProductionPreview } from "~/components/productions/ProductionPreview";
+import { ProductionPreview, describeSummary } from "~/components/productions/ProductionPreview";
 import { RolePill } from "~/components/productions/RolePill";
 import { radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
@@ -38,12 +38,14 @@ const CardContent = memo(function CardContent({
   const { id, name, role } = production;
   const summary = useProductionSummary(id);
   const waitingLabel = waitingCount > 0 && t("productions.waitingCount", { count: waitingCount });
+  const summaryTexts = summary ? describeSummary(summary, t) : [];
+  const labelParts = [name, t(`common.role.${role}`), waitingLabel, ...summaryTexts];
 
   return (
     <TouchableRipple
       borderless
       role="button"
-      aria-label={[name, t(`common.role.${role}`), waitingLabel].filter(Boolean).join(", ")}
+      aria-label={labelParts.filter(Boolean).join(", ")}
       onPress={onPress}
       style={styles.card}
     >
@@ -61,7 +63,7 @@ const CardContent = memo(function CardContent({
           </View>
           <Icon name="chevron-right" size={22} color={colors.onSurfaceVariant} />
         </View>
-        {summary && <ProductionPreview {...summary} />}
+        {summary && <ProductionPreview summary={summary} />}
       </View>
     </TouchableRipple>
   );

@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,17 +10,32 @@ import { radius, spacing } from "~/constants/theme";
 import { useAppTheme } from "~/hooks/useAppTheme";
 import { SUMMARY_PHOTO_COUNT, type ProductionSummary } from "~/hooks/useProductionSummaryStore";
 import { formatDay } from "~/utils/dateFormat";
+import { getTotalCount } from "~/utils/propCounts";
+
+/** Returns the progress and its date as text, or nothing for a production without props. */
+export function describeSummary(
+  { statusCounts, savedAt }: ProductionSummary,
+  t: TFunction,
+): string[] {
+  const totalCount = getTotalCount(statusCounts);
+  if (totalCount === 0) return [];
+  return [
+    t("common.returnedOfTotal", { returnedCount: statusCounts.returned, totalCount }),
+    t("productions.summaryDate", { day: formatDay(new Date(savedAt)) }),
+  ];
+}
 
 /** The newest props and the return progress on a production's card. */
 export function ProductionPreview({
-  statusCounts: { pulled, returned, missing },
-  photos,
-  savedAt,
-}: ProductionSummary): ReactElement | null {
+  summary,
+}: {
+  summary: ProductionSummary;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const totalCount = pulled + returned + missing;
-  if (totalCount === 0) return null;
+  const { statusCounts, photos } = summary;
+  const [progressText, dateText] = describeSummary(summary, t);
+  if (progressText === undefined) return null;
 
   return (
     <View style={styles.preview}>
@@ -29,14 +45,15 @@ export function ProductionPreview({
         ))}
       </View>
       <View style={styles.texts}>
-        <Text variant="labelMedium">
-          {t("common.returnedOfTotal", { returnedCount: returned, totalCount })}
-        </Text>
+        <Text variant="labelMedium">{progressText}</Text>
         <Text variant="bodySmall" color="onSurfaceVariant">
-          {t("productions.summaryDate", { day: formatDay(new Date(savedAt)) })}
+          {dateText}
         </Text>
       </View>
-      <ProgressBar progress={returned / totalCount} color={colors.returned} />
+      <ProgressBar
+        progress={statusCounts.returned / getTotalCount(statusCounts)}
+        color={colors.returned}
+      />
     </View>
   );
 }

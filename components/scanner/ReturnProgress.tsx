@@ -8,6 +8,7 @@ import { Text } from "~/components/common/Text";
 import { MIN_TOUCH_SIZE, spacing } from "~/constants/theme";
 import { useAppTheme } from "~/hooks/useAppTheme";
 import type { StatusCounts } from "~/types/entities";
+import { getTotalCount } from "~/utils/propCounts";
 
 interface ReturnProgressProps {
   counts: StatusCounts;
@@ -22,7 +23,7 @@ export function ReturnProgress({
 }: ReturnProgressProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const totalCount = counts.pulled + counts.returned + counts.missing;
+  const totalCount = getTotalCount(counts);
 
   return (
     <View>
@@ -52,12 +53,14 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
     columnGap: spacing.md,
     marginTop: -spacing.sm,
   },
   warehouse: {
-    maxWidth: "100%",
+    // With less room than this beside the count, the name moves to a line of its own.
+    flexBasis: 120,
+    flexGrow: 1,
+    justifyContent: "flex-end",
     flexDirection: "row",
     alignItems: "center",
     minHeight: MIN_TOUCH_SIZE,
