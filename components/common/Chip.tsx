@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, View, useWindowDimensions } from "react-native";
 
 import { Icon } from "~/components/common/Icon";
 import { Text } from "~/components/common/Text";
@@ -17,6 +17,8 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
+const MAX_WIDTH = 240;
+
 export function Chip({
   label,
   onPress,
@@ -26,6 +28,8 @@ export function Chip({
 }: ChipProps): ReactElement {
   const { colors } = useAppTheme();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth = Math.min(MAX_WIDTH * Math.max(fontScale, 1), width - 2 * spacing.lg);
   const contentColor = isSelected ? "inverseOnSurface" : "onSurface";
 
   return (
@@ -34,7 +38,7 @@ export function Chip({
       aria-label={accessibilityLabel ?? label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.touchArea, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.touchArea, { maxWidth }, pressed && styles.pressed]}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         <Text variant="labelMedium" color={contentColor} numberOfLines={1} style={styles.label}>
@@ -47,7 +51,7 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  touchArea: { minHeight: MIN_TOUCH_SIZE, maxWidth: 240, justifyContent: "center" },
+  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   pressed: { opacity: 0.6 },
   chip: {
     minHeight: 36,

@@ -34,6 +34,8 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useAppTheme();
   const styles = useStyles();
+  // Short labels get equal widths, and the remaining 10% lets a long one take more.
+  const minWidth = `${90 / segments.length}%` as const;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -50,6 +52,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => !isSelected && onChange(segment.value)}
             style={[
               styles.segment,
+              { minWidth },
               isSelected && { backgroundColor: colors[fill] },
               segment.isDisabled && styles.disabled,
             ]}
