@@ -5,6 +5,8 @@ export const SECURE_KEY_PREFIX = "secure:";
 
 export interface PreviewOptions extends LaunchOptions {
   apiUrl?: string;
+  /** A phone prefetches images off the JavaScript thread, where they disturb no measurement. */
+  skipsImagePrefetch?: boolean;
   /** The emulated text size setting, where 2 is 200%. */
   fontScale?: number;
 }

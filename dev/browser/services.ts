@@ -55,7 +55,9 @@ export async function createBrowserServices(defaultApiUrl: string): Promise<Serv
     ...services,
     secureStore,
     files,
-    imageCache,
+    imageCache: options.skipsImagePrefetch
+      ? { ...imageCache, prefetch: async () => true }
+      : imageCache,
     sharing: createSharing(files, sharedTexts),
   };
 }

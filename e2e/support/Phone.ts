@@ -7,7 +7,7 @@ import type { PhotoFile } from "~/e2e/support/photos";
 import type { Server } from "~/e2e/support/Server";
 import type { PushMessage } from "~/services/types";
 
-export interface LaunchOptions {
+export interface LaunchOptions extends Pick<PreviewOptions, "skipsImagePrefetch"> {
   /** The link that launches the app. */
   link?: string;
   /** The photos of the share that launches the app. */
@@ -42,10 +42,11 @@ export class Phone {
   }
 
   /** Cold-starts the app with its stored data, also while offline. */
-  async launch({ link, share }: LaunchOptions = {}) {
+  async launch({ link, share, skipsImagePrefetch }: LaunchOptions = {}) {
     const options: PreviewOptions = {
       apiUrl: this.server.apiUrl,
       fontScale: this.fontScale,
+      skipsImagePrefetch,
       initialUrl: link,
       initialShare: share && toSharedFiles(share),
     };
