@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { Chip } from "~/components/common/Chip";
 import { OptionSheet } from "~/components/popups/OptionSheet";
+import { useFilterOptions } from "~/components/search/useFilterOptions";
 import { spacing } from "~/constants/theme";
-import { useFilterOptions } from "~/hooks/useFilterOptions";
 import { FILTER_FIELDS, type FilterField, type PropFilters } from "~/utils/propFilters";
 
 interface FilterChipsProps {
