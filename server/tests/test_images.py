@@ -168,7 +168,7 @@ def test_large_damaged_image_is_refused():
 
 def test_read_error_is_not_reported_as_an_invalid_image():
     class UnreadableFile(BytesIO):
-        def read(self):
+        def read(self, *_):
             raise OSError(errno.EIO, "Input/output error")
 
     with pytest.raises(OSError, match="Input/output error"):

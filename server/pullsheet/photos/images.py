@@ -4,8 +4,9 @@ A child process imports this module for each large image, so it imports nothing 
 """
 
 import math
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from io import BytesIO
+from pathlib import Path
 
 from PIL import Image
 
@@ -39,6 +40,13 @@ def open_image(content: bytes) -> Image.Image:
 
 def normalize_photo(content: bytes) -> ProcessedPhoto:
     return pass_photo_through(content) or convert_photo(content)
+
+
+def normalize_file(path: Path) -> ProcessedPhoto:
+    """Replace the file by the result's `content`, which is returned empty."""
+    photo = normalize_photo(path.read_bytes())
+    path.write_bytes(photo.content)
+    return replace(photo, content=b"")
 
 
 def pass_photo_through(content: bytes) -> ProcessedPhoto | None:

@@ -3,13 +3,23 @@
 import asyncio
 import multiprocessing
 import os
+import shutil
 from concurrent.futures import ProcessPoolExecutor, ThreadPoolExecutor
+from dataclasses import replace
+from pathlib import Path
+from tempfile import NamedTemporaryFile
 from typing import IO
 
 from PIL import Image
 
 from pullsheet.errors import ApiError
-from pullsheet.photos.images import ProcessedPhoto, normalize_photo, open_image, pass_photo_through
+from pullsheet.photos.images import (
+    ACCEPTED_FORMATS,
+    ProcessedPhoto,
+    normalize_file,
+    normalize_photo,
+    pass_photo_through,
+)
 from pullsheet.settings import get_settings
 
 HEIC_SIGNATURES = tuple(
@@ -17,7 +27,7 @@ HEIC_SIGNATURES = tuple(
 )
 # What Pillow raises for a damaged file.
 DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError)
-MAX_CONCURRENT_BYTE_COUNT = 6 * 1024 * 1024
+MAX_IN_PROCESS_BYTE_COUNT = 4 * 1024 * 1024
 # Decoders hold up to 16 bytes a pixel, whatever the size of the file.
 MAX_IN_PROCESS_PIXEL_COUNT = 2_000_000
 
@@ -45,28 +55,41 @@ async def process_photo(file: IO[bytes]) -> ProcessedPhoto:
 
 def process_plain_jpeg(file: IO[bytes]) -> ProcessedPhoto | None:
     """Return None unless `file` is small and needs no conversion."""
-    if file.seek(0, os.SEEK_END) > MAX_CONCURRENT_BYTE_COUNT:
+    if is_large_file(file):
         return None
-    content, _ = read_image(file)
-    return pass_photo_through(content)
+    check_header(file)
+    return pass_photo_through(file.read())
 
 
 def process_any_image(file: IO[bytes]) -> ProcessedPhoto:
-    content, pixel_count = read_image(file)
-    if pixel_count <= MAX_IN_PROCESS_PIXEL_COUNT:
-        return normalize_photo(content)
-    # A child returns its memory on exit, and if the kernel kills it, only this upload fails.
-    with ProcessPoolExecutor(1, multiprocessing.get_context("spawn")) as executor:
-        return executor.submit(normalize_photo, content).result()
-
-
-def read_image(file: IO[bytes]) -> tuple[bytes, int]:
-    """Return the content of `file` and its pixel count, after checking its header."""
     file.seek(0)
-    content = file.read()
-    if content[4:12] in HEIC_SIGNATURES:
+    if check_header(file) <= MAX_IN_PROCESS_PIXEL_COUNT and not is_large_file(file):
+        return normalize_photo(file.read())
+    # A child returns its memory on exit, and if the kernel kills it, only this upload fails.
+    # The data goes through a file, because pickling would copy it twice in each direction.
+    with (
+        NamedTemporaryFile() as copy,
+        ProcessPoolExecutor(1, multiprocessing.get_context("spawn")) as executor,
+    ):
+        shutil.copyfileobj(file, copy)
+        copy.flush()
+        path = Path(copy.name)
+        photo = executor.submit(normalize_file, path).result()
+        return replace(photo, content=path.read_bytes())
+
+
+def is_large_file(file: IO[bytes]) -> bool:
+    byte_count = file.seek(0, os.SEEK_END)
+    file.seek(0)
+    return byte_count > MAX_IN_PROCESS_BYTE_COUNT
+
+
+def check_header(file: IO[bytes]) -> int:
+    """Return the pixel count of an acceptable image, and rewind `file`."""
+    if file.read(12)[4:] in HEIC_SIGNATURES:
         raise ApiError(422, "heic_not_supported", "file is a HEIC image; convert it to JPEG.")
-    width, height = open_image(content).size
+    width, height = Image.open(file, formats=ACCEPTED_FORMATS).size
     if width * height > get_settings().max_photo_pixels:
         raise Image.DecompressionBombError
-    return content, width * height
+    file.seek(0)
+    return width * height

@@ -80,7 +80,9 @@ def encode_records(model: type[Base], records: Iterable[Record]) -> dict[str, st
     return {model.__tablename__: to_json(list(records)).decode()}
 
 
-async def save_props(write: ProductionWrite, props: Collection[Record], events: list[Record]) -> None:
+async def save_props(
+    write: ProductionWrite, props: Collection[Record], events: list[Record]
+) -> None:
     records = encode_records(Prop, props) | encode_records(PropEvent, events)
     parameters = {"ids": [prop["id"] for prop in props], "new_revision": write.revision}
     await write.connection.execute(UPDATE_PROPS, records | parameters)
