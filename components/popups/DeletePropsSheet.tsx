@@ -20,6 +20,13 @@ interface DeletePropsSheetProps {
 }
 
 const MAX_LISTED_TITLE_COUNT = 3;
+/** Longer titles would push the buttons off a small screen, so only the first is listed. */
+const MAX_LISTED_CHARACTER_COUNT = 80;
+
+function listTitles(props: readonly Prop[]): string[] {
+  const titles = props.slice(0, MAX_LISTED_TITLE_COUNT).map((prop) => getPropTitle(prop));
+  return titles.join("").length > MAX_LISTED_CHARACTER_COUNT ? titles.slice(0, 1) : titles;
+}
 
 /** Confirms deleting those of `props` that the user may delete, and names the others. */
 export function DeletePropsSheet({
@@ -36,11 +43,9 @@ export function DeletePropsSheet({
 
   function describeProps(textKey: "message" | "kept", listedProps: Prop[]): string {
     if (listedProps.length === 0) return "";
-    const titles = listedProps
-      .slice(0, MAX_LISTED_TITLE_COUNT)
-      .map((prop) => t("props.delete.quotedTitle", { title: getPropTitle(prop) }))
-      .join(", ");
-    const remainingCount = listedProps.length - MAX_LISTED_TITLE_COUNT;
+    const listedTitles = listTitles(listedProps);
+    const titles = listedTitles.map((title) => t("props.delete.quotedTitle", { title })).join(", ");
+    const remainingCount = listedProps.length - listedTitles.length;
     return t(`props.delete.${textKey}`, {
       count: listedProps.length,
       titles:

@@ -178,3 +178,12 @@ it("leaves select mode, not the screen, on the platform's back control", async (
   expect(screen.queryByText("2 selected")).toBeNull();
   expect(hasGoneBack()).toBe(false);
 });
+
+it("names only one prop in the confirmation when the titles are long", async () => {
+  const name = "x".repeat(80);
+  await renderSelection({ props: [buildProp({ name }), buildProp({ name })] });
+
+  await pressByRole("button", "Delete selected");
+
+  expect(await screen.findByText(/^“x+” and 1 more will be deleted/)).toBeOnTheScreen();
+});

@@ -37,7 +37,7 @@ export const WarehouseDetails = memo(function WarehouseDetails({
       {dueDate && (
         <View style={styles.dueDate}>
           <Icon name="calendar-clock-outline" size={18} color={colors.onSurfaceVariant} />
-          <Text variant="labelMedium" style={styles.dueDateText}>
+          <Text variant="labelMedium" maxFontSizeMultiplier={1.5} style={styles.dueDateText}>
             {t("warehouses.contact.dueOn", { date: formatDay(toLocalDate(dueDate)) })}
           </Text>
         </View>
