@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { Icon } from "~/components/common/Icon";
 import { ProgressBar } from "~/components/common/ProgressBar";
@@ -9,6 +9,9 @@ import { MIN_TOUCH_SIZE, spacing } from "~/constants/theme";
 import { useAppTheme } from "~/hooks/useAppTheme";
 import type { StatusCounts } from "~/types/entities";
 import { getTotalCount } from "~/utils/propCounts";
+
+/** With less room than this beside the count, the warehouse moves to a line of its own. */
+const MIN_WAREHOUSE_WIDTH = 120;
 
 interface ReturnProgressProps {
   counts: StatusCounts;
@@ -23,6 +26,7 @@ export function ReturnProgress({
 }: ReturnProgressProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const flexBasis = MIN_WAREHOUSE_WIDTH * useWindowDimensions().fontScale;
   const totalCount = getTotalCount(counts);
 
   return (
@@ -35,7 +39,7 @@ export function ReturnProgress({
           role="button"
           aria-label={t("scanner.returningToNamed", { name: warehouseName })}
           onPress={onChangeWarehouse}
-          style={({ pressed }) => [styles.warehouse, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.warehouse, { flexBasis }, pressed && styles.pressed]}
         >
           <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1} style={styles.name}>
             {warehouseName}
@@ -57,8 +61,6 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
   },
   warehouse: {
-    // With less room than this beside the count, the name moves to a line of its own.
-    flexBasis: 120,
     flexGrow: 1,
     justifyContent: "flex-end",
     flexDirection: "row",
