@@ -1,8 +1,8 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 import path from "node:path";
 
 import { seedDemo, type Demo } from "~/dev/seed/seedDemo";
+import { findSeriousViolations } from "~/e2e/support/accessibility";
 import { test as base, expect } from "~/e2e/support/fixtures";
 import { addToContactSheet, SCREENSHOT_DIRECTORY } from "~/e2e/support/screenshotSetup";
 
@@ -38,18 +38,6 @@ async function takeStableScreenshot(page: Page, imagePath: string) {
     }
     previous = current;
   }
-}
-
-async function findSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ["violations"] })
-    .setLegacyMode()
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
-    );
 }
 
 export const test = base.extend<ScreenshotFixtures & Pick<ScreenshotOptions, "hasLongNames">>({
