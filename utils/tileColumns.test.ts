@@ -1,7 +1,8 @@
 import { getTileColumnCount } from "~/utils/tileColumns";
 
 it.each([
-  { windowWidth: 320, fontScale: 1, expected: 3 },
+  { windowWidth: 320, fontScale: 1, expected: 2 },
+  { windowWidth: 390, fontScale: 1, expected: 3 },
   { windowWidth: 820, fontScale: 1, expected: 5 },
   { windowWidth: 390, fontScale: 2, expected: 2 },
 ])(

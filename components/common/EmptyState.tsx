@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 
 import { Icon } from "~/components/common/Icon";
 import { Text } from "~/components/common/Text";
@@ -16,14 +16,18 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** Below this window height the icon shrinks, which keeps the buttons above a floating button. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 640;
+
 /** The empty, no-results, error and no-permission state. Render it inside a scrolling parent. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const { colors } = useAppTheme();
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   return (
-    <View style={styles.container}>
-      <View style={styles.badge}>
-        <Icon name={icon} size={48} color={colors.link} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <View style={[styles.badge, isCompact && styles.compactBadge]}>
+        <Icon name={icon} size={isCompact ? 32 : 48} color={colors.link} />
       </View>
       <Text role="heading" variant="titleLarge" style={styles.text}>
         {title}
@@ -44,6 +48,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     padding: spacing.xl,
   },
+  compactContainer: { paddingVertical: spacing.xs },
   badge: {
     width: 104,
     height: 104,
@@ -53,6 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.linkContainer,
   },
+  compactBadge: { width: 64, height: 64, marginBottom: 0 },
   text: { maxWidth: 320, textAlign: "center" },
   actions: { marginTop: spacing.lg, minWidth: 200, maxWidth: "100%", gap: spacing.md },
 }));
