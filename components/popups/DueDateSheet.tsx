@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { Calendar, de, en, es, fr, registerTranslation } from "react-native-paper-dates";
 
 import { Chip } from "~/components/common/Chip";
@@ -16,6 +16,8 @@ for (const [language, translation] of Object.entries({ en, fr, de, es })) {
 }
 
 const SELECTABLE_YEAR_SPAN = 5;
+/** Seven day cells, whose width the calendar fixes, and a margin. */
+const MIN_CALENDAR_WIDTH = 338;
 
 export function DueDateSheet({
   selectedValue,
@@ -24,6 +26,7 @@ export function DueDateSheet({
 }: SelectionProps<string | null>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const scale = Math.min(1, useWindowDimensions().width / MIN_CALENDAR_WIDTH);
   const year = toLocalDate(selectedValue ?? today).getFullYear();
 
   function selectDate(dueDate: string | null): void {
@@ -40,7 +43,7 @@ export function DueDateSheet({
           <Chip label={t("propFields.due.none")} onPress={() => selectDate(null)} />
         )}
       </View>
-      <View style={styles.calendar}>
+      <View style={[styles.calendar, { transform: [{ scale }] }]}>
         <Calendar
           mode="single"
           locale={getLanguage()}
