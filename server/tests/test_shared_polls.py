@@ -76,3 +76,26 @@ def test_write_between_the_two_queries_of_a_poll_gives_a_consistent_page(product
     page = production.read_page(cursor=cursor)
 
     assert page["props"][-1]["warehouseId"] == page["warehouses"][0]["id"]
+
+
+def test_later_poll_from_the_same_cursor_receives_later_writes(production):
+    cursor = production.get_cursor()
+    first_prop = production.create_prop()
+    production.read_page(cursor=cursor)
+    second_prop = production.create_prop()
+
+    page = production.read_page(cursor=cursor)
+
+    assert page["props"] == [first_prop, second_prop]
+
+
+def test_page_that_a_member_has_just_read_is_refused_to_an_outsider(
+    admin, outsider, production, poll_together
+):
+    cursor = production.get_cursor()
+    production.create_prop()
+    poll_together((get_session_id(admin), production, cursor))
+
+    [answer] = poll_together((get_session_id(outsider), production, cursor))
+
+    assert answer.status_code == 403

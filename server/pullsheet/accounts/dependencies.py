@@ -26,10 +26,10 @@ class SessionBearer(OAuth2PasswordBearer):
         return decode_session_id(await super().__call__(request) or "")
 
 
-_session_bearer = SessionBearer(tokenUrl="auth/login", scheme_name="OAuth2PasswordBearer")
+session_bearer = SessionBearer(tokenUrl="auth/login", scheme_name="OAuth2PasswordBearer")
 
 # Only the signature is verified. The caller must check the session with `keep_session_alive`.
-CurrentSessionId = Annotated[UUID, Depends(_session_bearer)]
+CurrentSessionId = Annotated[UUID, Depends(session_bearer)]
 
 
 async def get_current_user(request: Request, session_id: CurrentSessionId) -> schemas.User:

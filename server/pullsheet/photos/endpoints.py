@@ -7,7 +7,7 @@ from fastapi.responses import FileResponse
 from pullsheet.accounts.dependencies import CurrentUser
 from pullsheet.database import AppDatabase, DatabaseSession
 from pullsheet.errors import describe_errors
-from pullsheet.photos import schemas, service
+from pullsheet.photos import creation, schemas, service
 from pullsheet.photos.deletion import FileDeleter
 from pullsheet.photos.storage import get_file_path
 from pullsheet.photos.uploads import UPLOAD_REQUEST_BODY, AuthorizedPhotoUpload, UploadRoute
@@ -22,7 +22,7 @@ upload_router = APIRouter(route_class=UploadRoute)
 async def upload_photo(
     id: UUID, upload: AuthorizedPhotoUpload, session: DatabaseSession, user: CurrentUser
 ) -> schemas.Photo:
-    return schemas.Photo.model_validate(await service.add_photo(session, id, user.id, upload))
+    return await creation.add_photo(session, id, user.id, upload)
 
 
 @router.get(
@@ -35,9 +35,7 @@ async def get_photo(
     size: schemas.PhotoSize = schemas.PhotoSize.FULL,
 ) -> FileResponse:
     async with database.open_read_session() as session:
-        photo = await service.get_readable_photo(session, id, user.id)
-    is_thumbnail = size == schemas.PhotoSize.THUMBNAIL
-    path = get_file_path(photo.thumbnail_key if is_thumbnail else photo.storage_key)
+        path = get_file_path(await service.get_readable_key(session, id, size, user.id))
     # An unreadable media volume raises OSError here, which is answered with 503.
     stat_result = await aiofiles.os.stat(path)
     return FileResponse(

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -8,84 +7,35 @@ from pullsheet.database import get_current_time
 from pullsheet.errors import ApiError
 from pullsheet.photos.deletion import record_photo_file_deletions
 from pullsheet.photos.models import Photo
-from pullsheet.photos.processing import process_photo
-from pullsheet.photos.storage import delete_files, generate_storage_keys, write_files
-from pullsheet.photos.uploads import PhotoUpload
-from pullsheet.productions.access import has_role, require_role
+from pullsheet.photos.schemas import PhotoSize
+from pullsheet.productions.access import build_access_error, has_role
 from pullsheet.productions.models import Role
+from pullsheet.props.access import IS_MEMBER
 from pullsheet.props.batches import insert_events
-from pullsheet.props.editing import clamp_timestamp
 from pullsheet.props.history import build_event
 from pullsheet.props.models import Prop, PropEventType
-from pullsheet.sync.tombstones import build_missing_error, record_tombstones, refuse_deleted_id
+from pullsheet.sync.tombstones import build_missing_error, record_tombstones
 from pullsheet.sync.writes import (
-    begin_edit,
     begin_write,
-    build_foreign_id_error,
     get_former_production_id,
 )
 
-SELECT_PHOTO_WITH_PRODUCTION_ID = (
-    select(Photo, Prop.production_id).join_from(Photo, Prop).where(Photo.id == bindparam("id"))
+SELECT_KEYS = (
+    select(Photo.storage_key, Photo.thumbnail_key, Prop.production_id, IS_MEMBER)
+    .join_from(Photo, Prop)
+    .where(Photo.id == bindparam("id"))
 )
 
 
-async def add_photo(
-    session: AsyncSession, prop_id: UUID, user_id: UUID, upload: PhotoUpload
-) -> Photo:
-    """Store the files, then add the row. The production is locked only for the second step."""
-    processed = await process_photo(upload.file.file)
-    storage_key, thumbnail_key = generate_storage_keys()
-    contents = {storage_key: processed.content, thumbnail_key: processed.thumbnail}
-    photo = Photo(
-        id=upload.id,
-        prop_id=prop_id,
-        storage_key=storage_key,
-        thumbnail_key=thumbnail_key,
-        width=processed.width,
-        height=processed.height,
-        byte_count=len(processed.content),
-        uploaded_by=user_id,
-        created_at=clamp_timestamp(upload.created_at),
-    )
-    stored_photo = None
-    try:
-        await write_files(contents)
-        stored_photo = await insert_photo(session, photo, user_id)
-        return stored_photo
-    finally:
-        # A commit that fails later keeps the files, because it may have taken effect.
-        if stored_photo is not photo:
-            await run_in_threadpool(delete_files, contents)
-
-
-async def insert_photo(session: AsyncSession, photo: Photo, user_id: UUID) -> Photo:
-    """Insert and return `photo`, or return the row that an earlier request inserted."""
-    write, prop = await begin_edit(session, Prop, photo.prop_id, user_id)
-    existing_photo = await session.get(Photo, photo.id)
-    if existing_photo:
-        if existing_photo.prop_id != prop.id:
-            raise build_foreign_id_error(Photo, photo.id)
-        return existing_photo
-    await refuse_deleted_id(session, Photo, photo.id)
-    session.add(photo)
-    prop.revision = write.revision
-    event = build_event(
-        write, prop.id, PropEventType.PHOTO_ADDED, photo.created_at, to_value=str(photo.id)
-    )
-    await insert_events(write, [event])
-    await session.flush()
-    return photo
-
-
-async def get_readable_photo(session: AsyncSession, id: UUID, user_id: UUID) -> Photo:
-    result = await session.execute(SELECT_PHOTO_WITH_PRODUCTION_ID, {"id": id})
-    row = result.one_or_none()
+async def get_readable_key(session: AsyncSession, id: UUID, size: PhotoSize, user_id: UUID) -> str:
+    """Return the storage key of the photo, if `user_id` is a member of its production."""
+    row = (await session.execute(SELECT_KEYS, {"id": id, "user_id": user_id})).one_or_none()
     if row is None:
         raise await build_missing_error(session, Photo, id)
-    photo, production_id = row
-    await require_role(session, production_id, user_id)
-    return photo
+    storage_key, thumbnail_key, production_id, is_member = row
+    if not is_member:
+        raise await build_access_error(session, production_id)
+    return thumbnail_key if size == PhotoSize.THUMBNAIL else storage_key
 
 
 async def delete_photo(session: AsyncSession, id: UUID, user_id: UUID) -> list[str]:

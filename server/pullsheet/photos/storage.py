@@ -32,8 +32,9 @@ def generate_storage_keys() -> tuple[str, str]:
 async def write_files(contents: dict[str, bytes]) -> None:
     """Write `contents` by storage key, and return once they would survive a power failure."""
     paths = [get_file_path(storage_key) for storage_key in contents]
+    for directory in {path.parent for path in paths}:
+        await aiofiles.os.makedirs(directory, exist_ok=True)
     for path, content in zip(paths, contents.values(), strict=True):
-        await aiofiles.os.makedirs(path.parent, exist_ok=True)
         async with aiofiles.open(path, "xb") as file:
             await file.write(content)
     # A new file or directory is durable only once the directory that lists it is.

@@ -18,11 +18,9 @@ from starlette.types import Receive, Scope, Send
 from pullsheet.accounts.dependencies import CurrentUser
 from pullsheet.database import AppDatabase, get_current_time
 from pullsheet.errors import ApiError, validate_request
-from pullsheet.productions.access import require_role
-from pullsheet.props.models import Prop
+from pullsheet.props.access import require_prop_access
 from pullsheet.schemas import RequestSchema, Timestamp
 from pullsheet.settings import get_settings
-from pullsheet.sync.writes import get_production_id
 
 MULTIPART_OVERHEAD_BYTES = 4096
 
@@ -52,7 +50,7 @@ async def read_photo_upload(
 ) -> AsyncIterator[PhotoUpload]:
     # This session ends first, so that a slow upload holds no connection.
     async with database.open_read_session() as session:
-        await require_role(session, await get_production_id(session, Prop, id), user.id)
+        await require_prop_access(session, id, user.id)
     try:
         async with request.form(max_files=1, max_fields=len(PhotoUpload.model_fields)) as form:
             yield validate_request(PhotoUpload, dict(form))

@@ -20,6 +20,11 @@ def has_role(role: Role, minimum_role: Role) -> bool:
     return ROLE_RANKS[role] >= ROLE_RANKS[minimum_role]
 
 
+def check_role(role: Role, minimum_role: Role) -> None:
+    if not has_role(role, minimum_role):
+        raise ApiError(403, "forbidden", f"Requires the role {minimum_role}; caller has {role}.")
+
+
 async def find_role(session: AsyncSession, production_id: UUID, user_id: UUID) -> Role | None:
     return await session.scalar(SELECT_ROLE, {"production_id": production_id, "user_id": user_id})
 
@@ -38,6 +43,5 @@ async def require_role(
     role = await find_role(session, production_id, user_id)
     if role is None:
         raise await build_access_error(session, production_id)
-    if not has_role(role, minimum_role):
-        raise ApiError(403, "forbidden", f"Requires the role {minimum_role}; caller has {role}.")
+    check_role(role, minimum_role)
     return role

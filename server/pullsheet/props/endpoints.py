@@ -11,9 +11,10 @@ from pullsheet.photos.deletion import FileDeleter
 from pullsheet.productions.access import require_role
 from pullsheet.productions.dependencies import ReadableProductionId
 from pullsheet.props import creation, deletion, editing, history, schemas
+from pullsheet.props.access import require_prop_access
 from pullsheet.props.models import Prop
 from pullsheet.props.serialization import PROP_JSON, build_page_response, load_prop
-from pullsheet.sync.writes import begin_write, get_production_id
+from pullsheet.sync.writes import begin_row_write, begin_write
 
 MAX_PAGE_SIZE = 2000
 
@@ -80,7 +81,7 @@ async def get_prop(id: UUID, session: DatabaseSession, user: CurrentUser) -> sch
 async def update_prop(
     id: UUID, body: schemas.PropUpdate, session: DatabaseSession, user: CurrentUser
 ) -> schemas.UpdatedProp:
-    write = await begin_write(session, await get_production_id(session, Prop, id), user.id)
+    write = await begin_row_write(session, Prop, id, user.id)
     superseded_fields = await editing.edit_prop(write, id, body)
     return schemas.UpdatedProp(
         **dict(await load_prop(session, id)), superseded_fields=superseded_fields
@@ -92,5 +93,5 @@ async def list_prop_events(
     id: UUID, session: DatabaseSession, user: CurrentUser
 ) -> list[schemas.PropEvent]:
     """List the history of a prop, oldest event first."""
-    await require_role(session, await get_production_id(session, Prop, id), user.id)
+    await require_prop_access(session, id, user.id)
     return await history.list_events(session, id)

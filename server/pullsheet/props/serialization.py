@@ -78,7 +78,8 @@ SELECT_PROP_JSON = select(PROP_JSON).select_from(Prop).where(Prop.id == bindpara
 
 
 async def load_prop(session: AsyncSession, prop_id: UUID) -> schemas.Prop:
-    prop_json = await session.scalar(SELECT_PROP_JSON, {"prop_id": prop_id})
+    connection = await session.connection()
+    prop_json = await connection.scalar(SELECT_PROP_JSON, {"prop_id": prop_id})
     if prop_json is None:
         raise await build_missing_error(session, Prop, prop_id)
     return schemas.Prop.model_validate_json(prop_json)

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, Request, Response
 from pydantic import BaseModel, Field
 
-from pullsheet.accounts.dependencies import CurrentSessionId
+from pullsheet.accounts.dependencies import session_bearer
 from pullsheet.errors import describe_errors, validate_request
 from pullsheet.sync.feed import MAX_PAGE_SIZE
 from pullsheet.sync.reader import FeedReader, Poll
@@ -13,8 +13,6 @@ router = APIRouter(tags=["sync"], responses=describe_errors(401, 403, 404, 410))
 
 
 class PollParameters(BaseModel):
-    """Validated in one call. As arguments of the route, they would cost a quarter of a poll."""
-
     id: UUID
     cursor: str = ""
     limit: int = Field(MAX_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
@@ -34,10 +32,15 @@ OPENAPI_PARAMETERS = [
 @router.get(
     "/productions/{id}/changes",
     response_model=ChangePage,
-    openapi_extra={"parameters": OPENAPI_PARAMETERS},
+    openapi_extra={
+        "parameters": OPENAPI_PARAMETERS,
+        "security": [{session_bearer.scheme_name: []}],
+    },
 )
-async def list_changes(request: Request, session_id: CurrentSessionId) -> Response:
+async def list_changes(request: Request) -> Response:
     """List the changes after `cursor`. If there are none, this costs one query."""
+    # Declared as arguments of the route, the token and the parameters would cost a third of a poll.
+    session_id = await session_bearer(request)
     parameters = validate_request(PollParameters, {**request.query_params, **request.path_params})
     feed_reader: FeedReader = request.app.state.feed_reader
     poll = Poll(session_id, parameters.id)

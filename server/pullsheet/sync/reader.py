@@ -1,16 +1,16 @@
 """Answers polls, and lets concurrent ones share their queries.
 
-Every phone polls every 3 seconds, and a whole crew polls at once after a write. Nothing is cached:
-the state that a poll receives is read after the poll has arrived.
+Every phone polls every 3 seconds, and a whole crew polls at once after a write. The session, the
+membership and the revision are never cached: they are read after the poll has arrived.
 """
 
-import asyncio
 from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
 from aiodataloader import DataLoader
+from async_lru import alru_cache
 from fastapi import Response
 from sqlalchemy import ARRAY, Uuid, bindparam, func, select
 
@@ -20,6 +20,9 @@ from pullsheet.database import Database
 from pullsheet.productions.models import Membership, Production
 from pullsheet.sync.cursor import Cursor, parse_cursor
 from pullsheet.sync.feed import Change, build_empty_page, read_changes, read_page, render_page
+
+CACHED_PAGE_COUNT = 16
+CACHED_PAGE_LIFETIME_SECONDS = 1
 
 POLLS = (
     func.unnest(
@@ -68,7 +71,8 @@ class FeedReader:
     def __init__(self, database: Database) -> None:
         self._database = database
         self._state_loader = DataLoader(self._read_states, cache=False)
-        self._running_reads: dict[tuple[object, ...], asyncio.Task[Sequence[Change]]] = {}
+        cache = alru_cache(CACHED_PAGE_COUNT, ttl=CACHED_PAGE_LIFETIME_SECONDS)
+        self._share_changes = cache(self._read_changes)
 
     async def answer_poll(self, poll: Poll, cursor_text: str, limit: int) -> Response:
         state = await self._state_loader.load(poll)
@@ -98,19 +102,9 @@ class FeedReader:
             rows = await connection.execute(SELECT_POLL_STATES, parameters)
         return [PollState(*row) for row in rows]
 
-    async def _share_changes(
-        self, production_id: UUID, head: Cursor, cursor: Cursor, limit: int
-    ) -> Sequence[Change]:
-        """Join a running read only for the same `head`: an older one can lack its changes."""
-        key = (production_id, head, cursor, limit)
-        if key not in self._running_reads:
-            task = asyncio.create_task(self._read_changes(production_id, cursor, limit))
-            task.add_done_callback(lambda _: self._running_reads.pop(key))
-            self._running_reads[key] = task
-        return await asyncio.shield(self._running_reads[key])
-
     async def _read_changes(
-        self, production_id: UUID, cursor: Cursor, limit: int
+        self, production_id: UUID, _head: Cursor, cursor: Cursor, limit: int
     ) -> Sequence[Change]:
+        """`_head` is only part of the cache key: a read at an older head can lack its changes."""
         async with self._database.autocommit_engine.connect() as connection:
             return await read_changes(connection, production_id, cursor, limit)

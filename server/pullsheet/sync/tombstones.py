@@ -3,7 +3,18 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, Uuid, func, insert, literal, select
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    ColumnElement,
+    Exists,
+    Uuid,
+    exists,
+    func,
+    insert,
+    literal,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pullsheet.database import Base
@@ -26,6 +37,10 @@ async def record_tombstones(
     )
     columns = ["table_name", "id", "production_id", "revision"]
     await session.execute(insert(Tombstone).from_select(columns, rows))
+
+
+def match_tombstone(model: type[Base], id: ColumnElement[UUID]) -> Exists:
+    return exists().where(Tombstone.table_name == model.__tablename__, Tombstone.id == id)
 
 
 async def find_tombstone(session: AsyncSession, model: type[Base], id: UUID) -> Tombstone | None:
