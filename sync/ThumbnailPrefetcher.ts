@@ -4,6 +4,7 @@ import type { Prop } from "~/types/entities";
 
 const CONCURRENT_DOWNLOAD_COUNT = 2;
 const DOWNLOAD_TIMEOUT_MS = 10_000;
+const RETRY_DELAY_MS = 60_000;
 
 /** Fills the image cache, so that lists have thumbnails without a connection. */
 export class ThumbnailPrefetcher {
@@ -22,7 +23,7 @@ export class ThumbnailPrefetcher {
 
   /** Prefetches the list thumbnail of each prop that is still out, while the production is open. */
   async prefetchProduction(productionId: string): Promise<void> {
-    const { replicas, store, signal } = this.context;
+    const { replicas, store, signal, startTimer } = this.context;
     const props = replicas.get(productionId)?.propIndex.props;
     const canContinue = () => {
       const { isOnline, openProduction } = store.getState();
@@ -34,10 +35,10 @@ export class ThumbnailPrefetcher {
 
     const photoIds = props
       .flatMap(({ status, photos: [photo] }) => (photo && status !== "returned" ? photo.id : []))
-      .filter((photoId) => !this.downloads.has(photoId))
-      .reverse();
+      .filter((photoId) => !this.downloads.has(photoId));
+    const remainingIds = [...photoIds].reverse();
     const runWorker = async () => {
-      for (let id = photoIds.pop(); id && canContinue(); id = photoIds.pop()) {
+      for (let id = remainingIds.pop(); id && canContinue(); id = remainingIds.pop()) {
         await this.prefetchPhoto(id);
       }
     };
@@ -45,6 +46,10 @@ export class ThumbnailPrefetcher {
     await Promise.all(Array.from({ length: CONCURRENT_DOWNLOAD_COUNT }, runWorker));
     this.isRunning = false;
     this.completedProps = canContinue() ? props : null;
+    const hasFailedDownload = photoIds.some((photoId) => !this.downloads.has(photoId));
+    if (hasFailedDownload) {
+      startTimer(() => (this.completedProps = null), RETRY_DELAY_MS);
+    }
   }
 
   /** Clears the images of every production, since the cache cannot delete single ones. */
