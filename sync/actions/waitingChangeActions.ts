@@ -26,13 +26,13 @@ export function createWaitingChangeActions(
   function findOtherPhoto(capture: EntryOf<"capture">): PhotoEntry | undefined {
     return getEntriesOfProp(capture.propId)
       .filter(isPhotoEntry)
-      .find((entry) => entry.id !== capture.id && isWaiting(entry));
+      .find((entry) => entry.id !== capture.id && entry.state !== "rejected");
   }
 
-  /** Deletes the prop that a withdrawn capture may have left without a photo, and its edits. */
+  /** Deletes the capture's prop and its edits, unless the prop has a photo on the server. */
   async function deleteEmptyProp(capture: EntryOf<"capture">): Promise<void> {
     const { productionId, propId, subject } = capture;
-    if (findOtherPhoto(capture) || !productions.find(productionId)) {
+    if (!productions.find(productionId)) {
       return;
     }
     const replica = await context.replicas.load(productionId);
@@ -48,6 +48,18 @@ export function createWaitingChangeActions(
     await queue.add(productionId, () => [{ change: { kind: "deleteEmptyProp", propId }, subject }]);
   }
 
+  /** Follows the removal of `capture`, and leaves no prop without a photo. */
+  async function cleanUpProp(capture: EntryOf<"capture">): Promise<void> {
+    const { details, isPropCreated } = capture;
+    const otherPhoto = findOtherPhoto(capture);
+    if (!otherPhoto) {
+      await deleteEmptyProp(capture);
+    } else if (isPropCreated) {
+      // The other photo becomes the capture, so that discarding it deletes the prop.
+      await outbox.update<OutboxEntry>([otherPhoto], { kind: "capture", details, isPropCreated });
+    }
+  }
+
   async function discardCapture(capture: EntryOf<"capture">): Promise<void> {
     const otherPhoto = findOtherPhoto(capture);
     if (otherPhoto && isWaiting(capture) && !capture.isPropCreated) {
@@ -58,7 +70,7 @@ export function createWaitingChangeActions(
       await services.files.delete(capture.photo.fileName);
     } else {
       await outbox.remove([capture]);
-      await deleteEmptyProp(capture);
+      await cleanUpProp(capture);
     }
   }
 
@@ -91,7 +103,7 @@ export function createWaitingChangeActions(
           : [],
       );
       if (entry.kind === "capture") {
-        await deleteEmptyProp(entry);
+        await cleanUpProp(entry);
       }
     },
   };

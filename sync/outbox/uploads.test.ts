@@ -198,6 +198,32 @@ describe("discarding a capture", () => {
     expect(getProp(propId)?.photos).toMatchObject([{ id: photo.id }]);
     expect(await services.files.exists(photo.fileName)).toBe(true);
   });
+
+  it("R4 deletes its prop when the prop's second photo is discarded too", async () => {
+    const { api, productionId, propId, takePhoto } = await startUpload();
+    await getSyncEngine().addPhotos(productionId, propId, [(await takePhoto()).photo]);
+    api.respond(GET_PROP_ROUTE, replyWithJson(buildProp({ id: propId, photos: [] })));
+
+    await discardFirstChange();
+    await discardFirstChange();
+
+    expect(api.findRequests(DELETE_ROUTE)).toMatchObject([{ body: { propIds: [propId] } }]);
+  });
+
+  it("keeps the waiting note of a prop whose second photo is not in the replica yet", async () => {
+    const { api, productionId, propId, takePhoto, edit, getProp } = await startUpload();
+    api.respond(UPLOAD_ROUTE, ({ body }) => {
+      api.isReachable = false;
+      return replyWithJson({ id: body.id });
+    });
+    await getSyncEngine().addPhotos(productionId, propId, [(await takePhoto()).photo]);
+    await flushPromises();
+    await edit(propId, { note: "Shade is torn" });
+
+    await discardFirstChange();
+
+    expect(getProp(propId)?.note).toBe("Shade is torn");
+  });
 });
 
 it("keeps a prop's second photo when its first is discarded with storage full", async () => {
