@@ -21,14 +21,3 @@ export function toSavedFields(values: WarehouseFields): WarehouseFields {
     address: values.address.trim(),
   };
 }
-
-export function getChangedFields(
-  initialFields: WarehouseFields,
-  fields: WarehouseFields,
-): Partial<WarehouseFields> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) => value !== initialFields[name as keyof WarehouseFields],
-    ),
-  );
-}

@@ -20,8 +20,9 @@ import { useWarehouses } from "~/hooks/useOpenProduction";
 import { useProductionId } from "~/hooks/useProductionId";
 import { getSyncEngine } from "~/hooks/useSessionStore";
 import type { Warehouse, WarehouseFields } from "~/types/entities";
+import { getChangedFields } from "~/utils/changedFields";
 import { validateText } from "~/utils/textValidation";
-import { createDefaultFields, getChangedFields, toSavedFields } from "~/utils/warehouseFields";
+import { createDefaultFields, toSavedFields } from "~/utils/warehouseFields";
 
 /** Edits `warehouse`, or creates one if it is undefined. */
 export function WarehouseForm({ warehouse }: { warehouse: Warehouse | undefined }): ReactElement {

@@ -2,7 +2,7 @@ import type { ChangeQueue } from "~/sync/actions/ChangeQueue";
 import type { SyncContext } from "~/sync/context";
 import type { CollectionActions } from "~/sync/types";
 import { describeEntity } from "~/sync/view/subjects";
-import type { WarehouseFields } from "~/types/entities";
+import { getChangedFields } from "~/utils/changedFields";
 
 export function createCollectionActions(
   { services }: SyncContext,
@@ -36,14 +36,10 @@ export function createCollectionActions(
     editWarehouse: (productionId, entityId, changes) =>
       queue.add(productionId, ({ warehouses }) => {
         const warehouse = warehouses.find(({ id }) => id === entityId);
-        const changedValues = Object.entries(changes).filter(
-          ([field, value]) =>
-            value !== undefined && value !== warehouse?.[field as keyof WarehouseFields],
-        );
-        if (!warehouse || changedValues.length === 0) {
+        const fields = warehouse ? getChangedFields(warehouse, changes) : {};
+        if (!warehouse || Object.keys(fields).length === 0) {
           return [];
         }
-        const fields = Object.fromEntries(changedValues);
         return [
           {
             change: { kind: "editWarehouse", entityId, fields },

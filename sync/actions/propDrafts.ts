@@ -4,6 +4,7 @@ import type { PropEdit } from "~/sync/outbox/entries";
 import { describeEntity, describeProps } from "~/sync/view/subjects";
 import type { CaptureDetails, Prop, PropChanges } from "~/types/entities";
 import type { Capture, ProductionView } from "~/types/sync";
+import { getChangedFields } from "~/utils/changedFields";
 import { canChangeStatus } from "~/utils/statusTransitions";
 
 export interface PlannedEdit {
@@ -46,12 +47,9 @@ export function planEdit(prop: Prop | undefined, requestedChanges: PropChanges):
   if (!prop) {
     return [];
   }
-  const changedValues = Object.entries(requestedChanges).filter(
-    ([field, value]) => value !== undefined && value !== prop[field as keyof PropChanges],
-  );
-  const changes: PropChanges = Object.fromEntries(changedValues);
+  const changes = getChangedFields(prop, requestedChanges);
   const isValid = !changes.status || canChangeStatus(prop.status, changes.status);
-  return changedValues.length > 0 && isValid ? [{ prop, changes }] : [];
+  return Object.keys(changes).length > 0 && isValid ? [{ prop, changes }] : [];
 }
 
 export function getPreviousValues({ prop, changes }: PlannedEdit): PropChanges {
