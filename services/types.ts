@@ -139,6 +139,7 @@ export interface PushMessage {
 }
 
 export interface PushService {
+  /** `token` is the session token. It authorises calls to the API and is not for a push vendor. */
   register(token: string): Promise<void>;
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;
 }

@@ -16,6 +16,26 @@ it("restores the session without a connection", async () => {
   expect(getSession()).toMatchObject({ status: "signedIn", user });
 });
 
+describe("signing in", () => {
+  it("registers for push messages", async () => {
+    const { services } = await createEngineFixture();
+    const register = jest.spyOn(services.push, "register");
+
+    await getSession().acceptAuthentication(OTHER_ACCOUNT);
+
+    expect(register).toHaveBeenCalledWith(OTHER_ACCOUNT.token);
+  });
+
+  it("succeeds when the push registration fails", async () => {
+    const { services } = await createEngineFixture();
+    jest.spyOn(services.push, "register").mockRejectedValue(new Error("No push service"));
+
+    await getSession().acceptAuthentication(OTHER_ACCOUNT);
+
+    expect(getSession()).toMatchObject({ status: "signedIn", user: OTHER_ACCOUNT.user });
+  });
+});
+
 describe("after a 401", () => {
   async function expireSession() {
     const fixture = await createEngineFixture();
