@@ -1,24 +1,18 @@
 import sharp from "sharp";
 
+import { getButton, signIn } from "~/e2e/support/accountSteps";
 import {
   downloadPhoto,
-  getButton,
-  openWarehouse,
   saveProps,
-  signIn,
   takePhotos,
   test as base,
   waitForProps,
 } from "~/e2e/support/captureSteps";
 import { createPhotos, createProp, expect, type Phone } from "~/e2e/support/fixtures";
+import { openWarehouse } from "~/e2e/support/lists";
 import type { PhotoFile } from "~/e2e/support/photos";
 
-const test = base.extend<{ phone: Phone; storePhoto: (file: PhotoFile) => Promise<Buffer> }>({
-  phone: async ({ crew, openPhone }, provide) => {
-    const phone = await openPhone({ account: crew.member });
-    await openWarehouse(phone.page);
-    await provide(phone);
-  },
+const test = base.extend<{ storePhoto: (file: PhotoFile) => Promise<Buffer> }>({
   /** Pulls one prop from the library and returns its photo as the server stores it. */
   storePhoto: async ({ phone, crew, production }, provide) =>
     provide(async (file) => {
@@ -99,7 +93,7 @@ test("R11: the library works while camera access is denied", async ({
   openPhone,
 }) => {
   const phone = await openPhone({ account: crew.member, isCameraDenied: true });
-  await openWarehouse(phone.page);
+  await openWarehouse(phone.page, "Stage B");
   await getButton(phone.page, "Pull props").click();
 
   await phone.pickPhotos(getButton(phone.page, "Choose from library"), await createPhotos(1));
@@ -167,7 +161,7 @@ test.describe("unsaved shots", () => {
     await takePhotos(phone.page, 2);
 
     await crew.member.request("POST", "/auth/logout");
-    await signIn(phone.page, crew.member);
+    await signIn(phone.page, crew.member.user.email);
     await saveProps(phone.page);
 
     await waitForProps(crew.admin, production.id, 2);

@@ -1,22 +1,9 @@
 import type { Page } from "@playwright/test";
 
-import {
-  getButton,
-  openWarehouse,
-  pullProps,
-  signIn,
-  test as base,
-  waitForProps,
-} from "~/e2e/support/captureSteps";
-import { createProp, expect, type Phone } from "~/e2e/support/fixtures";
-
-const test = base.extend<{ phone: Phone }>({
-  phone: async ({ crew, openPhone }, provide) => {
-    const phone = await openPhone({ account: crew.member });
-    await openWarehouse(phone.page);
-    await provide(phone);
-  },
-});
+import { getButton, signIn } from "~/e2e/support/accountSteps";
+import { pullProps, test, waitForProps } from "~/e2e/support/captureSteps";
+import { createProp, expect } from "~/e2e/support/fixtures";
+import { openWarehouse } from "~/e2e/support/lists";
 
 async function signOut(page: Page) {
   await getButton(page, "Profile").click();
@@ -47,7 +34,7 @@ test("an offline cold start can browse, capture and return", async ({
   await phone.setOffline(true);
 
   await phone.launch();
-  await openWarehouse(page);
+  await openWarehouse(page, "Stage B");
   await pullProps(page, 1);
   await page.getByRole("checkbox", { name: "Return Lamp" }).click();
   await getButton(page, "Offline – 2 changes waiting").waitFor();
@@ -102,8 +89,8 @@ test("another account neither sees nor sends waiting changes", async ({
   await getButton(page, "Sign in").waitFor();
   await phone.setOffline(false);
 
-  await signIn(page, crew.manager);
-  await openWarehouse(page);
+  await signIn(page, crew.manager.user.email);
+  await openWarehouse(page, "Stage B");
   await phone.setOffline(true);
 
   await expect(getButton(page, "Offline")).toBeVisible();

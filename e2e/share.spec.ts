@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { getButton, saveProps, signIn, test, waitForProps } from "~/e2e/support/captureSteps";
+import { getButton, signIn } from "~/e2e/support/accountSteps";
+import { saveProps, test, waitForProps } from "~/e2e/support/captureSteps";
 import { createPhotos, expect } from "~/e2e/support/fixtures";
 
 async function saveToWarehouse(page: Page) {
@@ -46,7 +47,7 @@ test("a share joins an earlier one that is not saved yet", async ({ crew, openPh
 test("a share resumes after sign-in", async ({ crew, production, openPhone }) => {
   const { page } = await openPhone({ share: await createPhotos(2) });
 
-  await signIn(page, crew.member);
+  await signIn(page, crew.member.user.email);
   await saveToWarehouse(page);
 
   await waitForProps(crew.admin, production.id, 2);

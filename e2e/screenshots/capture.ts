@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { getButton } from "~/e2e/support/captureSteps";
+import { getButton } from "~/e2e/support/accountSteps";
 import { createPhotos, test } from "~/e2e/support/screenshotFixtures";
 import { getProductionListKey } from "~/sync/storageKeys";
 

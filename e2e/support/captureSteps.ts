@@ -1,26 +1,30 @@
 import { expect, type Page } from "@playwright/test";
 
-import { DEMO_PASSWORD, type Account } from "~/dev/seed/Account";
-import { test as base } from "~/e2e/support/fixtures";
+import type { Account } from "~/dev/seed/Account";
+import { getButton } from "~/e2e/support/accountSteps";
+import { test as base, type Phone } from "~/e2e/support/fixtures";
+import { openWarehouse } from "~/e2e/support/lists";
 import type { Photo, Warehouse } from "~/types/entities";
 
-/** Adds the warehouse "Stage B" to the production. */
-export const test = base.extend<{ warehouse: Warehouse }>({
+interface CaptureFixtures {
+  /** "Stage B", which every test has in its production. */
+  warehouse: Warehouse;
+  /** The Member's phone, showing `warehouse`. */
+  phone: Phone;
+}
+
+export const test = base.extend<CaptureFixtures>({
   warehouse: [
     async ({ crew, production }, provide) =>
       provide(await crew.admin.createWarehouse(production.id, { name: "Stage B" })),
     { auto: true },
   ],
+  phone: async ({ crew, warehouse, openPhone }, provide) => {
+    const phone = await openPhone({ account: crew.member });
+    await openWarehouse(phone.page, warehouse.name);
+    await provide(phone);
+  },
 });
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
-
-export async function openWarehouse(page: Page) {
-  await getButton(page, /Night Shift/).click();
-  await getButton(page, /^Stage B/).click();
-}
 
 export async function takePhotos(page: Page, count: number) {
   await getButton(page, "Pull props").click();
@@ -39,12 +43,6 @@ export async function pullProps(page: Page, count: number) {
   await takePhotos(page, count);
   await saveProps(page);
   await getButton(page, "Done").click();
-}
-
-export async function signIn(page: Page, { user }: Account) {
-  await page.getByLabel("Email", { exact: true }).fill(user.email);
-  await page.getByLabel("Password", { exact: true }).fill(DEMO_PASSWORD);
-  await getButton(page, "Sign in").click();
 }
 
 /** Waits until the server has exactly `count` props, each with one photo, and returns them. */

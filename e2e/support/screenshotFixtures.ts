@@ -6,7 +6,7 @@ import { findSeriousViolations } from "~/e2e/support/accessibility";
 import { test as base, expect } from "~/e2e/support/fixtures";
 import { addToContactSheet, SCREENSHOT_DIRECTORY } from "~/e2e/support/screenshotSetup";
 
-export { createEmail, createPhotos, createProp, expect, type Phone } from "~/e2e/support/fixtures";
+export { createPhotos, createProp, expect, type Phone } from "~/e2e/support/fixtures";
 
 export interface ScreenshotOptions {
   hasLongNames: boolean;
