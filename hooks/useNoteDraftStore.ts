@@ -15,7 +15,7 @@ export interface NoteDraft {
 type StoredNoteDraft = NoteDraft & { userId: string | undefined };
 
 /** Unsaved note text. Like the outbox, it outlives a sign-out and shows only to its author. */
-export const useNoteDraftStore = create<{ drafts: StoredNoteDraft[] }>()(
+const useNoteDraftStore = create<{ drafts: StoredNoteDraft[] }>()(
   persist(() => ({ drafts: [] as StoredNoteDraft[] }), {
     name: "noteDrafts",
     version: 1,

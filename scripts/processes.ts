@@ -8,7 +8,7 @@ import { ROOT_DIRECTORY } from "~/scripts/paths";
 
 const STOP_TIMEOUT_MS = 5000;
 
-export function hasExited(child: ChildProcess): boolean {
+function hasExited(child: ChildProcess): boolean {
   return child.exitCode !== null || child.signalCode !== null;
 }
 

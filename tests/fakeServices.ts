@@ -92,5 +92,3 @@ export function createFakeServices(launchOptions: LaunchOptions = {}) {
 
   return { ...services, ...standIns.events, setOnline };
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

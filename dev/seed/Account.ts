@@ -1,8 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import type { components } from "~/api/schema";
+import type { Schemas } from "~/api/types";
 
-type Schemas = components["schemas"];
 type Role = Schemas["Member"]["role"];
 export type PropChanges = Schemas["PropChanges"];
 export type PropFields = Pick<PropChanges, "name" | "warehouseId" | "decorId" | "actorId">;

@@ -1,4 +1,4 @@
-import type { components } from "~/api/schema";
+import type { Schemas } from "~/api/types";
 import { Account } from "~/dev/seed/Account";
 import {
   ACTOR_NAMES,
@@ -9,8 +9,7 @@ import {
   type DemoProp,
 } from "~/dev/seed/demoData";
 import { renderPicture, type PictureSource } from "~/dev/seed/pictures";
-
-type Schemas = components["schemas"];
+import { addDays, toCalendarDate } from "~/utils/calendarDate";
 
 const HOUR_MS = 3_600_000;
 const FIRST_CAPTURE_AGE_MS = 14 * 24 * HOUR_MS;
@@ -38,12 +37,7 @@ export interface SeedOptions {
 
 /** Returns the local calendar date `dayCount` days from today, as YYYY-MM-DD. */
 function getDueDate(dayCount: number | undefined): string | null {
-  if (dayCount === undefined) {
-    return null;
-  }
-  const today = new Date();
-  const date = Date.UTC(today.getFullYear(), today.getMonth(), today.getDate() + dayCount);
-  return new Date(date).toISOString().slice(0, 10);
+  return dayCount === undefined ? null : addDays(toCalendarDate(new Date()), dayCount);
 }
 
 async function createIdsByName(
