@@ -242,3 +242,14 @@ def test_edit_of_a_deleted_prop_reports_the_deletion(production, member):
 
 def test_edit_of_an_unknown_prop_is_not_found(member):
     assert read_error(member.edit_prop({"id": generate_id()}, note="Late")) == (404, "not_found")
+
+
+def test_edit_responds_with_the_stored_prop_and_its_photos(admin, production):
+    prop = production.create_prop()
+    production.create_photo(prop)
+
+    response = admin.patch(
+        f"/props/{prop['id']}", json={"name": "Clock", "updatedAt": prop["updatedAt"]}
+    )
+
+    assert read_json(response) == {**production.get_prop(prop), "supersededFields": []}

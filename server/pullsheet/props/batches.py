@@ -19,14 +19,15 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import JSON
 
 from pullsheet.database import Base, match_ids_parameter
+from pullsheet.props import schemas
 from pullsheet.props.models import Prop, PropEvent
-from pullsheet.props.schemas import PropChanges
+from pullsheet.props.serialization import PROP_JSON
 from pullsheet.sync.writes import ProductionWrite, build_foreign_id_error
 
 # The values of one row by column name.
 Record = dict[str, Any]
 
-EDITED_COLUMNS = [*PropChanges.model_fields, "returned_at", "updated_at", "field_versions"]
+EDITED_COLUMNS = [*schemas.PropChanges.model_fields, "returned_at", "updated_at", "field_versions"]
 EVENT_COLUMNS = [
     "prop_id",
     "user_id",
@@ -63,6 +64,7 @@ UPDATE_PROPS = (
     )
     .add_cte(INSERT_EVENTS.cte("new_events"))
 )
+UPDATE_PROPS_RETURNING_JSON = UPDATE_PROPS.returning(PROP_JSON)
 
 
 async def load_props(write: ProductionWrite, prop_ids: Iterable[UUID]) -> dict[UUID, Record]:
@@ -80,12 +82,23 @@ def encode_records(model: type[Base], records: Iterable[Record]) -> dict[str, st
     return {model.__tablename__: to_json(list(records)).decode()}
 
 
+def build_update_parameters(
+    write: ProductionWrite, props: Collection[Record], events: list[Record]
+) -> dict[str, object]:
+    records = encode_records(Prop, props) | encode_records(PropEvent, events)
+    return {**records, "ids": [prop["id"] for prop in props], "new_revision": write.revision}
+
+
 async def save_props(
     write: ProductionWrite, props: Collection[Record], events: list[Record]
 ) -> None:
-    records = encode_records(Prop, props) | encode_records(PropEvent, events)
-    parameters = {"ids": [prop["id"] for prop in props], "new_revision": write.revision}
-    await write.connection.execute(UPDATE_PROPS, records | parameters)
+    await write.connection.execute(UPDATE_PROPS, build_update_parameters(write, props, events))
+
+
+async def save_prop(write: ProductionWrite, prop: Record, events: list[Record]) -> schemas.Prop:
+    parameters = build_update_parameters(write, [prop], events)
+    result = await write.connection.execute(UPDATE_PROPS_RETURNING_JSON, parameters)
+    return schemas.Prop.model_validate_json(result.scalar_one())
 
 
 async def insert_events(write: ProductionWrite, events: list[Record]) -> None:

@@ -9,7 +9,7 @@ from sqlalchemy import select
 
 from pullsheet.database import get_current_time, match_ids
 from pullsheet.errors import ApiError
-from pullsheet.props.batches import load_props, save_props
+from pullsheet.props.batches import load_props, save_prop, save_props
 from pullsheet.props.conflicts import Edit, FieldChange, apply_edit, is_transition_allowed
 from pullsheet.props.history import build_change_events
 from pullsheet.props.models import Prop
@@ -20,9 +20,11 @@ from pullsheet.props.schemas import (
     PropUpdate,
     SkippedProp,
     SupersededProp,
+    UpdatedProp,
 )
+from pullsheet.props.serialization import load_prop
 from pullsheet.sync.models import Tombstone
-from pullsheet.sync.operations import find_operation_result, record_operation
+from pullsheet.sync.operations import register_operation, store_operation_result
 from pullsheet.sync.tombstones import build_missing_error
 from pullsheet.sync.writes import ProductionWrite
 
@@ -36,14 +38,16 @@ def list_superseded_fields(changes: Sequence[FieldChange]) -> list[str]:
     return [to_camel(change.column_name) for change in changes if change.is_superseded]
 
 
-async def edit_prop(write: ProductionWrite, prop_id: UUID, body: PropUpdate) -> list[str]:
-    """Apply `body` to one prop, and return the JSON names of the superseded fields."""
+async def edit_prop(write: ProductionWrite, prop_id: UUID, body: PropUpdate) -> UpdatedProp:
     prop = (await load_props(write, [prop_id])).get(prop_id)
     if prop is None:
         raise await build_missing_error(write.session, Prop, prop_id)
-    result = await find_operation_result(write, prop_id, body.operation_id)
+    result = await register_operation(write, prop_id, body.operation_id)
     if result is not None:
-        return list(result["supersededFields"])
+        stored_prop = await load_prop(write.session, prop_id)
+        return UpdatedProp(
+            **dict(stored_prop), superseded_fields=result.get("supersededFields", [])
+        )
 
     requested_values = body.to_values(exclude={"updated_at", "operation_id", "previous_status"})
     [values] = await drop_dangling_references(write, [requested_values])
@@ -53,18 +57,16 @@ async def edit_prop(write: ProductionWrite, prop_id: UUID, body: PropUpdate) -> 
     changes = apply_edit(prop, edit)
     prop_changes = [(prop_id, change) for change in changes]
     events = await build_change_events(write, prop_changes, edit.occurred_at)
-    await save_props(write, [prop], events)
-
-    superseded_fields = list_superseded_fields(changes)
-    await record_operation(
-        write, prop_id, body.operation_id, {"supersededFields": superseded_fields}
-    )
-    return superseded_fields
+    if superseded_fields := list_superseded_fields(changes):
+        result = {"supersededFields": superseded_fields}
+        await store_operation_result(write, prop_id, body.operation_id, result)
+    saved_prop = await save_prop(write, prop, events)
+    return UpdatedProp(**dict(saved_prop), superseded_fields=superseded_fields)
 
 
 async def edit_props(write: ProductionWrite, body: BulkEdit) -> BulkEditResult:
     """Apply the groups of `body` in order. A prop that cannot be edited is skipped."""
-    stored_result = await find_operation_result(write, write.production_id, body.operation_id)
+    stored_result = await register_operation(write, write.production_id, body.operation_id)
     if stored_result is not None:
         return BulkEditResult.model_validate(stored_result)
 
@@ -92,7 +94,7 @@ async def edit_props(write: ProductionWrite, body: BulkEdit) -> BulkEditResult:
     await save_props(write, props.values(), events)
 
     result = BulkEditResult(skipped=skipped, superseded=superseded)
-    await record_operation(
+    await store_operation_result(
         write, write.production_id, body.operation_id, result.model_dump(mode="json")
     )
     return result

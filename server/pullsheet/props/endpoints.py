@@ -82,10 +82,7 @@ async def update_prop(
     id: UUID, body: schemas.PropUpdate, session: DatabaseSession, user: CurrentUser
 ) -> schemas.UpdatedProp:
     write = await begin_row_write(session, Prop, id, user.id)
-    superseded_fields = await editing.edit_prop(write, id, body)
-    return schemas.UpdatedProp(
-        **dict(await load_prop(session, id)), superseded_fields=superseded_fields
-    )
+    return await editing.edit_prop(write, id, body)
 
 
 @router.get("/props/{id}/events")

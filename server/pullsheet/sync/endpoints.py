@@ -1,6 +1,9 @@
+from collections.abc import Callable, Coroutine
+from typing import Any
 from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
+from fastapi.routing import APIRoute
 from pydantic import BaseModel, Field
 
 from pullsheet.accounts.dependencies import session_bearer
@@ -9,7 +12,17 @@ from pullsheet.sync.feed import MAX_PAGE_SIZE
 from pullsheet.sync.reader import FeedReader, Poll
 from pullsheet.sync.schemas import ChangePage
 
-router = APIRouter(tags=["sync"], responses=describe_errors(401, 403, 404, 410))
+
+class DirectRoute(APIRoute):
+    """Passes the request straight to the endpoint: solving dependencies costs a third of a poll."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        return self.endpoint
+
+
+router = APIRouter(
+    tags=["sync"], route_class=DirectRoute, responses=describe_errors(401, 403, 404, 410)
+)
 
 
 class PollParameters(BaseModel):
@@ -39,7 +52,6 @@ OPENAPI_PARAMETERS = [
 )
 async def list_changes(request: Request) -> Response:
     """List the changes after `cursor`. If there are none, this costs one query."""
-    # Declared as arguments of the route, the token and the parameters would cost a third of a poll.
     session_id = await session_bearer(request)
     parameters = validate_request(PollParameters, {**request.query_params, **request.path_params})
     feed_reader: FeedReader = request.app.state.feed_reader

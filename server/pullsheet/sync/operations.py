@@ -3,17 +3,13 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, insert, select
+from sqlalchemy import update
+from sqlalchemy.dialects.postgresql import insert
 
 from pullsheet.sync.models import AppliedOperation
 from pullsheet.sync.writes import ProductionWrite
 
-SELECT_RESULT = select(AppliedOperation.result).filter_by(
-    production_id=bindparam("production_id"),
-    target_id=bindparam("target_id"),
-    operation_id=bindparam("operation_id"),
-)
-INSERT_OPERATION = insert(AppliedOperation)
+INSERT_OPERATION = insert(AppliedOperation).on_conflict_do_nothing()
 
 
 def build_key(write: ProductionWrite, target_id: UUID, operation_id: UUID) -> dict[str, UUID]:
@@ -24,19 +20,24 @@ def build_key(write: ProductionWrite, target_id: UUID, operation_id: UUID) -> di
     }
 
 
-async def find_operation_result(
+async def register_operation(
     write: ProductionWrite, target_id: UUID, operation_id: UUID | None
 ) -> dict[str, Any] | None:
-    """Return the stored result if `operation_id` has already been applied to `target_id`."""
+    """Store a new operation with an empty result and return None, or return a repeat's result."""
     if operation_id is None:
         return None
     key = build_key(write, target_id, operation_id)
-    return (await write.connection.execute(SELECT_RESULT, key)).scalar_one_or_none()
+    insertion = await write.connection.execute(INSERT_OPERATION, {**key, "result": {}})
+    if insertion.rowcount == 1:
+        return None
+    return (await write.session.get_one(AppliedOperation, key)).result
 
 
-async def record_operation(
+async def store_operation_result(
     write: ProductionWrite, target_id: UUID, operation_id: UUID | None, result: dict[str, Any]
 ) -> None:
     if operation_id is not None:
         key = build_key(write, target_id, operation_id)
-        await write.connection.execute(INSERT_OPERATION, {**key, "result": result})
+        await write.connection.execute(
+            update(AppliedOperation).filter_by(**key), {"result": result}
+        )

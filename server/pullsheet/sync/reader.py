@@ -18,6 +18,7 @@ from pullsheet.accounts.models import UserSession
 from pullsheet.accounts.sessions import keep_session_alive
 from pullsheet.database import Database
 from pullsheet.productions.models import Membership, Production
+from pullsheet.sync.batch_window import BatchWindow
 from pullsheet.sync.cursor import Cursor, parse_cursor
 from pullsheet.sync.feed import Change, build_empty_page, read_changes, read_page, render_page
 
@@ -70,11 +71,13 @@ class FeedReader:
 
     def __init__(self, database: Database) -> None:
         self._database = database
+        self._batch_window = BatchWindow()
         self._state_loader = DataLoader(self._read_states, cache=False)
         cache = alru_cache(CACHED_PAGE_COUNT, ttl=CACHED_PAGE_LIFETIME_SECONDS)
         self._share_changes = cache(self._read_changes)
 
     async def answer_poll(self, poll: Poll, cursor_text: str, limit: int) -> Response:
+        await self._batch_window.wait_for_end(poll.session_id)
         state = await self._state_loader.load(poll)
         await keep_session_alive(self._database, poll.session_id, state.expires_at)
 

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pullsheet.errors import ApiError
 from pullsheet.props.deletion import delete_props
 from pullsheet.props.models import Prop
-from pullsheet.sync.operations import find_operation_result, record_operation
+from pullsheet.sync.operations import register_operation
 from pullsheet.sync.tombstones import record_tombstones
 from pullsheet.sync.writes import ProductionWrite, find_created_entity, stamp_collections
 from pullsheet.warehouses import schemas
@@ -35,9 +35,8 @@ async def create_warehouse(write: ProductionWrite, body: schemas.WarehouseCreate
 async def update_warehouse(
     write: ProductionWrite, warehouse: Warehouse, body: schemas.WarehouseUpdate
 ) -> None:
-    if await find_operation_result(write, warehouse.id, body.operation_id) is None:
+    if await register_operation(write, warehouse.id, body.operation_id) is None:
         warehouse.assign_values(body.to_values(exclude={"operation_id"}))
-        await record_operation(write, warehouse.id, body.operation_id, {})
         await stamp_collections(write.session, write.production_id)
 
 
