@@ -8,7 +8,7 @@ from dataclasses import dataclass, replace
 from io import BytesIO
 from pathlib import Path
 
-from PIL import Image
+from PIL import Image, ImageFile
 
 from pullsheet.photos.colors import convert_to_srgb, find_foreign_profile, flatten_image
 from pullsheet.photos.jpeg_metadata import strip_jpeg_metadata
@@ -23,6 +23,9 @@ STRIP_HEIGHT = 256
 THUMBNAIL_SHORT_EDGE = 384
 THUMBNAIL_MAX_LONG_EDGE = 1024
 THUMBNAIL_QUALITY = 75
+
+# A decoding thread waits for the GIL after each block, so a photo from the app is one block.
+ImageFile.MAXBLOCK = 1024 * 1024
 
 
 @dataclass(frozen=True)
