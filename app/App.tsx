@@ -9,7 +9,6 @@ import { useEffect, useState, type ReactElement } from "react";
 
 import { AppProviders } from "~/app/AppProviders";
 import { RootNavigator } from "~/app/RootNavigator";
-import { ErrorBoundary } from "~/components/common/ErrorBoundary";
 import { useLanguagePreference } from "~/hooks/useLanguagePreference";
 import { usePreferencesStore } from "~/hooks/usePreferencesStore";
 import { useSessionStore } from "~/hooks/useSessionStore";
@@ -43,9 +42,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
     <AppProviders services={services}>
       {/* The amber app bar lies behind the status bar in both themes. */}
       <StatusBar style="dark" />
-      <ErrorBoundary>
-        <RootNavigator />
-      </ErrorBoundary>
+      <RootNavigator />
     </AppProviders>
   );
 }

@@ -6,7 +6,9 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { PaperProvider, Portal } from "react-native-paper";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 
+import { ErrorBoundary } from "~/components/common/ErrorBoundary";
 import { Icon } from "~/components/common/Icon";
+import { SheetHost } from "~/components/popups/SheetHost";
 import { ToastHost } from "~/components/popups/ToastHost";
 import { darkTheme, fixedColors, lightTheme } from "~/constants/theme";
 import { usePreferencesStore } from "~/hooks/usePreferencesStore";
@@ -42,8 +44,11 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
                 theme={scheme === "light" ? lightTheme : darkTheme}
                 settings={PAPER_SETTINGS}
               >
-                {/* Sheets render into this host, so toasts stay above them. */}
-                <Portal.Host>{children}</Portal.Host>
+                <ErrorBoundary>
+                  {/* The camera overlay renders into this host, below sheets and toasts. */}
+                  <Portal.Host>{children}</Portal.Host>
+                  <SheetHost />
+                </ErrorBoundary>
                 <ToastHost />
               </PaperProvider>
             </KeyboardProvider>

@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { ChangePasswordScreen } from "~/app/authenticated/ChangePasswordScreen";
 import { DeleteAccountScreen } from "~/app/authenticated/DeleteAccountScreen";
@@ -17,10 +16,10 @@ import { SignInScreen } from "~/app/SignInScreen";
 import { SignUpScreen } from "~/app/SignUpScreen";
 import { CaptureLauncher } from "~/components/capture/CaptureLauncher";
 import { SyncToasts } from "~/components/outbox/SyncToasts";
+import { SheetBackground } from "~/components/popups/SheetBackground";
 import { LinkHandler } from "~/components/productions/LinkHandler";
 import { useAppTheme } from "~/hooks/useAppTheme";
 import { useSessionStore } from "~/hooks/useSessionStore";
-import { useSheetStore } from "~/hooks/useSheetStore";
 import type { RootParamList } from "~/types/navigation";
 import { navigationRef } from "~/utils/navigation";
 
@@ -29,7 +28,6 @@ const Stack = createNativeStackNavigator<RootParamList>();
 export function RootNavigator(): ReactElement {
   const { colors, dark } = useAppTheme();
   const isSignedIn = useSessionStore((state) => state.status === "signedIn");
-  const hasOpenSheet = useSheetStore((state) => state.openCount > 0);
   const [isNavigationReady, setIsNavigationReady] = useState(false);
   const navigationTheme = useMemo(
     () => ({
@@ -41,7 +39,7 @@ export function RootNavigator(): ReactElement {
   );
 
   return (
-    <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.container}>
+    <SheetBackground>
       <NavigationContainer
         ref={navigationRef}
         theme={navigationTheme}
@@ -80,10 +78,6 @@ export function RootNavigator(): ReactElement {
           </>
         )}
       </NavigationContainer>
-    </View>
+    </SheetBackground>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-});

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { reloadAppAsync } from "expo";
 
-import { ErrorBoundary } from "~/components/common/ErrorBoundary";
+import { Sheet } from "~/components/popups/Sheet";
 import { NO_CAPTURE_DETAILS, buildCapture } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
 import { openTestProduction } from "~/tests/openTestProduction";
@@ -9,26 +9,28 @@ import { renderComponent } from "~/tests/renderScreen";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), reloadAppAsync: jest.fn() }));
 
-function CrashingScreen() {
+function CrashingContent() {
   throw new Error("render failed");
 }
 
-async function renderCrash(services = createFakeServices()) {
-  jest.spyOn(console, "error").mockImplementation(() => undefined);
-  await renderComponent(
-    <ErrorBoundary>
-      <CrashingScreen />
-    </ErrorBoundary>,
-    { services },
-  );
-}
+beforeEach(() => jest.spyOn(console, "error").mockImplementation(() => undefined));
 
 it("offers a restart after a render error", async () => {
-  await renderCrash();
+  await renderComponent(<CrashingContent />);
 
   await fireEvent.press(screen.getByRole("button", { name: "Restart Pullsheet" }));
 
   expect(reloadAppAsync).toHaveBeenCalled();
+});
+
+it("offers a restart after a render error in a sheet", async () => {
+  await renderComponent(
+    <Sheet title="Title" onClose={jest.fn()}>
+      <CrashingContent />
+    </Sheet>,
+  );
+
+  expect(screen.getByRole("button", { name: "Restart Pullsheet" })).toBeOnTheScreen();
 });
 
 it("keeps the outbox after a render error", async () => {
@@ -36,7 +38,7 @@ it("keeps the outbox after a render error", async () => {
   const { engine, productionId } = await openTestProduction(services);
   await engine.createCaptures(productionId, [buildCapture()], NO_CAPTURE_DETAILS);
 
-  await renderCrash(services);
+  await renderComponent(<CrashingContent />, { services });
 
   expect(engine.store.getState().waitingChanges).toHaveLength(1);
 });

@@ -28,8 +28,7 @@ export function DownloadSheet({ state, onClose }: DownloadSheetProps): ReactElem
   useAnnouncement(title);
 
   return (
-    // A stray tap on the backdrop must not cancel a long download.
-    <Sheet title={title} hasInput={state.status === "running"} onClose={onClose}>
+    <Sheet title={title} ignoresBackdropPress={state.status === "running"} onClose={onClose}>
       <View aria-live="polite" style={styles.summary}>
         <DocumentIcon kind={state.kind} />
         <View style={styles.texts}>

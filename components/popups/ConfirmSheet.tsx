@@ -1,12 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Button } from "~/components/common/Button";
 import { ErrorText } from "~/components/common/ErrorText";
 import { Text } from "~/components/common/Text";
 import { Sheet } from "~/components/popups/Sheet";
-import { spacing } from "~/constants/theme";
 import { useAsyncAction } from "~/hooks/useAsyncAction";
 
 interface ConfirmSheetProps {
@@ -35,11 +33,8 @@ export function ConfirmSheet({
     onClose();
   });
 
-  return (
-    <Sheet title={title} onClose={onClose}>
-      <Text color="onSurfaceVariant" style={styles.message}>
-        {message}
-      </Text>
+  const footer = (
+    <>
       <ErrorText message={confirmation.errorMessage} />
       <Button
         variant={isDestructive ? "destructive" : "primary"}
@@ -48,10 +43,12 @@ export function ConfirmSheet({
         onPress={confirmation.run}
       />
       <Button variant="secondary" label={cancelLabel ?? t("common.cancel")} onPress={onClose} />
+    </>
+  );
+
+  return (
+    <Sheet title={title} footer={footer} onClose={onClose}>
+      <Text color="onSurfaceVariant">{message}</Text>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { marginBottom: spacing.sm },
-});

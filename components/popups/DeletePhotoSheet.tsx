@@ -1,11 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "~/components/common/Button";
-import { Text } from "~/components/common/Text";
 import { ConfirmSheet } from "~/components/popups/ConfirmSheet";
 import { DeletePropSheet } from "~/components/popups/DeletePropSheet";
-import { Sheet } from "~/components/popups/Sheet";
+import { MessageSheet } from "~/components/popups/MessageSheet";
 import { useMembership } from "~/hooks/useOpenProduction";
 import { useProductionId } from "~/hooks/useProductionId";
 import { getSyncEngine } from "~/hooks/useSessionStore";
@@ -41,9 +39,10 @@ export function DeletePhotoSheet({ prop, photo, onClose }: DeletePhotoSheetProps
     return <DeletePropSheet isLastPhoto prop={prop} onClose={onClose} />;
 
   return (
-    <Sheet title={t("propDetail.lastPhoto.title")} onClose={onClose}>
-      <Text color="onSurfaceVariant">{t("propDetail.lastPhoto.addAnother")}</Text>
-      <Button variant="secondary" label={t("common.done")} onPress={onClose} />
-    </Sheet>
+    <MessageSheet
+      title={t("propDetail.lastPhoto.title")}
+      message={t("propDetail.lastPhoto.addAnother")}
+      onClose={onClose}
+    />
   );
 }

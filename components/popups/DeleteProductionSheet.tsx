@@ -26,7 +26,7 @@ export function DeleteProductionSheet({
   const { t } = useTranslation();
   return (
     <Sheet
-      hasInput
+      ignoresBackdropPress
       title={t("settings.deletion.title", { name: production.name })}
       onClose={onClose}
     >

@@ -1,10 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "~/components/common/Button";
-import { Text } from "~/components/common/Text";
 import { ConfirmSheet } from "~/components/popups/ConfirmSheet";
-import { Sheet } from "~/components/popups/Sheet";
+import { MessageSheet } from "~/components/popups/MessageSheet";
 import { useMembership } from "~/hooks/useOpenProduction";
 import { useProductionId } from "~/hooks/useProductionId";
 import { getSyncEngine } from "~/hooks/useSessionStore";
@@ -65,10 +63,11 @@ export function DeletePropsSheet({
   const keptMessage = describeProps("kept", keptProps);
   if (count === 0) {
     return (
-      <Sheet title={t("props.delete.notAllowedTitle")} onClose={onClose}>
-        <Text color="onSurfaceVariant">{keptMessage}</Text>
-        <Button variant="secondary" label={t("common.done")} onPress={onClose} />
-      </Sheet>
+      <MessageSheet
+        title={t("props.delete.notAllowedTitle")}
+        message={keptMessage}
+        onClose={onClose}
+      />
     );
   }
   return (

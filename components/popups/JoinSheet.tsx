@@ -44,7 +44,7 @@ export function JoinSheet({ initialCode, onClose }: JoinSheetProps): ReactElemen
   const isConfirming = match !== null && !match.invite.isMember;
   return (
     <Sheet
-      hasInput={!isConfirming}
+      ignoresBackdropPress={!isConfirming}
       title={t(isConfirming ? "productions.join.confirmTitle" : "productions.join.title")}
       onClose={onClose}
     >

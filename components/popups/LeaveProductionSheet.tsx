@@ -1,10 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "~/components/common/Button";
-import { Text } from "~/components/common/Text";
 import { ConfirmSheet } from "~/components/popups/ConfirmSheet";
-import { Sheet } from "~/components/popups/Sheet";
+import { MessageSheet } from "~/components/popups/MessageSheet";
 import { useMembers, useMembership } from "~/hooks/useOpenProduction";
 import { getSyncEngine } from "~/hooks/useSessionStore";
 import { showToast } from "~/hooks/useToastStore";
@@ -31,12 +29,11 @@ export function LeaveProductionSheet({
 
   if (isSoleAdmin(members, userId)) {
     return (
-      <Sheet title={t("settings.leave.soleAdminTitle")} onClose={onClose}>
-        <Text color="onSurfaceVariant">
-          {t(members.length === 1 ? "settings.leave.soleMember" : "errors.last_admin")}
-        </Text>
-        <Button variant="secondary" label={t("settings.leave.acknowledge")} onPress={onClose} />
-      </Sheet>
+      <MessageSheet
+        title={t("settings.leave.soleAdminTitle")}
+        message={t(members.length === 1 ? "settings.leave.soleMember" : "errors.last_admin")}
+        onClose={onClose}
+      />
     );
   }
   return (

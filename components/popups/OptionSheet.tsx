@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { ListRow, type ListRowProps } from "~/components/common/ListRow";
 import { Text } from "~/components/common/Text";
 import { TextField } from "~/components/common/TextField";
 import { Sheet } from "~/components/popups/Sheet";
-import { spacing } from "~/constants/theme";
+import { SheetInset } from "~/components/popups/SheetInset";
 import { useAsyncAction } from "~/hooks/useAsyncAction";
 import { normalizeText } from "~/utils/normalizeText";
 import { validateText } from "~/utils/textValidation";
@@ -85,12 +84,12 @@ function OptionList<Value>({
   return (
     <>
       {message !== undefined && (
-        <Text color="onSurfaceVariant" style={styles.inset}>
-          {message}
-        </Text>
+        <SheetInset>
+          <Text color="onSurfaceVariant">{message}</Text>
+        </SheetInset>
       )}
       {(creation || options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH) && (
-        <View style={styles.inset}>
+        <SheetInset>
           <TextField
             isLabelHidden
             icon="magnify"
@@ -102,7 +101,7 @@ function OptionList<Value>({
             autoCorrect={false}
             errorMessage={lengthMessage ?? submission.errorMessage}
           />
-        </View>
+        </SheetInset>
       )}
       {canCreate && (
         <ListRow icon="plus" title={creation.getTitle(query.trim())} onPress={submission.run} />
@@ -116,19 +115,17 @@ function OptionList<Value>({
         />
       ))}
       {visibleMatches.length < matches.length && (
-        <Text variant="bodySmall" color="onSurfaceVariant" style={styles.inset}>
-          {t("common.searchForMore")}
-        </Text>
+        <SheetInset>
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {t("common.searchForMore")}
+          </Text>
+        </SheetInset>
       )}
       {matches.length === 0 && !creation && normalizedQuery !== "" && (
-        <Text color="onSurfaceVariant" style={styles.inset}>
-          {t("common.noMatches", { query: query.trim() })}
-        </Text>
+        <SheetInset>
+          <Text color="onSurfaceVariant">{t("common.noMatches", { query: query.trim() })}</Text>
+        </SheetInset>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  inset: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});

@@ -1,36 +1,86 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { useState } from "react";
-import { AccessibilityInfo, BackHandler, Platform } from "react-native";
+import { AccessibilityInfo, Keyboard, Platform } from "react-native";
 
 import { Button } from "~/components/common/Button";
 import { Sheet } from "~/components/popups/Sheet";
 import { useSheetStore } from "~/hooks/useSheetStore";
+import { mockBackButton } from "~/tests/backButton";
 import { pressButton } from "~/tests/formSteps";
 import { renderComponent } from "~/tests/renderScreen";
 import { navigationRef } from "~/utils/navigation";
 
 /** Mounts the sheet after the navigator, which has a back button listener of its own. */
-function SheetOpener({ onClose }: { onClose: () => void }) {
+function SheetOpener({ onClose }: { onClose?: () => void }) {
   const [isOpen, setIsOpen] = useState(false);
   if (!isOpen) return <Button label="Open" onPress={() => setIsOpen(true)} />;
   return (
-    <Sheet title="Title" onClose={onClose}>
+    <Sheet title="Title" onClose={onClose ?? (() => setIsOpen(false))}>
       {null}
     </Sheet>
   );
 }
 
+async function openAndCloseSheet() {
+  await renderComponent(<SheetOpener />);
+  await pressButton("Open");
+  await pressButton("Close");
+}
+
+function queryPanelTitle() {
+  return screen.queryByText("Title", { includeHiddenElements: true });
+}
+
 it("closes on the hardware back button, which only Android has", async () => {
-  const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+  const pressBackButton = mockBackButton();
   const onClose = jest.fn();
   await renderComponent(<SheetOpener onClose={onClose} />);
   await pressButton("Open");
 
-  // BackHandler calls the latest listener first and stops at the first that returns true.
-  const listeners = addEventListener.mock.calls.map(([, listener]) => listener).reverse();
-  await act(() => listeners.some((listener) => listener()));
+  await pressBackButton();
 
   expect(onClose).toHaveBeenCalledTimes(Platform.OS === "android" ? 1 : 0);
+});
+
+describe("while it animates out", () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it("is still drawn", async () => {
+    await openAndCloseSheet();
+
+    expect(queryPanelTitle()).toBeOnTheScreen();
+  });
+
+  it("is hidden from screen readers", async () => {
+    await openAndCloseSheet();
+
+    expect(screen.queryByRole("heading", { name: "Title" })).not.toBeOnTheScreen();
+  });
+
+  it("lets taps through to the screen", async () => {
+    await openAndCloseSheet();
+
+    expect(screen.getByLabelText("Title", { includeHiddenElements: true })).toHaveStyle({
+      pointerEvents: "none",
+    });
+  });
+});
+
+it("is removed after its exit animation", async () => {
+  await openAndCloseSheet();
+
+  await waitFor(() => expect(queryPanelTitle()).not.toBeOnTheScreen());
+});
+
+it("dismisses the keyboard when it closes", async () => {
+  await renderComponent(<SheetOpener />);
+  await pressButton("Open");
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+
+  await pressButton("Close");
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 it("stops hiding the screen from screen readers once it is closed", async () => {

@@ -20,7 +20,7 @@ interface TextPromptSheetProps {
 /** Asks for one line of text. */
 export function TextPromptSheet(promptProps: TextPromptSheetProps): ReactElement {
   return (
-    <Sheet hasInput title={promptProps.title} onClose={promptProps.onClose}>
+    <Sheet ignoresBackdropPress title={promptProps.title} onClose={promptProps.onClose}>
       <TextPromptForm {...promptProps} />
     </Sheet>
   );
