@@ -6,16 +6,15 @@ import Svg, { Path } from "react-native-svg";
 import { Text } from "~/components/common/Text";
 import { LOGO_PATH, LOGO_VIEW_BOX } from "~/constants/logo";
 import { MAX_CONTENT_WIDTH, fixedColors, spacing } from "~/constants/theme";
+import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 
 const LOGO_SIZE = 64;
 const WINDOW_HEIGHT_FRACTION = 0.34;
-/** Below this window height the header shrinks, which keeps every button of the form in view. */
-const MIN_FULL_HEADER_WINDOW_HEIGHT = 700;
 
 export function BrandHeader(): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const isCompact = height < MIN_FULL_HEADER_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
 
   return (
     <View style={[styles.header, !isCompact && { minHeight: height * WINDOW_HEIGHT_FRACTION }]}>
@@ -25,11 +24,12 @@ export function BrandHeader(): ReactElement {
             <Path d={LOGO_PATH} fill={fixedColors.onAccent} fillRule="evenodd" />
           </Svg>
         </View>
-        <Text role="heading" variant="displaySmall" color="onAccent" maxFontSizeMultiplier={1.1}>
+        {/* The name is part of the logo. */}
+        <Text role="heading" variant="displaySmall" color="onAccent" allowFontScaling={false}>
           {t("common.appName")}
         </Text>
         {!isCompact && (
-          <Text variant="bodyLarge" color="onAccent" maxFontSizeMultiplier={1.3}>
+          <Text variant="bodyLarge" color="onAccent">
             {t("account.tagline")}
           </Text>
         )}

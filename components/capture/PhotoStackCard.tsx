@@ -8,6 +8,7 @@ import { Text } from "~/components/common/Text";
 import { radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
+import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 
 interface PhotoStackCardProps {
   photoUris: string[];
@@ -17,6 +18,7 @@ interface PhotoStackCardProps {
 }
 
 const PHOTO_SIZE = 144;
+const COMPACT_PHOTO_SIZE = 96;
 /** From the top photo to the bottom one. */
 const STACK_TRANSFORMS = [
   [],
@@ -33,10 +35,11 @@ export function PhotoStackCard({
 }: PhotoStackCardProps): ReactElement {
   const { colors } = useAppTheme();
   const styles = useStyles();
+  const isCompact = useIsShortWindow();
 
   return (
-    <View style={styles.card}>
-      <View aria-hidden style={styles.stack}>
+    <View style={[styles.card, isCompact && styles.compactCard]}>
+      <View aria-hidden style={[styles.stack, isCompact && styles.compactStack]}>
         {photoUris
           .slice(0, STACK_TRANSFORMS.length)
           .map((uri, index) => (
@@ -68,11 +71,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  compactCard: { padding: spacing.lg },
   stack: { width: PHOTO_SIZE, height: PHOTO_SIZE, alignItems: "center", marginBottom: spacing.xl },
+  compactStack: { width: COMPACT_PHOTO_SIZE, height: COMPACT_PHOTO_SIZE, marginBottom: spacing.md },
   frame: {
     position: "absolute",
-    width: PHOTO_SIZE,
-    height: PHOTO_SIZE,
+    inset: 0,
     padding: spacing.xs,
     borderRadius: radius.card + spacing.xs,
     backgroundColor: colors.surface,

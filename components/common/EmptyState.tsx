@@ -6,6 +6,7 @@ import { Text } from "~/components/common/Text";
 import { radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
+import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 import type { IconName } from "~/types/icons";
 
 interface EmptyStateProps {
@@ -16,23 +17,23 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Below this window height the icon shrinks, which keeps the buttons above a floating button. */
-const MIN_FULL_SIZE_WINDOW_HEIGHT = 640;
+const MAX_TEXT_WIDTH = 320;
 
 /** The empty, no-results, error and no-permission state. Render it inside a scrolling parent. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const { colors } = useAppTheme();
   const styles = useStyles();
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
+  const textStyle = [styles.text, { maxWidth: MAX_TEXT_WIDTH * useWindowDimensions().fontScale }];
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <View style={[styles.badge, isCompact && styles.compactBadge]}>
         <Icon name={icon} size={isCompact ? 32 : 48} color={colors.link} />
       </View>
-      <Text role="heading" variant="titleLarge" style={styles.text}>
+      <Text role="heading" variant="titleLarge" style={textStyle}>
         {title}
       </Text>
-      <Text color="onSurfaceVariant" style={styles.text}>
+      <Text color="onSurfaceVariant" style={textStyle}>
         {message}
       </Text>
       {children && <View style={styles.actions}>{children}</View>}
@@ -48,7 +49,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     padding: spacing.xl,
   },
-  compactContainer: { paddingVertical: spacing.xs },
+  compactContainer: { paddingVertical: spacing.xs, paddingHorizontal: spacing.lg },
   badge: {
     width: 104,
     height: 104,
@@ -59,6 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.linkContainer,
   },
   compactBadge: { width: 64, height: 64, marginBottom: 0 },
-  text: { maxWidth: 320, textAlign: "center" },
+  text: { width: "100%", textAlign: "center" },
   actions: { marginTop: spacing.lg, minWidth: 200, maxWidth: "100%", gap: spacing.md },
 }));

@@ -64,7 +64,6 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant="labelLarge"
                 color={isSelected ? content : "onSurfaceVariant"}
-                maxFontSizeMultiplier={1.5}
                 style={styles.label}
               >
                 {segment.label}

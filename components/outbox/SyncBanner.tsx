@@ -26,8 +26,6 @@ interface BannerContent {
 
 /** An online edit is acknowledged sooner, so it never shows the banner and shifts the list. */
 const UPLOADING_DELAY_MS = 2000;
-// The banner does not scroll away, so its text scales less than the page's.
-const MAX_FONT_SCALE = 1.6;
 
 /** Returns true once `isActive` has been true for `delayMs` without interruption. */
 function useSustainedFlag(isActive: boolean, delayMs: number): boolean {
@@ -93,12 +91,7 @@ export const SyncBanner = memo(function SyncBanner(): ReactElement | null {
     >
       <View style={styles.row}>
         <Icon name={content.icon} size={18} color={colors[color]} />
-        <Text
-          variant="bodySmall"
-          color={color}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.message}
-        >
+        <Text variant="bodySmall" color={color} style={styles.message}>
           {content.message}
         </Text>
         <Icon name="chevron-right" size={20} color={colors[color]} />

@@ -9,7 +9,6 @@ export function InviteCode({ code }: { code: string }): ReactElement {
     <Text
       selectable
       variant="headlineMedium"
-      maxFontSizeMultiplier={1.2}
       // Screen readers spell the code out when its characters are separate words.
       accessibilityLabel={Array.from(code).join(" ")}
       style={styles.code}
