@@ -2,6 +2,7 @@ import { darkTheme, lightTheme } from "~/constants/theme";
 import { WAREHOUSE_COLORS } from "~/constants/warehouses";
 
 const MIN_TEXT_CONTRAST = 4.5;
+const MIN_CONTROL_CONTRAST = 3;
 
 function getLuminance(hexColor) {
   const [red, green, blue] = [1, 3, 5].map((offset) => {
@@ -33,6 +34,10 @@ describe.each([
 ])("%s theme", (_, { colors }) => {
   it.each(TEXT_AND_BACKGROUND_NAMES)("has AA contrast for %s on %s", (text, background) => {
     expect(getContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+
+  it.each(["background", "surface"])("has AA contrast for a field's outline on %s", (name) => {
+    expect(getContrast(colors.outline, colors[name])).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST);
   });
 });
 

@@ -66,6 +66,7 @@ const darkPalette = {
   returnedContainer: "#1F342C",
   missing: "#FF8078",
   missingContainer: "#3D2729",
+  backdrop: "rgba(0, 0, 0, 0.6)",
 };
 
 type Palette = typeof darkPalette;
@@ -86,6 +87,7 @@ const lightPalette: Palette = {
   returnedContainer: "#DDEDE3",
   missing: "#B8281F",
   missingContainer: "#F7E1DF",
+  backdrop: "rgba(0, 0, 0, 0.4)",
 };
 
 export type AppTheme = MD3Theme & { colors: MD3Theme["colors"] & Palette & typeof fixedColors };
@@ -123,7 +125,6 @@ function createTheme(baseTheme: MD3Theme, palette: Palette, inversePalette: Pale
       inversePrimary: inversePalette.link,
       shadow: fixedColors.media,
       scrim: fixedColors.media,
-      backdrop: "rgba(0, 0, 0, 0.6)",
       elevation: {
         level0: "transparent",
         level1: palette.surface,

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MAX_CONTENT_WIDTH, spacing } from "~/constants/theme";
@@ -24,7 +24,13 @@ export function BottomBar({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: { alignItems: "center", paddingTop: spacing.md, backgroundColor: colors.background },
+  bar: {
+    alignItems: "center",
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.outlineVariant,
+    backgroundColor: colors.background,
+  },
   content: {
     width: "100%",
     maxWidth: MAX_CONTENT_WIDTH,

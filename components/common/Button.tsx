@@ -24,7 +24,7 @@ interface ButtonProps {
 
 const VARIANT_COLORS: Record<ButtonVariant, { content: ColorName; fill?: ColorName }> = {
   primary: { content: "onAccent", fill: "accent" },
-  secondary: { content: "onSurface" },
+  secondary: { content: "onSurface", fill: "surface" },
   destructive: { content: "onDestructive", fill: "destructive" },
   text: { content: "link" },
   media: { content: "onMedia", fill: "mediaScrim" },

@@ -51,7 +51,7 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", paddingVertical: spacing.xs },
   pressed: { opacity: 0.6 },
   chip: {
     minHeight: 36,
@@ -59,9 +59,11 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     gap: spacing.xs,
     paddingHorizontal: spacing.md + 2,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.outlineVariant,
     borderRadius: radius.pill,
+    backgroundColor: colors.surface,
   },
   selectedChip: { borderColor: colors.inverseSurface, backgroundColor: colors.inverseSurface },
   label: { flexShrink: 1 },

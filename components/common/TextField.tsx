@@ -44,6 +44,8 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const validBorderColor = isFocused ? colors.link : colors.outline;
+  const borderColor = errorMessage ? colors.error : validBorderColor;
 
   return (
     <View style={styles.field}>
@@ -55,8 +57,9 @@ export function TextField({
       <View
         style={[
           styles.box,
-          isFocused && styles.focusedBox,
-          Boolean(errorMessage) && styles.invalidBox,
+          { borderColor },
+          // A shadow thickens the border without moving the text.
+          isFocused && { boxShadow: `0 0 0 1px ${borderColor}` },
         ]}
       >
         {icon && <Icon name={icon} size={20} color={colors.onSurfaceVariant} />}
@@ -109,12 +112,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
     borderWidth: 1,
-    borderColor: colors.outlineVariant,
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
-  focusedBox: { borderColor: colors.link },
-  invalidBox: { borderColor: colors.error },
   input: {
     flex: 1,
     minWidth: 0,
