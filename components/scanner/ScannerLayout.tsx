@@ -3,7 +3,7 @@ import { useKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -22,6 +22,9 @@ interface ScannerLayoutProps {
   children: ReactNode;
 }
 
+/** Measured from the top, so that the frame stays still when a scan changes the panel's height. */
+const FRAME_OFFSET_FRACTION = 0.12;
+
 /** A full-screen QR scanner, or the permission notice if the camera is denied. */
 export function ScannerLayout({ onScan, header, children }: ScannerLayoutProps): ReactElement {
   const { t } = useTranslation();
@@ -29,6 +32,7 @@ export function ScannerLayout({ onScan, header, children }: ScannerLayoutProps):
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const access = useCameraAccess();
   const [isTorchOn, setIsTorchOn] = useState(false);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -57,6 +61,7 @@ export function ScannerLayout({ onScan, header, children }: ScannerLayoutProps):
           />
         </View>
         <View style={styles.viewfinder}>
+          <View style={[styles.frameOffset, { height: height * FRAME_OFFSET_FRACTION }]} />
           <View style={styles.frame} />
         </View>
         <ScrollView
@@ -84,10 +89,12 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   header: { flex: 1, maxWidth: 240 },
-  viewfinder: { flex: 1, alignItems: "center", justifyContent: "center", padding: spacing.lg },
+  viewfinder: { flex: 1, alignItems: "center", paddingBottom: spacing.lg },
+  // Gives way before the frame does when the panel needs the room.
+  frameOffset: { flexShrink: 1000 },
   frame: {
-    height: "100%",
-    maxHeight: 220,
+    flexShrink: 1,
+    height: 220,
     aspectRatio: 1,
     borderWidth: 3,
     borderColor: fixedColors.accent,
