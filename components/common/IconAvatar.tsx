@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { Icon } from "~/components/common/Icon";
-import { fixedColors, radius } from "~/constants/theme";
+import { IconTile } from "~/components/common/IconTile";
 import { WAREHOUSE_COLORS } from "~/constants/warehouses";
 import type { IconName } from "~/types/icons";
 
@@ -16,21 +14,6 @@ interface IconAvatarProps {
 }
 
 export function IconAvatar({ id, icon, size, isSquare = false }: IconAvatarProps): ReactElement {
-  const backgroundColor = WAREHOUSE_COLORS[parseInt(id.slice(-4), 16) % WAREHOUSE_COLORS.length];
-  return (
-    <View
-      style={[
-        styles.avatar,
-        { width: size, height: size, backgroundColor },
-        isSquare && styles.square,
-      ]}
-    >
-      <Icon name={icon} size={Math.round(size * 0.55)} color={fixedColors.onAccent} />
-    </View>
-  );
+  const color = WAREHOUSE_COLORS[parseInt(id.slice(-4), 16) % WAREHOUSE_COLORS.length]!;
+  return <IconTile icon={icon} color={color} size={size} isRound={!isSquare} />;
 }
-
-const styles = StyleSheet.create({
-  avatar: { alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
-  square: { borderRadius: radius.control },
-});

@@ -33,7 +33,7 @@ export function SavedDocumentRow({ document }: { document: SavedDocument }): Rea
         />
       </View>
       <IconButton
-        icon="trash-can-outline"
+        icon="delete-outline"
         label={t("documents.deleteNamed", { title, scopeName })}
         onPress={() => setIsDeleting(true)}
       />

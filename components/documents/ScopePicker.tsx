@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "~/components/common/Card";
 import { ListRow } from "~/components/common/ListRow";
 import { OptionSheet } from "~/components/popups/OptionSheet";
+import { TAG_ICONS } from "~/constants/tags";
 import type { ScopeOption } from "~/hooks/useScopeOptions";
 import type { DocumentScope } from "~/types/documents";
 import type { IconName } from "~/types/icons";
@@ -18,8 +19,7 @@ const SCOPE_ICONS: Record<DocumentScope["type"], IconName> = {
   selection: "checkbox-multiple-marked-outline",
   production: "movie-open-outline",
   warehouse: "warehouse",
-  decor: "sofa-outline",
-  actor: "drama-masks",
+  ...TAG_ICONS,
 };
 
 export function ScopePicker({ options, selectedOption, onSelect }: ScopePickerProps): ReactElement {

@@ -10,6 +10,7 @@ import { Pill, type PillTone } from "~/components/common/Pill";
 import { ProgressBar } from "~/components/common/ProgressBar";
 import { PropPhoto } from "~/components/common/PropPhoto";
 import { Text } from "~/components/common/Text";
+import { TAG_ICONS } from "~/constants/tags";
 import { radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
@@ -38,8 +39,8 @@ const KIND_ICONS: Record<ChangeKind, IconName> = {
   deleteProps: "delete-outline",
   createWarehouse: "warehouse",
   editWarehouse: "warehouse",
-  createActor: "drama-masks",
-  createDecor: "sofa-outline",
+  createActor: TAG_ICONS.actor,
+  createDecor: TAG_ICONS.decor,
 };
 
 const STATE_TONES = {

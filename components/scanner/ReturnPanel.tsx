@@ -3,9 +3,11 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "~/components/common/Button";
+import { IconTile } from "~/components/common/IconTile";
 import { WarehouseIcon } from "~/components/common/WarehouseIcon";
 import { OptionSheet } from "~/components/popups/OptionSheet";
 import { ReturnProgress } from "~/components/scanner/ReturnProgress";
+import { fixedColors } from "~/constants/theme";
 import {
   useStatusCounts,
   useWarehouse,
@@ -65,11 +67,15 @@ export function ReturnPanel({
         <OptionSheet<ReturnTarget>
           title={t("scanner.returningTo")}
           options={[
-            { value: undefined, title: t("scanner.allWarehouses"), icon: "view-grid-outline" },
+            {
+              value: undefined,
+              title: t("scanner.allWarehouses"),
+              leading: <IconTile icon="view-grid" color={fixedColors.accent} size={32} />,
+            },
             ...warehouses.map((warehouse) => ({
               value: warehouse.id,
               title: warehouse.name,
-              leading: <WarehouseIcon warehouse={warehouse} size={22} />,
+              leading: <WarehouseIcon warehouse={warehouse} size={32} />,
             })),
           ]}
           selectedValue={warehouseId}

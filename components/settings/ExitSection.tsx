@@ -28,7 +28,7 @@ export function ExitSection({ production }: { production: Production }): ReactEl
         {canDelete && (
           <ListRow
             isDestructive
-            icon="trash-can-outline"
+            icon="delete-outline"
             title={t("settings.deletion.action")}
             onPress={() => setOpenSheet("delete")}
           />

@@ -11,6 +11,7 @@ import { ConfirmSheet } from "~/components/popups/ConfirmSheet";
 import { TextPromptSheet } from "~/components/popups/TextPromptSheet";
 import { CollapsibleCard } from "~/components/settings/CollapsibleCard";
 import { MAX_TAG_NAME_LENGTH } from "~/constants/limits";
+import { TAG_ICONS } from "~/constants/tags";
 import { spacing } from "~/constants/theme";
 import { useActors, useDecors, useMembership, useProps } from "~/hooks/useOpenProduction";
 import { getSyncEngine } from "~/hooks/useSessionStore";
@@ -21,8 +22,8 @@ import { canManageProduction } from "~/utils/permissions";
 import { validateText } from "~/utils/textValidation";
 
 const TAG_KINDS = {
-  decor: { icon: "sofa-outline", field: "decorId", create: "createDecor", delete: "deleteDecor" },
-  actor: { icon: "drama-masks", field: "actorId", create: "createActor", delete: "deleteActor" },
+  decor: { field: "decorId", create: "createDecor", delete: "deleteDecor" },
+  actor: { field: "actorId", create: "createActor", delete: "deleteActor" },
 } as const;
 
 function countPropsByTag(
@@ -42,7 +43,8 @@ interface TagSectionProps {
 /** Lists the decors or the actors, which a Manager or Admin can add and remove. */
 export function TagSection({ productionId, kind }: TagSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { icon, field, create, delete: deleteAction } = TAG_KINDS[kind];
+  const icon = TAG_ICONS[kind];
+  const { field, create, delete: deleteAction } = TAG_KINDS[kind];
   const canManage = canManageProduction(useMembership());
   const tags = { decor: useDecors(), actor: useActors() }[kind];
   const props = useProps();
@@ -101,7 +103,7 @@ export function TagSection({ productionId, kind }: TagSectionProps): ReactElemen
                 canManage && (
                   <View style={styles.removeButton}>
                     <IconButton
-                      icon="trash-can-outline"
+                      icon="delete-outline"
                       label={t("settings.tags.remove", { name: tag.name })}
                       onPress={() => setTagToRemove(tag)}
                     />

@@ -3,19 +3,18 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "~/components/common/Button";
 import { Card } from "~/components/common/Card";
-import { ErrorText } from "~/components/common/ErrorText";
 import { FormField } from "~/components/common/FormField";
 import { ListRow } from "~/components/common/ListRow";
 import { ScrollBody } from "~/components/common/ScrollBody";
+import { SubmitButton } from "~/components/common/SubmitButton";
 import { DeleteWarehouseSheet } from "~/components/popups/DeleteWarehouseSheet";
 import { DiscardGuard } from "~/components/popups/DiscardGuard";
 import { AppearanceFields } from "~/components/warehouses/AppearanceFields";
 import { ReturnFields } from "~/components/warehouses/ReturnFields";
 import { WarehousePreview } from "~/components/warehouses/WarehousePreview";
 import { MAX_WAREHOUSE_NAME_LENGTH } from "~/constants/limits";
-import { useAsyncAction } from "~/hooks/useAsyncAction";
+import { useFormSubmission } from "~/hooks/useFormSubmission";
 import { useWarehouses } from "~/hooks/useOpenProduction";
 import { useProductionId } from "~/hooks/useProductionId";
 import { getSyncEngine } from "~/hooks/useSessionStore";
@@ -49,7 +48,7 @@ export function WarehouseForm({ warehouse }: { warehouse: Warehouse | undefined 
     setIsSaved(true);
   }
 
-  const submission = useAsyncAction(form.handleSubmit(saveWarehouse));
+  const submission = useFormSubmission(form, saveWarehouse);
 
   // Leaves one render after saving, when DiscardGuard no longer blocks it.
   useEffect(() => {
@@ -57,14 +56,10 @@ export function WarehouseForm({ warehouse }: { warehouse: Warehouse | undefined 
   }, [isSaved, navigation]);
 
   const footer = (
-    <>
-      <ErrorText message={submission.errorMessage} />
-      <Button
-        label={t("common.save")}
-        isLoading={submission.isPending || isSaved}
-        onPress={submission.run}
-      />
-    </>
+    <SubmitButton
+      label={t("common.save")}
+      submission={{ ...submission, isPending: submission.isPending || isSaved }}
+    />
   );
 
   return (
