@@ -37,6 +37,12 @@ it("requests the mail in the app's language", async () => {
   ]);
 });
 
+it("lets the keyboard suggest the mailed code", async () => {
+  await requestCode();
+
+  expect(await screen.findByLabelText("8-digit code")).toHaveProp("autoComplete", "one-time-code");
+});
+
 it("signs in with the right code", async () => {
   const api = await requestCode();
   api.respond(CONFIRM_ROUTE, replyWithJson({ token: "token", user: buildUser() }));

@@ -39,6 +39,13 @@ it("signs in with a trimmed email and an untrimmed password", async () => {
   });
 });
 
+it("marks its fields for the password manager", async () => {
+  await renderSignIn();
+
+  expect(screen.getByLabelText("Email")).toHaveProp("textContentType", "username");
+  expect(screen.getByLabelText("Password")).toHaveProp("autoComplete", "current-password");
+});
+
 it("sends nothing for an invalid email", async () => {
   const { api } = await renderSignIn();
 

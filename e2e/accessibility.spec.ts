@@ -1,5 +1,16 @@
-import { findSeriousViolations } from "~/e2e/support/accessibility";
-import { createProp, expect, test } from "~/e2e/support/fixtures";
+import type { Page } from "@playwright/test";
+
+import { findOverflowingTexts, findSeriousViolations } from "~/e2e/support/accessibility";
+import { createProp, expect, test as base } from "~/e2e/support/fixtures";
+
+/** Adds a page that shows the Admin's productions, of which one has a warehouse with a prop. */
+const test = base.extend<{ adminPage: Page }>({
+  adminPage: async ({ crew, production, openPhone }, provide) => {
+    const warehouse = await crew.admin.createWarehouse(production.id, { name: "Stage B" });
+    await createProp(crew.admin, production.id, { name: "Lamp", warehouseId: warehouse.id });
+    await provide((await openPhone({ account: crew.admin })).page);
+  },
+});
 
 /** The buttons that lead from the list of productions to each screen. */
 const BUTTON_NAMES_BY_SCREEN = {
@@ -11,43 +22,83 @@ const BUTTON_NAMES_BY_SCREEN = {
   profile: ["Profile"],
 };
 
+async function pressButtons(page: Page, buttonNames: string[]) {
+  for (const name of buttonNames) {
+    await page.getByRole("button", { name }).click();
+  }
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
+}
+
 for (const [screenName, buttonNames] of Object.entries(BUTTON_NAMES_BY_SCREEN)) {
-  test(`axe finds no serious violation on the ${screenName} screen`, async ({
-    crew,
-    production,
-    openPhone,
-  }) => {
-    const warehouse = await crew.admin.createWarehouse(production.id, { name: "Stage B" });
-    await createProp(crew.admin, production.id, { name: "Lamp", warehouseId: warehouse.id });
-    const { page } = await openPhone({ account: crew.admin });
+  test(`axe finds no serious violation on the ${screenName} screen`, async ({ adminPage }) => {
+    await pressButtons(adminPage, buttonNames);
 
-    for (const name of buttonNames) {
-      await page.getByRole("button", { name }).click();
-    }
-    await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
-
-    expect(await findSeriousViolations(page)).toEqual([]);
+    expect(await findSeriousViolations(adminPage)).toEqual([]);
   });
 }
 
-test("a sheet opens without intermediate frames when motion is reduced", async ({
-  crew,
-  openPhone,
-}) => {
-  const phone = await openPhone({ account: crew.admin });
-  const { page } = phone;
-  await page.emulateMedia({ reducedMotion: "reduce" });
-  await phone.launch();
+test.describe("with text at 200%", () => {
+  test.use({ fontScale: 2 });
+
+  for (const [screenName, buttonNames] of Object.entries(BUTTON_NAMES_BY_SCREEN)) {
+    test(`no text overflows on the ${screenName} screen`, async ({ adminPage }) => {
+      await pressButtons(adminPage, buttonNames);
+
+      await expect.poll(() => findOverflowingTexts(adminPage)).toEqual([]);
+    });
+  }
+
+  test("a confirmation's buttons stay in view on a small phone", async ({ adminPage }) => {
+    await adminPage.setViewportSize({ width: 320, height: 568 });
+
+    await pressButtons(adminPage, ["Profile", "Sign out"]);
+
+    await expect(adminPage.getByRole("button", { name: "Cancel" })).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test.describe("with a notch and a home bar", () => {
+  const safeAreaInsets = { top: 47, bottom: 34 };
+  test.use({ safeAreaInsets });
+
+  test("the app bar's title clears the notch", async ({ adminPage }) => {
+    const box = await adminPage.getByRole("heading", { name: "Productions" }).boundingBox();
+
+    expect(box!.y).toBeGreaterThanOrEqual(safeAreaInsets.top);
+  });
+
+  test("the bottom button clears the home bar", async ({ adminPage, viewport }) => {
+    const box = await adminPage.getByRole("button", { name: "Join with code" }).boundingBox();
+
+    expect(box!.y + box!.height).toBeLessThanOrEqual(viewport!.height - safeAreaInsets.bottom);
+  });
+});
+
+/** Opens and closes a sheet, and returns each opacity between 0 and 1 that its backdrop had. */
+async function recordSheetOpacities(page: Page) {
   const opacities = await page.evaluateHandle(() => {
     const values = [];
     new MutationObserver(() => {
-      values.push(document.querySelector("[role=dialog] > div")?.style.opacity);
+      const opacity = Number(document.querySelector("[role=dialog] > div")?.style.opacity);
+      if (opacity > 0 && opacity < 1) values.push(opacity);
     }).observe(document.body, { subtree: true, attributeFilter: ["style"] });
     return values;
   });
 
   await page.getByRole("button", { name: "Create production" }).click();
   await expect(page.locator("[role=dialog] > div").first()).toHaveCSS("opacity", "1");
+  await page.getByRole("button", { name: "Close" }).click();
+  await expect(page.locator("[role=dialog]")).toHaveCount(0);
+  return opacities.jsonValue();
+}
 
-  expect((await opacities.jsonValue()).filter((opacity) => opacity > 0 && opacity < 1)).toEqual([]);
+test("a sheet opens and closes without intermediate frames when motion is reduced", async ({
+  crew,
+  openPhone,
+}) => {
+  const phone = await openPhone({ account: crew.admin });
+  await phone.page.emulateMedia({ reducedMotion: "reduce" });
+  await phone.launch();
+
+  expect(await recordSheetOpacities(phone.page)).toEqual([]);
 });

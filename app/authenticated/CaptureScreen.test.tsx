@@ -17,6 +17,9 @@ import { buildActor, buildDecor, buildWarehouse } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
 import { openTestProduction, type ProductionContent } from "~/tests/openTestProduction";
 import { renderScreen } from "~/tests/renderScreen";
+import { playHaptic } from "~/utils/haptics";
+
+jest.mock("~/utils/haptics");
 
 const warehouse = buildWarehouse({ name: "Stage B" });
 const decor = buildDecor({ name: "Diner" });
@@ -47,6 +50,15 @@ describe("camera", () => {
     await pressButton("Take photo");
 
     expect(await screen.findByText("2 photos")).toBeOnTheScreen();
+  });
+
+  it("gives haptic feedback on a shot", async () => {
+    await renderCapture();
+    jest.mocked(playHaptic).mockClear();
+
+    await pressButton("Take photo");
+
+    expect(playHaptic).toHaveBeenCalledWith("impact");
   });
 
   it("names the warehouse before the first shot", async () => {

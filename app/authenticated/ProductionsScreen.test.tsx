@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
 import { ProductionsScreen } from "~/app/authenticated/ProductionsScreen";
 import { useSessionStore } from "~/hooks/useSessionStore";
@@ -35,6 +36,16 @@ it("shows a skeleton until the list has loaded", async () => {
   await renderProductions();
 
   expect(screen.getByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
+});
+
+it("loads the list again on pull to refresh", async () => {
+  const { api } = await renderProductions(replyWithJson([]));
+  await screen.findByText("No productions yet");
+  api.respond(LIST_ROUTE, replyWithJson([buildProduction({ name: "Day Shift" })]));
+
+  await act(() => RefreshControl.latestRef.props.onRefresh());
+
+  expect(await screen.findByText("Day Shift")).toBeOnTheScreen();
 });
 
 it("shows the empty state", async () => {
