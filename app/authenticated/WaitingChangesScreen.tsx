@@ -1,15 +1,15 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BottomBar } from "~/components/common/BottomBar";
 import { Button } from "~/components/common/Button";
 import { EmptyState } from "~/components/common/EmptyState";
+import { Notice } from "~/components/common/Notice";
 import { Screen } from "~/components/common/Screen";
 import { ScrollBody } from "~/components/common/ScrollBody";
-import { Text } from "~/components/common/Text";
 import { KeepAwake } from "~/components/outbox/KeepAwake";
 import { WaitingChangeRow } from "~/components/outbox/WaitingChangeRow";
 import { ConfirmSheet } from "~/components/popups/ConfirmSheet";
@@ -21,6 +21,12 @@ import { showErrorToast } from "~/hooks/useToastStore";
 import { useIsOnline, useWaitingChanges } from "~/hooks/useWaitingChanges";
 import type { WaitingChange } from "~/types/sync";
 import { getSubjectTitle, isPhotoKind } from "~/utils/changeText";
+
+const HELP_ICONS = {
+  failed: "cellphone-check",
+  uploading: "cloud-upload-outline",
+  offline: "cloud-off-outline",
+} as const;
 
 function needsDecision({ state }: WaitingChange): boolean {
   return state === "failed" || state === "rejected";
@@ -70,9 +76,9 @@ export function WaitingChangesScreen(): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: hasFooter ? 0 : insets.bottom }}
         ListHeaderComponent={
-          <Text variant="bodySmall" color="onSurfaceVariant" style={styles.help}>
-            {t(`outbox.${help}Help`)}
-          </Text>
+          <View style={styles.help}>
+            <Notice icon={HELP_ICONS[help]} message={t(`outbox.${help}Help`)} />
+          </View>
         }
         renderItem={({ item: change }) => (
           <WaitingChangeRow

@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { ThemeProvider } from "react-native-paper";
 import { Calendar, de, en, es, fr, registerTranslation } from "react-native-paper-dates";
 
 import { Chip } from "~/components/common/Chip";
 import type { SelectionProps } from "~/components/popups/OptionSheet";
 import { Sheet } from "~/components/popups/Sheet";
 import { spacing } from "~/constants/theme";
+import { useAppTheme } from "~/hooks/useAppTheme";
 import { useToday } from "~/hooks/useToday";
 import { addDays, toCalendarDate, toLocalDate } from "~/utils/calendarDate";
 import { getLanguage, isMondayFirstWeekday } from "~/utils/i18n";
@@ -25,6 +27,9 @@ export function DueDateSheet({
   onClose,
 }: SelectionProps<string | null>): ReactElement {
   const { t } = useTranslation();
+  const theme = useAppTheme();
+  // The calendar draws the month's name in this colour at 70% opacity, which is below AA contrast.
+  const calendarColors = { ...theme.colors, onSurfaceVariant: theme.colors.onSurface };
   const today = useToday();
   const scale = Math.min(1, useWindowDimensions().width / MIN_CALENDAR_WIDTH);
   const year = toLocalDate(selectedValue ?? today).getFullYear();
@@ -44,15 +49,17 @@ export function DueDateSheet({
         )}
       </View>
       <View style={[styles.calendar, { transform: [{ scale }] }]}>
-        <Calendar
-          mode="single"
-          locale={getLanguage()}
-          startWeekOnMonday={isMondayFirstWeekday()}
-          startYear={year - SELECTABLE_YEAR_SPAN}
-          endYear={year + SELECTABLE_YEAR_SPAN}
-          date={selectedValue ? toLocalDate(selectedValue) : undefined}
-          onChange={({ date }) => date && selectDate(toCalendarDate(date))}
-        />
+        <ThemeProvider theme={{ ...theme, colors: calendarColors }}>
+          <Calendar
+            mode="single"
+            locale={getLanguage()}
+            startWeekOnMonday={isMondayFirstWeekday()}
+            startYear={year - SELECTABLE_YEAR_SPAN}
+            endYear={year + SELECTABLE_YEAR_SPAN}
+            date={selectedValue ? toLocalDate(selectedValue) : undefined}
+            onChange={({ date }) => date && selectDate(toCalendarDate(date))}
+          />
+        </ThemeProvider>
       </View>
     </Sheet>
   );

@@ -1,9 +1,12 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { useState } from "react";
 import { AccessibilityInfo, Keyboard, Platform } from "react-native";
+import { ThemeProvider } from "react-native-paper";
 
 import { Button } from "~/components/common/Button";
 import { Sheet } from "~/components/popups/Sheet";
+import { darkTheme } from "~/constants/theme";
+import { usePreferencesStore } from "~/hooks/usePreferencesStore";
 import { useSheetStore } from "~/hooks/useSheetStore";
 import { mockBackButton } from "~/tests/backButton";
 import { pressButton } from "~/tests/formSteps";
@@ -116,4 +119,18 @@ it("announces its title", async () => {
   );
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Delete prop?");
+});
+
+it("takes the theme of its screen, not of the app", async () => {
+  usePreferencesStore.setState({ theme: "light" });
+
+  await renderComponent(
+    <ThemeProvider theme={darkTheme}>
+      <Sheet title="Title" onClose={jest.fn()}>
+        {null}
+      </Sheet>
+    </ThemeProvider>,
+  );
+
+  expect(screen.getByText("Title")).toHaveStyle({ color: darkTheme.colors.onSurface });
 });

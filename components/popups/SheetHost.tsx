@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { ThemeProvider } from "react-native-paper";
 import { create } from "zustand";
 
 import { SheetPanel, type SheetEntry } from "~/components/popups/SheetPanel";
@@ -41,7 +42,9 @@ export function SheetHost(): ReactElement[] {
   // VoiceOver ignores the siblings of a modal view, so the wrapper keeps toasts within its reach.
   return entries.map((entry) => (
     <View key={entry.id} collapsable={false} style={[StyleSheet.absoluteFill, styles.wrapper]}>
-      <SheetPanel {...entry} onExited={removeSheet} />
+      <ThemeProvider theme={entry.theme}>
+        <SheetPanel {...entry} onExited={removeSheet} />
+      </ThemeProvider>
     </View>
   ));
 }

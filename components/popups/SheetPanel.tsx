@@ -13,7 +13,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { IconButton } from "~/components/common/IconButton";
 import { Text } from "~/components/common/Text";
-import { MAX_CONTENT_WIDTH, radius, spacing } from "~/constants/theme";
+import { MAX_CONTENT_WIDTH, radius, spacing, type AppTheme } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 
 export interface SheetProps {
@@ -34,6 +34,8 @@ export interface SheetProps {
 
 export interface SheetEntry extends SheetProps {
   id: string;
+  /** The theme around the `Sheet`, which is always dark in the scanner. */
+  theme: AppTheme;
   /** Another screen covers the sheet's own. */
   isHidden: boolean;
   /** The `Sheet` has unmounted, and its last props are shown until the exit animation ends. */
