@@ -25,9 +25,22 @@ async function moveFingers(session: CDPSession, getPoints: (progress: number) =>
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
 
+/**
+ * Runs in the page. A phone cancels the press under a swipe. react-native-web does so only if it
+ * handles a move within 500 ms, so a slow page would take the swipe for a long press.
+ */
+function cancelNextPress() {
+  const cancelPress = ({ target, changedTouches }: TouchEvent) =>
+    target!.dispatchEvent(
+      new TouchEvent("touchcancel", { bubbles: true, changedTouches: Array.from(changedTouches) }),
+    );
+  window.addEventListener("touchstart", cancelPress, { once: true });
+}
+
 /** Drags one finger by `x` and `y` pixels along a path that is centred on `target`. */
 export async function swipe(session: CDPSession, target: Locator, { x = 0, y = 0 }) {
   const center = await getCenter(target);
+  await target.page().evaluate(cancelNextPress);
   await moveFingers(session, (progress) => [
     { x: center.x + x * (progress - 0.5), y: center.y + y * (progress - 0.5) },
   ]);
