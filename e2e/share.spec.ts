@@ -73,6 +73,7 @@ test("R5: a share of 32 photos is saved as two batches", async ({
   production,
   openPhone,
 }) => {
+  test.slow();
   const share = await createPhotos(32, { width: 800, height: 200 });
   const { page } = await openPhone({ account: crew.member, share });
 

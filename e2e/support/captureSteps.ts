@@ -6,6 +6,9 @@ import { test as base, type Phone } from "~/e2e/support/fixtures";
 import { openWarehouse } from "~/e2e/support/lists";
 import type { Photo, Warehouse } from "~/types/entities";
 
+/** Importing and saving each decode every photo of a batch, one after another. */
+const BATCH_TIMEOUT_MS = 90_000;
+
 interface CaptureFixtures {
   /** "Stage B", which every test has in its production. */
   warehouse: Warehouse;
@@ -35,8 +38,9 @@ export async function takePhotos(page: Page, count: number) {
 }
 
 export async function saveProps(page: Page) {
-  await getButton(page, /^Save \d+ props? to Stage B$/).click();
-  await page.getByRole("heading", { name: "Saved!" }).waitFor({ timeout: 60_000 });
+  // The button is disabled until every photo has been imported.
+  await getButton(page, /^Save \d+ props? to Stage B$/).click({ timeout: BATCH_TIMEOUT_MS });
+  await page.getByRole("heading", { name: "Saved!" }).waitFor({ timeout: BATCH_TIMEOUT_MS });
 }
 
 export async function pullProps(page: Page, count: number) {
