@@ -68,7 +68,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
 
   try {
     await prepareStorage(environment);
-    const spawnOptions: SpawnOptions = { stdio: ["ignore", "inherit", "inherit"] };
+    // Standard output belongs to the caller, which may print a table there.
+    const spawnOptions: SpawnOptions = { stdio: ["ignore", process.stderr, "inherit"] };
     const apiProcess = spawnApi({ host: "127.0.0.1", port }, environment, spawnOptions);
     children.push(apiProcess);
     if (options.hasWorker) {
