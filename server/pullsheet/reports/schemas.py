@@ -8,6 +8,7 @@ from pydantic import AfterValidator, Field, model_validator
 
 from pullsheet.reports.models import DocumentStatus
 from pullsheet.schemas import RequestSchema, Schema
+from pullsheet.templating import Language
 
 
 class DocumentKind(StrEnum):
@@ -30,7 +31,7 @@ def _check_time_zone(name: str) -> str:
 
 
 class LocaleOptions(RequestSchema):
-    language: Literal["en", "fr", "de", "es"] = "en"
+    language: Language = "en"
     region: str = Field(
         default="", pattern=r"^([A-Z]{2}|[0-9]{3})?$", description="Region code, such as GB."
     )
