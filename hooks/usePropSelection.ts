@@ -32,6 +32,8 @@ export function usePropSelection(selectableProps: readonly Prop[]): PropSelectio
     });
   }, []);
 
+  const exitSelectMode = useCallback(() => setSelectedIds(null), []);
+
   return {
     selectedIds,
     selectedProps,
@@ -39,6 +41,6 @@ export function usePropSelection(selectableProps: readonly Prop[]): PropSelectio
     selectProps: (props) =>
       setSelectedIds(new Set([...selectedProps, ...props].map((prop) => prop.id))),
     clearSelection: () => setSelectedIds(new Set()),
-    exitSelectMode: () => setSelectedIds(null),
+    exitSelectMode,
   };
 }

@@ -21,7 +21,8 @@ export function filterProps(
   filters: PropFilters,
   warehouses: readonly Warehouse[],
   today: string,
-): Prop[] {
+): readonly Prop[] {
+  if (!hasActiveFilter(filters)) return props;
   const activeFields = FILTER_FIELDS.filter((field) => filters[field] !== undefined);
   const warehousesById = indexWarehouses(warehouses);
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
@@ -29,7 +29,10 @@ function buildChairs(count) {
 
 function swipeLeft(prop) {
   const events = [{ translationX: 0 }, { translationX: -120 }, { velocityX: -1000 }];
-  return act(async () => fireGestureHandler(getByGestureTestId(`swipe-${prop.id}`), events));
+  const row = screen
+    .getAllByTestId(/^swipe-/)
+    .find((view) => within(view).queryByText(`#${prop.serialNumber}`));
+  return act(async () => fireGestureHandler(getByGestureTestId(row.props.testID), events));
 }
 
 afterEach(async () => {

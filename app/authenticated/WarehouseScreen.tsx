@@ -37,13 +37,16 @@ export function WarehouseScreen({ navigation, route }: ScreenProps<"Warehouse">)
     () => navigation.navigate("Capture", { warehouseId }),
     [navigation, warehouseId],
   );
+  const { exitSelectMode } = selection;
+  const selectTab = useCallback(
+    (newStatus: PropStatus) => {
+      exitSelectMode();
+      setStatus(newStatus);
+    },
+    [exitSelectMode],
+  );
 
   if (warehouseId !== null && !warehouse) return <DeletedWarehouseNotice />;
-
-  function selectTab(newStatus: PropStatus): void {
-    if (newStatus !== status) selection.exitSelectMode();
-    setStatus(newStatus);
-  }
 
   function showNewDocument(): void {
     if (warehouseId !== null) return navigation.navigate("NewDocument", { warehouseId });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "~/components/common/Icon";
 import { Text } from "~/components/common/Text";
 import { radius, spacing } from "~/constants/theme";
+import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
 import type { IconName } from "~/types/icons";
 
@@ -32,29 +33,49 @@ export const Pill = memo(function Pill({
   hasDot = false,
 }: PillProps): ReactElement {
   const { colors } = useAppTheme();
+  const fillStyles = useFillStyles();
   const { content, fill } = TONE_COLORS[tone];
+  const pillStyle = [styles.pill, fillStyles[fill]];
+  const hasLeading = hasDot || icon !== undefined;
+
+  // Lists hold many pills, so one with only a label needs no view around its text.
+  const text = (
+    <Text
+      variant="labelSmall"
+      color={content}
+      numberOfLines={1}
+      style={hasLeading ? styles.label : pillStyle}
+    >
+      {label}
+    </Text>
+  );
+  if (!hasLeading) return text;
+
   return (
-    <View style={[styles.pill, { backgroundColor: colors[fill] }]}>
-      {hasDot && <View style={[styles.dot, { backgroundColor: colors[content] }]} />}
+    <View style={[pillStyle, styles.row]}>
+      {hasDot && <View style={[styles.dot, fillStyles[content]]} />}
       {icon && <Icon name={icon} size={14} color={colors[content]} />}
-      <Text variant="labelSmall" color={content} numberOfLines={1} style={styles.label}>
-        {label}
-      </Text>
+      {text}
     </View>
   );
 });
+
+const useFillStyles = createThemedStyles(({ elevation, ...colors }) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, backgroundColor]) => [name, { backgroundColor }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   pill: {
     flexShrink: 1,
     maxWidth: "100%",
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.xs,
+    overflow: "hidden",
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: radius.pill,
   },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   label: { flexShrink: 1 },
 });

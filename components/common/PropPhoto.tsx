@@ -17,17 +17,15 @@ interface PropPhotoProps {
 
 /** A decorative thumbnail, over a placeholder that shows until it has loaded. */
 export function PropPhoto({ photo, style }: PropPhotoProps): ReactElement {
-  const { colors } = useAppTheme();
   const styles = useStyles();
   // A screenful of images would delay the rows' text, so they follow in a low-priority render.
-  const deferredPhoto = useDeferredValue<Photo | null>(photo ?? null, null);
+  const deferredPhoto = useDeferredValue<Photo | undefined | null>(photo, null);
   const isOutdated = deferredPhoto?.id !== photo?.id;
 
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <Icon name="image-outline" color={colors.outline} />
-      {deferredPhoto && (
-        <View collapsable={false} style={[StyleSheet.absoluteFill, isOutdated && styles.hidden]}>
+      {deferredPhoto !== null && (
+        <View collapsable={false} style={[styles.content, isOutdated && styles.hidden]}>
           <Thumbnail photo={deferredPhoto} />
         </View>
       )}
@@ -35,24 +33,27 @@ export function PropPhoto({ photo, style }: PropPhotoProps): ReactElement {
   );
 }
 
-const Thumbnail = memo(function Thumbnail({ photo }: { photo: Photo }): ReactElement {
+const Thumbnail = memo(function Thumbnail({ photo }: Pick<PropPhotoProps, "photo">): ReactElement {
+  const { colors } = useAppTheme();
+  const source = usePhotoSource(photo, "thumbnail");
   return (
-    <Image
-      source={usePhotoSource(photo, "thumbnail")}
-      recyclingKey={photo.id}
-      cachePolicy="memory-disk"
-      alt=""
-      style={StyleSheet.absoluteFill}
-    />
+    <>
+      <Icon name="image-outline" color={colors.outline} />
+      {photo && (
+        <Image
+          source={source}
+          recyclingKey={photo.id}
+          cachePolicy="memory-disk"
+          alt=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </>
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: {
-    alignItems: "center",
-    justifyContent: "center",
-    overflow: "hidden",
-    backgroundColor: colors.surfaceVariant,
-  },
+  frame: { overflow: "hidden", backgroundColor: colors.surfaceVariant },
+  content: { ...StyleSheet.absoluteFill, alignItems: "center", justifyContent: "center" },
   hidden: { opacity: 0 },
 }));

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from "react";
+import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "~/components/common/Screen";
@@ -33,7 +33,7 @@ export function PropBrowser({
 }: PropBrowserProps): ReactElement {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const openMenu = useCallback(() => setIsMenuOpen(true), []);
+  const listActions = useMemo(() => <PropListActions onOpenMenu={() => setIsMenuOpen(true)} />, []);
   const { props, selection } = listProps;
   const isSelecting = selection.selectedIds !== null;
 
@@ -44,7 +44,7 @@ export function PropBrowser({
         onLeadingPress: selection.exitSelectMode,
         actions: <SelectAllButton props={props} selection={selection} />,
       }
-    : { title, subtitle, actions: <PropListActions onOpenMenu={openMenu} /> };
+    : { title, subtitle, actions: listActions };
 
   return (
     <Screen {...appBarProps}>

@@ -14,13 +14,14 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { DeferredItem } from "~/components/props/DeferredItem";
 import { PropRow } from "~/components/props/PropRow";
 import { PropTile } from "~/components/props/PropTile";
-import { SlidingCell } from "~/components/props/SlidingCell";
+import { QueryKeyContext, SlidingCell } from "~/components/props/SlidingCell";
 import type { PropItemActions, PropItemProps } from "~/components/props/types";
 import { ProductionRefreshControl } from "~/components/warehouses/ProductionRefreshControl";
 import { useBottomClearance } from "~/hooks/useBottomClearance";
 import { usePreferencesStore } from "~/hooks/usePreferencesStore";
 import { usePropEditor } from "~/hooks/usePropEditor";
 import type { PropSelection } from "~/hooks/usePropSelection";
+import { usePropSummaries } from "~/hooks/usePropSummaries";
 import type { Prop } from "~/types/entities";
 import { getTileColumnCount } from "~/utils/tileColumns";
 
@@ -36,6 +37,8 @@ const MIN_ROW_HEIGHT = 100;
 const DRAW_DISTANCE = 150;
 // Anchoring the first visible row would hide a prop that a capture or Undo adds at the top.
 const NO_SCROLL_ANCHOR = { disabled: true };
+// By default the first screenful renders two rows at a time, with a layout pass after each pair.
+const FIRST_RENDER_PROPS = { initialDrawBatchSize: 12 };
 
 function getPropId(prop: Prop): string {
   return prop.id;
@@ -51,6 +54,7 @@ export function PropList({
 }: PropListProps): ReactElement {
   const navigation = useNavigation();
   const editProps = usePropEditor();
+  const getSummary = usePropSummaries(scope === "production");
   const bottomClearance = useBottomClearance();
   const { width, height, fontScale } = useWindowDimensions();
   const isGrid = usePreferencesStore((state) => state.propLayout === "grid");
@@ -90,7 +94,7 @@ export function PropList({
 
   const renderItem = useCallback<ListRenderItem<Prop>>(
     ({ item: prop, index }) => {
-      const itemProps = { prop, scope, actions, isSelected: selectedIds?.has(prop.id) };
+      const itemProps = { prop, scope, actions, getSummary, isSelected: selectedIds?.has(prop.id) };
       return (
         <DeferredItem isDeferred={index >= urgentItemCount}>
           {isGrid ? (
@@ -101,31 +105,34 @@ export function PropList({
         </DeferredItem>
       );
     },
-    [actions, isGrid, scope, selectedIds, swipedPropId, urgentItemCount],
+    [actions, getSummary, isGrid, scope, selectedIds, swipedPropId, urgentItemCount],
   );
 
   return (
-    <FlashList
-      key={isGrid ? "grid" : "list"}
-      ref={listRef}
-      data={props}
-      keyExtractor={getPropId}
-      renderItem={renderItem}
-      drawDistance={DRAW_DISTANCE}
-      numColumns={columnCount}
-      CellRendererComponent={isGrid ? undefined : SlidingCell}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-      ListEmptyComponent={emptyState}
-      refreshControl={<ProductionRefreshControl />}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
-      onScroll={() => setSwipedPropId(null)}
-      contentContainerStyle={[
-        props.length === 0 && styles.emptyContent,
-        { paddingBottom: bottomClearance },
-      ]}
-    />
+    <QueryKeyContext value={queryKey}>
+      <FlashList
+        key={isGrid ? "grid" : "list"}
+        ref={listRef}
+        data={props}
+        keyExtractor={getPropId}
+        renderItem={renderItem}
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_RENDER_PROPS}
+        numColumns={columnCount}
+        CellRendererComponent={isGrid ? undefined : SlidingCell}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        ListEmptyComponent={emptyState}
+        refreshControl={<ProductionRefreshControl />}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+        onScroll={() => setSwipedPropId(null)}
+        contentContainerStyle={[
+          props.length === 0 && styles.emptyContent,
+          { paddingBottom: bottomClearance },
+        ]}
+      />
+    </QueryKeyContext>
   );
 }
 

@@ -1,15 +1,11 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "~/components/common/IconButton";
 import { setPreferences, usePreferencesStore } from "~/hooks/usePreferencesStore";
 
 /** The app bar's layout toggle and menu button. */
-export const PropListActions = memo(function PropListActions({
-  onOpenMenu,
-}: {
-  onOpenMenu: () => void;
-}): ReactElement {
+export function PropListActions({ onOpenMenu }: { onOpenMenu: () => void }): ReactElement {
   const { t } = useTranslation();
   const isGrid = usePreferencesStore((state) => state.propLayout === "grid");
 
@@ -29,4 +25,4 @@ export const PropListActions = memo(function PropListActions({
       />
     </>
   );
-});
+}

@@ -1,10 +1,11 @@
-import { useMemo, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import type { ReactElement, ReactNode } from "react";
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import type { PropItemProps } from "~/components/props/types";
+import type { PropSummary } from "~/hooks/usePropSummaries";
 
-interface PropPressableProps extends Omit<PropItemProps, "scope"> {
+interface PropPressableProps extends Pick<PropItemProps, "prop" | "isSelected" | "actions"> {
+  gestureActions: PropSummary["gestureActions"];
   /** For an item that holds no text of its own. */
   label?: string;
   style: StyleProp<ViewStyle>;
@@ -19,19 +20,12 @@ export function PropPressable({
   prop,
   isSelected,
   actions,
+  gestureActions,
   label,
   style,
   children,
 }: PropPressableProps): ReactElement {
-  const { t } = useTranslation();
   const isSelecting = isSelected !== undefined;
-  const gestureActions = useMemo(
-    () => [
-      { name: "longpress", label: t("props.selection.start") },
-      ...(prop.status === "pulled" ? [{ name: "markMissing", label: t("props.markMissing") }] : []),
-    ],
-    [prop.status, t],
-  );
 
   return (
     <Pressable

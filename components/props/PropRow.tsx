@@ -1,15 +1,14 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { DuePill } from "~/components/common/DuePill";
 import { Icon } from "~/components/common/Icon";
-import { Pill } from "~/components/common/Pill";
 import { PropPhoto } from "~/components/common/PropPhoto";
 import { StatusPill } from "~/components/common/StatusPill";
 import { Text } from "~/components/common/Text";
 import { SyncBadge } from "~/components/outbox/SyncBadge";
 import { CheckMark } from "~/components/props/CheckMark";
+import { DamagedPill } from "~/components/props/DamagedPill";
 import { PropPressable } from "~/components/props/PropPressable";
 import { RetryButton } from "~/components/props/RetryButton";
 import { ReturnCheckbox } from "~/components/props/ReturnCheckbox";
@@ -18,19 +17,17 @@ import type { PropItemProps } from "~/components/props/types";
 import { radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
-import { usePropSummary } from "~/hooks/usePropSummary";
 
 export const PropRow = memo(function PropRow({
   prop,
-  scope,
   isSelected,
   isSwiped,
   actions,
+  getSummary,
 }: PropItemProps & { isSwiped: boolean }): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
-  const { title, details, dueDate, canRetry } = usePropSummary(prop, scope === "production");
+  const { title, details, dueDate, canRetry, returnLabel, gestureActions } = getSummary(prop);
   const isSelecting = isSelected !== undefined;
   const canSwipe = prop.status === "pulled" && !isSelecting;
 
@@ -40,9 +37,15 @@ export const PropRow = memo(function PropRow({
       isEnabled={canSwipe}
       isSwiped={isSwiped && canSwipe}
       actions={actions}
-      style={[styles.row, isSelected && styles.selectedRow]}
+      style={styles.row}
     >
-      <PropPressable prop={prop} isSelected={isSelected} actions={actions} style={styles.content}>
+      <PropPressable
+        prop={prop}
+        isSelected={isSelected}
+        actions={actions}
+        gestureActions={gestureActions}
+        style={[styles.content, isSelected && styles.selectedContent]}
+      >
         <PropPhoto photo={prop.photos[0]} style={styles.photo} />
         <View style={styles.texts}>
           <Text variant="titleMedium" numberOfLines={2}>
@@ -64,7 +67,7 @@ export const PropRow = memo(function PropRow({
           <View style={styles.pills}>
             <StatusPill status={prop.status} />
             {dueDate && <DuePill dueDate={dueDate} />}
-            {prop.isDamaged && <Pill tone="warning" label={t("props.damaged")} />}
+            {prop.isDamaged && <DamagedPill />}
             {prop.syncState && <SyncBadge isReadOnly prop={prop} />}
           </View>
         </View>
@@ -76,7 +79,7 @@ export const PropRow = memo(function PropRow({
       </PropPressable>
       {canRetry && !isSelecting && <RetryButton propId={prop.id} title={title} />}
       {!isSelecting && (
-        <ReturnCheckbox prop={prop} actions={actions} title={title} style={styles.check} />
+        <ReturnCheckbox prop={prop} actions={actions} label={returnLabel} style={styles.check} />
       )}
     </SwipeToMarkMissing>
   );
@@ -90,7 +93,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.outlineVariant,
     backgroundColor: colors.background,
   },
-  selectedRow: { backgroundColor: colors.surface },
+  selectedContent: { backgroundColor: colors.surface },
   content: {
     flex: 1,
     flexDirection: "row",

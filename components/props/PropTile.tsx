@@ -10,7 +10,6 @@ import { RetryButton } from "~/components/props/RetryButton";
 import { ReturnCheckbox } from "~/components/props/ReturnCheckbox";
 import type { PropItemProps } from "~/components/props/types";
 import { MIN_TOUCH_SIZE, fixedColors, spacing } from "~/constants/theme";
-import { usePropSummary } from "~/hooks/usePropSummary";
 import { useToday } from "~/hooks/useToday";
 import { getDueState } from "~/utils/dueDates";
 
@@ -19,10 +18,11 @@ export const PropTile = memo(function PropTile({
   scope,
   isSelected,
   actions,
+  getSummary,
 }: PropItemProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { title, numberLabel, dueDate, canRetry } = usePropSummary(prop, false);
+  const { title, numberLabel, dueDate, canRetry, returnLabel, gestureActions } = getSummary(prop);
   const isSelecting = isSelected !== undefined;
 
   /** Returns the one most important fact, since more pills would hide the photo. */
@@ -43,6 +43,7 @@ export const PropTile = memo(function PropTile({
         prop={prop}
         isSelected={isSelected}
         actions={actions}
+        gestureActions={gestureActions}
         label={[title, numberLabel, notice?.label].filter(Boolean).join(", ")}
         style={styles.content}
       >
@@ -72,7 +73,7 @@ export const PropTile = memo(function PropTile({
           isOverPhoto
           prop={prop}
           actions={actions}
-          title={title}
+          label={returnLabel}
           style={styles.check}
         />
       )}

@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, type StyleProp, type ViewStyle } from "react-native";
 
 import { CheckMark } from "~/components/props/CheckMark";
 import type { PropItemProps } from "~/components/props/types";
 
 interface ReturnCheckboxProps extends Pick<PropItemProps, "prop" | "actions"> {
-  title: string;
+  label: string;
   isOverPhoto?: boolean;
   /** Sets the touch area. */
   style: StyleProp<ViewStyle>;
@@ -16,17 +15,16 @@ interface ReturnCheckboxProps extends Pick<PropItemProps, "prop" | "actions"> {
 export function ReturnCheckbox({
   prop,
   actions,
-  title,
+  label,
   isOverPhoto,
   style,
 }: ReturnCheckboxProps): ReactElement {
-  const { t } = useTranslation();
   const isReturned = prop.status === "returned";
 
   return (
     <Pressable
       role="checkbox"
-      aria-label={t("props.returnNamed", { title })}
+      aria-label={label}
       aria-checked={isReturned}
       onPress={() => actions.changeStatus(prop.id, isReturned ? "pulled" : "returned")}
       style={style}

@@ -1,34 +1,40 @@
-import { useLayoutEffect, useRef, type ComponentProps, type ReactElement } from "react";
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import { createContext, use, useLayoutEffect, useRef, type ReactElement } from "react";
+import { View, type ViewProps } from "react-native";
+import { Easing, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
 
-interface SlidingCellProps extends Omit<ComponentProps<typeof Animated.View>, "style"> {
+interface SlidingCellProps extends Omit<ViewProps, "style"> {
   index: number;
   style: { top: number };
 }
 
 const SLIDE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 
+/** The list's `queryKey`. Under a new key a cell holds another row, which must not slide. */
+export const QueryKeyContext = createContext("");
+/** The row's vertical distance from its cell. The row applies it, so it needs one animated view. */
+export const SlideOffsetContext = createContext<SharedValue<number> | null>(null);
+
 /**
- * A FlashList cell that slides when one row before it is added or removed. A layout transition
- * would also animate the much longer jump of a recycled cell.
+ * A FlashList cell whose row slides when one row before it is added or removed. A layout
+ * transition would also animate the much longer jump of a recycled cell.
  */
-export function SlidingCell({ index, style, ...viewProps }: SlidingCellProps): ReactElement {
+export function SlidingCell({ index, ...viewProps }: SlidingCellProps): ReactElement {
+  const { top } = viewProps.style;
+  const queryKey = use(QueryKeyContext);
   const offset = useSharedValue(0);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  const previousPosition = useRef({ index, top: style.top });
+  const previousPosition = useRef({ index, top, queryKey });
 
   useLayoutEffect(() => {
     const previous = previousPosition.current;
-    previousPosition.current = { index, top: style.top };
-    if (Math.abs(index - previous.index) !== 1) return;
-    offset.set(previous.top - style.top);
+    previousPosition.current = { index, top, queryKey };
+    if (Math.abs(index - previous.index) !== 1 || queryKey !== previous.queryKey) return;
+    offset.set(previous.top - top);
     offset.set(withTiming(0, SLIDE_TIMING));
-  }, [index, offset, style.top]);
+  }, [index, offset, queryKey, top]);
 
-  return <Animated.View {...viewProps} style={[style, slideStyle]} />;
+  return (
+    <SlideOffsetContext value={offset}>
+      <View {...viewProps} />
+    </SlideOffsetContext>
+  );
 }

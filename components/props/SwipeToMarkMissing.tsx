@@ -1,17 +1,18 @@
-import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
+import {
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import { useSharedValue } from "react-native-reanimated";
 
 import { Icon } from "~/components/common/Icon";
 import { Text } from "~/components/common/Text";
+import { SWIPE_DISTANCE, SwipeableView } from "~/components/props/SwipeableView";
 import type { PropItemActions } from "~/components/props/types";
 import { fixedColors, spacing } from "~/constants/theme";
 
@@ -25,13 +26,7 @@ interface SwipeToMarkMissingProps {
   children: ReactNode;
 }
 
-const ACTION_WIDTH = 116;
-const ACTIVATION_DISTANCE = 12;
-/** A flick counts as the distance that it would cover in this time. */
-const FLICK_SECONDS = 0.1;
-const SETTLE_TIMING = { duration: 160 };
-
-/** Reveals "Mark missing" on a swipe to the left. A swipe to the right stays free for going back. */
+/** Reveals "Mark missing" behind a swiped row. */
 export function SwipeToMarkMissing({
   propId,
   isEnabled,
@@ -41,30 +36,17 @@ export function SwipeToMarkMissing({
   children,
 }: SwipeToMarkMissingProps): ReactElement {
   const offset = useSharedValue(0);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const propIdRef = useRef(propId);
+  const handleSwipedChange = useCallback(
+    (isNowSwiped: boolean) => setSwipedPropId(isNowSwiped ? propIdRef.current : null),
+    [setSwipedPropId],
+  );
+  // A new tab or select mode changes this for every row, whose content is shown first.
+  const isGestureEnabled = useDeferredValue(isEnabled);
 
-  const panGesture = usePanGesture({
-    testID: `swipe-${propId}`,
-    enabled: isEnabled,
-    activeOffsetX: isSwiped ? [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE] : -ACTIVATION_DISTANCE,
-    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onActivate: () => {
-      scheduleOnRN(setSwipedPropId, propId);
-    },
-    onUpdate: ({ changeX }) => {
-      offset.set(clamp(offset.get() + changeX, -ACTION_WIDTH, 0));
-    },
-    onDeactivate: ({ velocityX }) => {
-      const staysOpen = offset.get() + velocityX * FLICK_SECONDS < -ACTION_WIDTH / 2;
-      // A scroll that was still decelerating may have cleared the id since onActivate.
-      if (staysOpen) scheduleOnRN(setSwipedPropId, propId);
-      offset.set(
-        withTiming(staysOpen ? -ACTION_WIDTH : 0, SETTLE_TIMING, (isFinished) => {
-          if (isFinished && !staysOpen) scheduleOnRN(setSwipedPropId, null);
-        }),
-      );
-    },
-  });
+  useLayoutEffect(() => {
+    propIdRef.current = propId;
+  }, [propId]);
 
   // The list recycles this component: another prop must never inherit the offset.
   useLayoutEffect(() => {
@@ -74,11 +56,15 @@ export function SwipeToMarkMissing({
   return (
     <>
       {isSwiped && <MarkMissingButton onPress={() => changeStatus(propId, "missing")} />}
-      <GestureDetector gesture={panGesture}>
-        <Animated.View testID="swipe-row" style={[style, slideStyle]}>
-          {children}
-        </Animated.View>
-      </GestureDetector>
+      <SwipeableView
+        offset={offset}
+        isEnabled={isGestureEnabled}
+        isSwiped={isSwiped}
+        onSwipedChange={handleSwipedChange}
+        style={style}
+      >
+        {children}
+      </SwipeableView>
     </>
   );
 }
@@ -96,7 +82,8 @@ function MarkMissingButton({ onPress }: { onPress: () => void }): ReactElement {
       <Text
         variant="labelMedium"
         color="onDestructive"
-        maxFontSizeMultiplier={1.4}
+        numberOfLines={2}
+        adjustsFontSizeToFit
         style={styles.label}
       >
         {t("props.markMissing")}
@@ -111,7 +98,7 @@ const styles = StyleSheet.create({
     top: 0,
     right: 0,
     bottom: 0,
-    width: ACTION_WIDTH,
+    width: SWIPE_DISTANCE,
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,

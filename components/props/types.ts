@@ -1,3 +1,4 @@
+import type { PropSummary } from "~/hooks/usePropSummaries";
 import type { Prop, PropStatus } from "~/types/entities";
 
 /** Keeps its identity, so that an item renders again only when its own data changes. */
@@ -16,4 +17,5 @@ export interface PropItemProps {
   /** Undefined outside select mode. */
   isSelected: boolean | undefined;
   actions: PropItemActions;
+  getSummary: (prop: Prop) => PropSummary;
 }

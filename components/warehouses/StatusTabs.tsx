@@ -1,6 +1,6 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable, ScrollView, View, useWindowDimensions } from "react-native";
 
 import { Text } from "~/components/common/Text";
 import { spacing } from "~/constants/theme";
@@ -13,57 +13,94 @@ interface StatusTabsProps {
   onSelect: (status: PropStatus) => void;
 }
 
-const TABS = [
-  { status: "pulled", labelKey: "common.status.pulled" },
-  { status: "missing", labelKey: "common.status.missing" },
-  { status: "returned", labelKey: "props.archive" },
-] as const;
-// The tabs do not scroll away, so their text scales less than the list's.
-const MAX_FONT_SCALE = 1.4;
-
-export function StatusTabs({ counts, selectedStatus, onSelect }: StatusTabsProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-
-  return (
-    <View role="tablist" style={styles.tabs}>
-      {TABS.map(({ status, labelKey }) => {
-        const isSelected = status === selectedStatus;
-        return (
-          <Pressable
-            key={status}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onSelect(status)}
-            style={({ pressed }) => [
-              styles.tab,
-              isSelected && styles.selectedTab,
-              pressed && styles.pressedTab,
-            ]}
-          >
-            <Text
-              variant="labelLarge"
-              color={isSelected ? "onSurface" : "onSurfaceVariant"}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={styles.label}
-            >
-              {t(labelKey)} {t("props.count", { value: counts[status] })}
-            </Text>
-          </Pressable>
-        );
-      })}
-    </View>
-  );
+interface StatusTabProps extends Pick<StatusTabsProps, "onSelect"> {
+  status: PropStatus;
+  count: number;
+  isSelected: boolean;
 }
 
+const STATUSES = ["pulled", "missing", "returned"] as const;
+/** Above this scale the three labels no longer fit a phone's width, and the tabs scroll. */
+const MAX_FITTING_FONT_SCALE = 1.15;
+
+export const StatusTabs = memo(function StatusTabs({
+  counts,
+  selectedStatus,
+  onSelect,
+}: StatusTabsProps): ReactElement {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+
+  const tabs = (
+    <View role="tablist" style={styles.tabs}>
+      {STATUSES.map((status) => (
+        <StatusTab
+          key={status}
+          status={status}
+          count={counts[status]}
+          isSelected={status === selectedStatus}
+          onSelect={onSelect}
+        />
+      ))}
+    </View>
+  );
+
+  if (fontScale <= MAX_FITTING_FONT_SCALE) return tabs;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {tabs}
+    </ScrollView>
+  );
+});
+
+const StatusTab = memo(function StatusTab({
+  status,
+  count,
+  isSelected,
+  onSelect,
+}: StatusTabProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const name = t(status === "returned" ? "props.archive" : `common.status.${status}`);
+
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => !isSelected && onSelect(status)}
+      style={({ pressed }) => [
+        styles.tab,
+        isSelected && styles.selectedTab,
+        pressed && styles.pressedTab,
+      ]}
+    >
+      <Text
+        variant="labelLarge"
+        color={isSelected ? "onSurface" : "onSurfaceVariant"}
+        style={styles.label}
+      >
+        {`${name} ${t("props.count", { value: count })}`}
+      </Text>
+    </Pressable>
+  );
+});
+
 const useStyles = createThemedStyles((colors) => ({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  scrollContent: { minWidth: "100%", flexDirection: "column" },
   tabs: { flexDirection: "row", borderBottomWidth: 1, borderBottomColor: colors.outlineVariant },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
     minHeight: 48,
     justifyContent: "center",
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderBottomWidth: 3,
     borderBottomColor: "transparent",
   },

@@ -28,7 +28,7 @@
         outline: none;
       }
       /* Gesture Handler sets touch-action to none, which would stop a list from scrolling. */
-      [data-testid="swipe-row"] {
+      [data-testid^="swipe-"] {
         touch-action: pan-y !important;
       }
     </style>
