@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Appbar } from "react-native-paper";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "~/components/common/IconButton";
 import { Text } from "~/components/common/Text";
@@ -20,8 +20,11 @@ export interface AppBarProps {
 
 // The bar has a fixed height, like the platforms' own, so its text scales less than the page's.
 const MAX_FONT_SCALE = 1.3;
+const LARGE_FONT_SCALE = 1.15;
+const HEIGHT = 56;
+const LARGE_TEXT_HEIGHT = 64;
 
-export function AppBar({
+export const AppBar = memo(function AppBar({
   title,
   subtitle,
   leading = "back",
@@ -30,9 +33,20 @@ export function AppBar({
 }: AppBarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
 
   return (
-    <Appbar.Header mode="small" style={styles.bar}>
+    <View
+      style={[
+        styles.bar,
+        {
+          height: insets.top + (fontScale > LARGE_FONT_SCALE ? LARGE_TEXT_HEIGHT : HEIGHT),
+          paddingTop: insets.top,
+          paddingHorizontal: Math.max(insets.left, insets.right) + spacing.xs,
+        },
+      ]}
+    >
       {leading !== "none" && (
         <IconButton
           background="accent"
@@ -63,12 +77,17 @@ export function AppBar({
         )}
       </View>
       {actions}
-    </Appbar.Header>
+    </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  bar: { height: 56, backgroundColor: fixedColors.accent, gap: spacing.xs },
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    backgroundColor: fixedColors.accent,
+    gap: spacing.xs,
+  },
   titles: { flex: 1, paddingRight: spacing.sm },
   titlesWithoutLeading: { paddingLeft: spacing.md },
 });

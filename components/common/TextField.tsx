@@ -1,12 +1,6 @@
 import { useState, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Platform,
-  TextInput,
-  View,
-  type TextInputInstance,
-  type TextInputProps,
-} from "react-native";
+import { TextInput, View, type TextInputInstance, type TextInputProps } from "react-native";
 
 import { ErrorText } from "~/components/common/ErrorText";
 import { Icon } from "~/components/common/Icon";
@@ -16,6 +10,7 @@ import { CONTROL_HEIGHT, fontFamily, radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
 import type { IconName } from "~/types/icons";
+import { getTextInputColors } from "~/utils/textInputColors";
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -40,7 +35,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, dark } = useAppTheme();
+  const theme = useAppTheme();
+  const { colors } = theme;
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -66,12 +62,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholder={isLabelHidden ? label : undefined}
-          placeholderTextColor={colors.onSurfaceVariant}
-          cursorColor={colors.link}
-          selectionHandleColor={colors.link}
-          // Android paints this colour behind selected text as it is, while iOS derives a tint from it.
-          selectionColor={Platform.OS === "android" ? colors.textSelection : colors.link}
-          keyboardAppearance={dark ? "dark" : "light"}
+          {...getTextInputColors(theme)}
           maxFontSizeMultiplier={2}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={(event) => {

@@ -1,12 +1,12 @@
-import { memo, useRef, type ComponentRef, type ReactElement } from "react";
+import { memo, useCallback, useRef, type ComponentRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
-import { Searchbar } from "react-native-paper";
+import { TextInput, View } from "react-native";
 
-import { Icon } from "~/components/common/Icon";
-import { CONTROL_HEIGHT, radius, spacing } from "~/constants/theme";
+import { IconButton } from "~/components/common/IconButton";
+import { CONTROL_HEIGHT, fontFamily, radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
+import { getTextInputColors } from "~/utils/textInputColors";
 
 interface SearchFieldProps {
   query: string;
@@ -20,37 +20,59 @@ export const SearchField = memo(function SearchField({
   autoFocus,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const theme = useAppTheme();
   const styles = useStyles();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const focusInput = useCallback(() => inputRef.current?.focus(), []);
+  const clearQuery = useCallback(() => onChangeQuery(""), [onChangeQuery]);
+  const placeholder = t("search.placeholder");
 
   return (
-    <Searchbar
-      ref={inputRef}
-      role="searchbox"
-      aria-label={t("search.placeholder")}
-      placeholder={t("search.placeholder")}
-      placeholderTextColor={colors.onSurfaceVariant}
-      searchAccessibilityLabel={t("common.search")}
-      clearAccessibilityLabel={t("search.clear")}
-      icon={({ color }) => <Icon name="magnify" color={color} />}
-      clearIcon={({ color }) => <Icon name="close" color={color} />}
-      value={query}
-      onChangeText={onChangeQuery}
-      onIconPress={() => inputRef.current?.focus()}
-      // With this prop, Paper removes the clear button instead of making it transparent.
-      right={query === "" ? () => null : undefined}
-      autoFocus={autoFocus}
-      autoCapitalize="none"
-      autoCorrect={false}
-      maxFontSizeMultiplier={2}
-      style={styles.field}
-      inputStyle={styles.input}
-    />
+    <View style={styles.field}>
+      <IconButton icon="magnify" label={t("common.search")} onPress={focusInput} />
+      <TextInput
+        ref={inputRef}
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        value={query}
+        onChangeText={onChangeQuery}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        maxFontSizeMultiplier={2}
+        style={styles.input}
+        {...getTextInputColors(theme)}
+      />
+      {query !== "" && <IconButton icon="close" label={t("search.clear")} onPress={clearQuery} />}
+    </View>
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  field: { marginTop: spacing.md, marginHorizontal: spacing.lg, borderRadius: radius.pill },
-  input: { minHeight: CONTROL_HEIGHT, fontSize: 15, color: colors.onSurface },
+  field: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    marginTop: spacing.md,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: CONTROL_HEIGHT,
+    paddingVertical: 0,
+    paddingLeft: 0,
+    paddingRight: spacing.sm,
+    fontFamily: fontFamily.regular,
+    fontSize: 15,
+    color: colors.onSurface,
+    // The cursor shows focus.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
 }));
