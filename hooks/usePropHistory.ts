@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 
 import { useSyncEngine } from "~/hooks/useSyncState";
 import { useIsOnline } from "~/hooks/useWaitingChanges";
+import { reuseEqualItems } from "~/sync/identity";
 import type { Prop, PropEvent, PropHistoryEvent } from "~/types/entities";
 
 /** `stored` is the last fetched copy; `unavailable` means that only pending changes are known. */
@@ -26,7 +27,12 @@ export function usePropHistory(prop: Prop): { events: PropHistoryEvent[]; status
     }
     let isCurrent = true;
     const show = (events: PropEvent[] | null, status: HistoryStatus) =>
-      isCurrent && setLoaded({ propId: prop.id, events: events ?? [], status });
+      isCurrent &&
+      setLoaded((previous) => ({
+        propId: prop.id,
+        events: reuseEqualItems(previous?.events ?? [], events ?? []),
+        status,
+      }));
 
     void engine.readStoredEvents(prop.id).then(async (storedEvents) => {
       show(storedEvents, storedEvents ? "current" : "loading");

@@ -46,8 +46,8 @@ export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail"
   const editProps = usePropEditor();
   const [popup, setPopup] = useState<Popup | null>(null);
   const [isPhotoVisible, setIsPhotoVisible] = useState(true);
-  // The photo, title and status start the screen's transition, and the rest renders during it.
-  const hasLowerSections = useDeferredValue(true, false);
+  // The title and status start the screen's transition, and the rest renders during it.
+  const isComplete = useDeferredValue(true, false);
 
   if (!prop || !production) return <UnavailableProp />;
 
@@ -68,16 +68,22 @@ export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail"
           setIsPhotoVisible(nativeEvent.contentOffset.y < galleryHeight / 2)
         }
       >
-        <PhotoGallery
-          photos={prop.photos}
-          height={galleryHeight}
-          onOpenPhoto={(photoIndex) => navigation.navigate("PhotoViewer", { propId, photoIndex })}
-          onAddPhotos={() => setPopup("addPhotos")}
-        />
+        <View style={[styles.gallery, { height: galleryHeight }]}>
+          {isComplete && (
+            <PhotoGallery
+              photos={prop.photos}
+              height={galleryHeight}
+              onOpenPhoto={(photoIndex) =>
+                navigation.navigate("PhotoViewer", { propId, photoIndex })
+              }
+              onAddPhotos={() => setPopup("addPhotos")}
+            />
+          )}
+        </View>
         <View style={styles.content}>
           <PropHeading prop={prop} onRename={() => setPopup("rename")} />
           <StatusSelector status={prop.status} onChange={(status) => editProp({ status })} />
-          {hasLowerSections && (
+          {isComplete && (
             <>
               <PropFields prop={prop} onEdit={editProp} />
               <PropNote prop={prop} onEdit={() => navigation.navigate("NoteEditor", { propId })} />
@@ -131,6 +137,7 @@ export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail"
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  gallery: { backgroundColor: colors.surfaceVariant },
   content: {
     width: "100%",
     maxWidth: MAX_CONTENT_WIDTH,

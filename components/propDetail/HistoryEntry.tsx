@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -12,7 +12,7 @@ import type { PropHistoryEvent } from "~/types/entities";
 import { formatDayAndTime } from "~/utils/dateFormat";
 import { describeEvent } from "~/utils/eventDescription";
 
-export function HistoryEntry({
+export const HistoryEntry = memo(function HistoryEntry({
   event,
   isLast,
 }: {
@@ -45,7 +45,7 @@ export function HistoryEntry({
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   entry: { flexDirection: "row", gap: spacing.md },

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, Pressable, View, useWindowDimensions } from "react-native";
+import { FlatList, Pressable, StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { Button } from "~/components/common/Button";
 import { Icon } from "~/components/common/Icon";
@@ -8,7 +8,6 @@ import { Pill } from "~/components/common/Pill";
 import { Text } from "~/components/common/Text";
 import { FullPhoto } from "~/components/propDetail/FullPhoto";
 import { spacing } from "~/constants/theme";
-import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
 import type { Photo } from "~/types/entities";
 
@@ -27,13 +26,12 @@ export function PhotoGallery({
 }: PhotoGalleryProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const styles = useStyles();
   const { width } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
   const total = photos.length;
 
   return (
-    <View style={[styles.gallery, { height }]}>
+    <>
       {total === 0 ? (
         <View style={styles.placeholder}>
           <Icon name="cloud-upload-outline" size={40} color={colors.onSurfaceVariant} />
@@ -82,14 +80,13 @@ export function PhotoGallery({
         onPress={onAddPhotos}
         style={styles.addButton}
       />
-    </View>
+    </>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  gallery: { backgroundColor: colors.surfaceVariant },
+const styles = StyleSheet.create({
   placeholder: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
   placeholderText: { paddingHorizontal: spacing.xl, textAlign: "center" },
   counter: { position: "absolute", left: spacing.lg, bottom: spacing.xl },
   addButton: { position: "absolute", right: spacing.md, bottom: spacing.md, maxWidth: "70%" },
-}));
+});

@@ -2,10 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SegmentedControl, type Segment } from "~/components/common/SegmentedControl";
+import { PROP_STATUSES } from "~/constants/statuses";
 import type { PropStatus } from "~/types/entities";
 import { canChangeStatus } from "~/utils/statusTransitions";
-
-const STATUSES: PropStatus[] = ["pulled", "returned", "missing"];
 
 interface StatusSelectorProps {
   status: PropStatus;
@@ -14,7 +13,7 @@ interface StatusSelectorProps {
 
 export function StatusSelector({ status, onChange }: StatusSelectorProps): ReactElement {
   const { t } = useTranslation();
-  const segments = STATUSES.map((value): Segment<PropStatus> => ({
+  const segments = PROP_STATUSES.map((value): Segment<PropStatus> => ({
     value,
     label: t(`common.status.${value}`),
     isDisabled: value !== status && !canChangeStatus(status, value),

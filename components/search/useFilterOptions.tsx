@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { WarehouseIcon } from "~/components/common/WarehouseIcon";
 import type { Option } from "~/components/popups/OptionSheet";
+import { PROP_STATUSES } from "~/constants/statuses";
 import { TAG_ICONS } from "~/constants/tags";
 import { useActors, useDecors, useWarehouses } from "~/hooks/useOpenProduction";
 import type { IconName } from "~/types/icons";
@@ -11,8 +12,6 @@ export interface FilterOptions {
   label: string;
   options: Option<string | null>[];
 }
-
-const STATUSES = ["pulled", "returned", "missing"] as const;
 
 function listTagOptions(
   tags: readonly { id: string; name: string }[],
@@ -31,7 +30,10 @@ export function useFilterOptions(): Record<FilterField, FilterOptions> {
   return {
     status: {
       label: t("search.status"),
-      options: STATUSES.map((status) => ({ value: status, title: t(`common.status.${status}`) })),
+      options: PROP_STATUSES.map((status) => ({
+        value: status,
+        title: t(`common.status.${status}`),
+      })),
     },
     warehouseId: {
       label: t("propFields.warehouse.label"),

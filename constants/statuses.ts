@@ -1,0 +1,3 @@
+import type { PropStatus } from "~/types/entities";
+
+export const PROP_STATUSES: readonly PropStatus[] = ["pulled", "returned", "missing"];
