@@ -1,15 +1,16 @@
 import { memo, useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
 import { Text } from "~/components/common/Text";
+import { PROP_STATUSES } from "~/constants/statuses";
 import { radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useStatusCounts } from "~/hooks/useOpenProduction";
 import type { PropStatus } from "~/types/entities";
 
-const STATUSES = ["pulled", "returned", "missing"] as const;
+const MIN_COUNTER_WIDTH = 84;
 
 interface StatusCountersProps {
   onPress: (status: PropStatus) => void;
@@ -22,7 +23,7 @@ export function StatusCounters({ onPress }: StatusCountersProps): ReactElement {
 
   return (
     <View style={styles.counters}>
-      {STATUSES.map((status) => (
+      {PROP_STATUSES.map((status) => (
         <StatusCounter key={status} status={status} count={counts[status]} onPress={onPress} />
       ))}
     </View>
@@ -35,6 +36,7 @@ const StatusCounter = memo(function StatusCounter({
   onPress,
 }: StatusCountersProps & { status: PropStatus; count: number }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
 
   return (
@@ -42,19 +44,13 @@ const StatusCounter = memo(function StatusCounter({
       borderless
       role="button"
       onPress={() => onPress(status)}
-      style={styles.counter}
+      style={[styles.counter, { flexBasis: MIN_COUNTER_WIDTH * fontScale }]}
     >
       <View>
         <Text variant="headlineSmall" color={status} numberOfLines={1} adjustsFontSizeToFit>
           {t("props.count", { value: count })}
         </Text>
-        <Text
-          variant="bodySmall"
-          color="onSurfaceVariant"
-          maxFontSizeMultiplier={1.6}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1} adjustsFontSizeToFit>
           {t(`common.status.${status}`)}
         </Text>
       </View>
@@ -63,9 +59,9 @@ const StatusCounter = memo(function StatusCounter({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  counters: { flexDirection: "row", gap: spacing.sm },
+  counters: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   counter: {
-    flex: 1,
+    flexGrow: 1,
     paddingVertical: spacing.md,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,

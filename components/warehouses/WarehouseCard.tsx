@@ -31,7 +31,7 @@ export const WarehouseCard = memo(function WarehouseCard({
   return (
     <View style={styles.card}>
       <View style={styles.texts}>
-        <Text variant={warehouse ? "titleSmall" : "labelMedium"} numberOfLines={warehouse ? 1 : 3}>
+        <Text variant={warehouse ? "titleSmall" : "labelMedium"} numberOfLines={warehouse ? 2 : 3}>
           {warehouse?.name ?? t("warehouses.unassigned")}
         </Text>
         <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, View } from "react-native";
+import { Linking, View, useWindowDimensions } from "react-native";
 
 import { Button } from "~/components/common/Button";
 import { Icon } from "~/components/common/Icon";
@@ -14,6 +14,8 @@ import { toLocalDate } from "~/utils/calendarDate";
 import { getMapUrl, getPhoneUrl } from "~/utils/contactLinks";
 import { formatDay } from "~/utils/dateFormat";
 
+const MIN_DUE_DATE_WIDTH = 110;
+
 /** The due date, and the buttons that open the dialler and maps. */
 export const WarehouseDetails = memo(function WarehouseDetails({
   warehouse: { dueDate, contactPhone, address },
@@ -23,6 +25,7 @@ export const WarehouseDetails = memo(function WarehouseDetails({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const phoneUrl = getPhoneUrl(contactPhone);
   if (!dueDate && !phoneUrl && !address) return null;
 
@@ -35,9 +38,9 @@ export const WarehouseDetails = memo(function WarehouseDetails({
   return (
     <View style={styles.details}>
       {dueDate && (
-        <View style={styles.dueDate}>
+        <View style={[styles.dueDate, { flexBasis: MIN_DUE_DATE_WIDTH * fontScale }]}>
           <Icon name="calendar-clock-outline" size={18} color={colors.onSurfaceVariant} />
-          <Text variant="labelMedium" maxFontSizeMultiplier={1.5} style={styles.dueDateText}>
+          <Text variant="labelMedium" style={styles.dueDateText}>
             {t("warehouses.contact.dueOn", { date: formatDay(toLocalDate(dueDate)) })}
           </Text>
         </View>
@@ -71,6 +74,7 @@ export const WarehouseDetails = memo(function WarehouseDetails({
 const useStyles = createThemedStyles((colors) => ({
   details: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     paddingHorizontal: spacing.sm,
     borderBottomWidth: 1,
@@ -78,7 +82,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   dueDate: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: "row",
     alignItems: "center",
@@ -86,6 +91,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: spacing.sm,
   },
   dueDateText: { flexShrink: 1 },
-  links: { maxWidth: "65%", flexDirection: "row", flexWrap: "wrap" },
+  links: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap" },
   link: { paddingHorizontal: spacing.sm },
 }));
