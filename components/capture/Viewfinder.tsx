@@ -140,6 +140,7 @@ export function Viewfinder({
             label={submitLabel}
             isDisabled={photoCount === 0}
             onPress={() => exit.run(onSubmit)}
+            style={styles.submitButton}
           />
         </View>
       </View>
@@ -173,6 +174,8 @@ const styles = StyleSheet.create({
   },
   centered: { textAlign: "center" },
   notices: { gap: spacing.sm, padding: spacing.md },
+  // Has room for two lines, so that the shutter stays still when the label grows with the count.
+  submitButton: { minHeight: 60 },
   panel: {
     width: "100%",
     maxWidth: MAX_CONTENT_WIDTH,

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
 import { Text } from "~/components/common/Text";
@@ -25,6 +25,8 @@ interface SegmentedControlProps<Value extends string> {
 }
 
 const ACCENT_COLORS = { content: "onAccent", fill: "accent" } as const;
+/** Above this font scale, each segment has a line of its own. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.5;
 
 export function SegmentedControl<Value extends string>({
   label,
@@ -34,8 +36,9 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useAppTheme();
   const styles = useStyles();
+  const isStacked = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   // Short labels get equal widths, and the remaining 10% lets a long one take more.
-  const minWidth = `${90 / segments.length}%` as const;
+  const minWidth = `${isStacked ? 100 : 90 / segments.length}%` as const;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -89,6 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },
   disabled: { opacity: 0.4 },

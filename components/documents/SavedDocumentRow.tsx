@@ -20,6 +20,8 @@ export function SavedDocumentRow({ document }: { document: SavedDocument }): Rea
   const [isDeleting, setIsDeleting] = useState(false);
   const title = t(`documents.kinds.${document.kind}.title`);
   const { scopeName } = document;
+  // A no-break space keeps the number on the line of its noun.
+  const countLabel = t("common.propCount", { count: document.propCount }).replace(" ", "\u00A0");
   const time = formatDayAndTime(new Date(document.createdAt));
 
   return (
@@ -27,7 +29,7 @@ export function SavedDocumentRow({ document }: { document: SavedDocument }): Rea
       <View style={styles.main}>
         <ListRow
           title={title}
-          description={`${scopeName} · ${t("common.propCount", { count: document.propCount })}\n${time}`}
+          description={`${scopeName} · ${countLabel}\n${time}`}
           leading={<DocumentIcon kind={document.kind} />}
           onPress={() => shareDocument(document)}
         />

@@ -122,7 +122,11 @@ export const SheetPanel = memo(function SheetPanel({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerStyle={[!hasRows && styles.paddedContent, !footer && bottomPadding]}
+            contentContainerStyle={[
+              styles.content,
+              !hasRows && styles.paddedContent,
+              !footer && bottomPadding,
+            ]}
           >
             {children}
           </ScrollView>
@@ -156,9 +160,10 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
-    paddingBottom: spacing.xs,
   },
   title: { flex: 1, marginVertical: 10 },
+  // Within the scroll view, which would otherwise clip a first field's focus ring.
+  content: { paddingTop: spacing.xs },
   paddedContent: { paddingHorizontal: spacing.lg, gap: spacing.md },
   footer: { paddingTop: spacing.lg },
 }));

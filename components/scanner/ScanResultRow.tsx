@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
   picture: { width: 72, height: 72, borderRadius: radius.control, overflow: "hidden" },
   texts: { flex: 1, alignItems: "flex-start", gap: spacing.xs },
   stackedAction: { width: "100%" },
-  action: { maxWidth: "34%", marginEnd: -spacing.sm },
+  action: { maxWidth: "40%", marginEnd: -spacing.sm },
 });

@@ -11,6 +11,7 @@ import { CameraPermissionNotice } from "~/components/capture/CameraPermissionNot
 import { IconButton } from "~/components/common/IconButton";
 import { MAX_CONTENT_WIDTH, darkTheme, fixedColors, radius, spacing } from "~/constants/theme";
 import { useCameraAccess } from "~/hooks/useCameraAccess";
+import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 import { useServices } from "~/hooks/useServices";
 
 interface ScannerLayoutProps {
@@ -33,6 +34,8 @@ export function ScannerLayout({ onScan, header, children }: ScannerLayoutProps):
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isCompact = useIsShortWindow();
+  const frameOffset = isCompact ? spacing.lg : height * FRAME_OFFSET_FRACTION;
   const access = useCameraAccess();
   const [isTorchOn, setIsTorchOn] = useState(false);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -61,8 +64,8 @@ export function ScannerLayout({ onScan, header, children }: ScannerLayoutProps):
           />
         </View>
         <View style={styles.viewfinder}>
-          <View style={[styles.frameOffset, { height: height * FRAME_OFFSET_FRACTION }]} />
-          <View style={styles.frame} />
+          <View style={[styles.frameOffset, { height: frameOffset }]} />
+          <View style={[styles.frame, isCompact && styles.compactFrame]} />
         </View>
         <ScrollView
           alwaysBounceVertical={false}
@@ -100,6 +103,7 @@ const styles = StyleSheet.create({
     borderColor: fixedColors.accent,
     borderRadius: radius.sheet,
   },
+  compactFrame: { height: 176 },
   panel: {
     flexGrow: 0,
     alignSelf: "center",
