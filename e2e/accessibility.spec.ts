@@ -92,6 +92,25 @@ async function recordSheetOpacities(page: Page) {
   return opacities.jsonValue();
 }
 
+test("a closing sheet lets a tap reach the screen", async ({ adminPage }) => {
+  await pressButtons(adminPage, ["Create production"]);
+  const closeButton = await adminPage.getByRole("button", { name: "Close" }).elementHandle();
+
+  // Runs in the page, since a round trip can take longer than the exit animation.
+  const hit = await closeButton.evaluate(async (button) => {
+    const dialog = button.closest("[role=dialog]");
+    const isClosing = new Promise((resolve) => {
+      new MutationObserver(resolve).observe(dialog, { attributeFilter: ["aria-hidden"] });
+    });
+    button.click();
+    await isClosing;
+    const target = document.elementFromPoint(innerWidth / 2, innerHeight - 40);
+    return { isSheetDrawn: dialog.isConnected, label: target.closest("button")?.ariaLabel };
+  });
+
+  expect(hit).toEqual({ isSheetDrawn: true, label: "Join with code" });
+});
+
 test("a sheet opens and closes without intermediate frames when motion is reduced", async ({
   crew,
   openPhone,

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { getButton, signIn } from "~/e2e/support/accountSteps";
-import { pullProps, test, waitForProps } from "~/e2e/support/captureSteps";
+import { pullProps, saveProps, takePhotos, test, waitForProps } from "~/e2e/support/captureSteps";
 import { createProp, expect } from "~/e2e/support/fixtures";
 import { openWarehouse } from "~/e2e/support/lists";
 
@@ -119,4 +119,16 @@ test("a removed member saves an unsent photo to another production", async ({
   await getButton(page, "Decide later").click();
 
   await waitForProps(crew.member, otherProduction.id, 1);
+});
+
+test("the offline Saved card fits above its buttons on a small phone", async ({ phone }) => {
+  const { page } = phone;
+  await page.setViewportSize({ width: 320, height: 568 });
+  await phone.setOffline(true);
+
+  await takePhotos(page, 1);
+  await saveProps(page);
+
+  const card = page.getByRole("heading", { name: "Saved!" }).locator("..");
+  await expect(card).toBeInViewport({ ratio: 1 });
 });
