@@ -23,8 +23,8 @@ interface ScannerLayoutProps {
   children: ReactNode;
 }
 
-/** Measured from the top, so that the frame stays still when a scan changes the panel's height. */
-const FRAME_OFFSET_FRACTION = 0.12;
+/** Of the controls, frame and panel. It is fixed, so that the frame stays still between scans. */
+const TYPICAL_CONTENT_HEIGHT = 620;
 
 /** A full-screen QR scanner, or the permission notice if the camera is denied. */
 export function ScannerLayout({ onScan, header, children }: ScannerLayoutProps): ReactElement {
@@ -35,7 +35,7 @@ export function ScannerLayout({ onScan, header, children }: ScannerLayoutProps):
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isCompact = useIsShortWindow();
-  const frameOffset = isCompact ? spacing.lg : height * FRAME_OFFSET_FRACTION;
+  const frameOffset = isCompact ? spacing.lg : (height - TYPICAL_CONTENT_HEIGHT) / 2;
   const access = useCameraAccess();
   const [isTorchOn, setIsTorchOn] = useState(false);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
