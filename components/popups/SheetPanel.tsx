@@ -120,6 +120,8 @@ export const SheetPanel = memo(function SheetPanel({
             <IconButton icon="close" label={t("common.close")} onPress={onClose} />
           </View>
           <ScrollView
+            // Above a footer there may be only text, which a keyboard must still be able to scroll.
+            tabIndex={footer ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={[
