@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
 import {
+  memo,
   useCallback,
   useDeferredValue,
   useLayoutEffect,
@@ -45,7 +46,7 @@ function getPropId(prop: Prop): string {
 }
 
 /** A recycling list or photo grid, as the user prefers. */
-export function PropList({
+export const PropList = memo(function PropList({
   props,
   scope,
   queryKey,
@@ -134,7 +135,7 @@ export function PropList({
       />
     </QueryKeyContext>
   );
-}
+});
 
 const styles = StyleSheet.create({
   emptyContent: { flexGrow: 1 },
