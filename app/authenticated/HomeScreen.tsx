@@ -7,6 +7,7 @@ import { FloatingButton } from "~/components/common/FloatingButton";
 import { IconButton } from "~/components/common/IconButton";
 import { ListRow } from "~/components/common/ListRow";
 import { Screen } from "~/components/common/Screen";
+import type { SkeletonRow } from "~/components/common/Skeleton";
 import { SyncBanner } from "~/components/outbox/SyncBanner";
 import { SearchButton } from "~/components/search/SearchButton";
 import { ProductionContent } from "~/components/warehouses/ProductionContent";
@@ -18,18 +19,18 @@ import { useBottomClearance } from "~/hooks/useBottomClearance";
 import { useProduction, useProductionLoadState } from "~/hooks/useOpenProduction";
 import { useProductionId } from "~/hooks/useProductionId";
 import { useProductions } from "~/hooks/useProductions";
+import { useWarehouseColumnCount } from "~/hooks/useWarehouseColumnCount";
 import type { ScreenProps } from "~/types/navigation";
 
-const SKELETON_ROWS = [
-  { height: 72, columnCount: 3 },
-  { height: 52 },
-  { height: 142, columnCount: 2 },
-  { height: 142, columnCount: 2 },
-];
+function getSkeletonRows(warehouseColumnCount: number): SkeletonRow[] {
+  const warehouseRow = { height: 142, columnCount: warehouseColumnCount };
+  return [{ height: 72, columnCount: 3 }, { height: 52 }, warehouseRow, warehouseRow];
+}
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const { t } = useTranslation();
   const bottomClearance = useBottomClearance();
+  const warehouseColumnCount = useWarehouseColumnCount();
   const productionId = useProductionId();
   const listedProduction = useProductions()?.find(({ id }) => id === productionId);
   const production = useProduction() ?? listedProduction;
@@ -59,7 +60,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
       actions={actions}
     >
       <SyncBanner />
-      <ProductionContent skeletonRows={SKELETON_ROWS}>
+      <ProductionContent isFullWidth skeletonRows={getSkeletonRows(warehouseColumnCount)}>
         <ScrollView
           refreshControl={<ProductionRefreshControl />}
           contentContainerStyle={[styles.content, { paddingBottom: bottomClearance }]}

@@ -49,7 +49,7 @@ export function PropBrowser({
   return (
     <Screen {...appBarProps}>
       <SyncBanner />
-      <ProductionContent skeletonRows={SKELETON_ROWS}>
+      <ProductionContent isFullWidth skeletonRows={SKELETON_ROWS}>
         {children}
         <PropList {...listProps} />
         {isSelecting ? <SelectionActions selection={selection} /> : mainButton}

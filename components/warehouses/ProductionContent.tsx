@@ -12,12 +12,15 @@ import { getSyncEngine } from "~/hooks/useSessionStore";
 
 interface ProductionContentProps {
   skeletonRows: readonly SkeletonRow[];
+  /** `children` fill a tablet's width, so the skeleton must too. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
 /** Shows `children` once the open production has data, and its loading or error state until then. */
 export function ProductionContent({
   skeletonRows,
+  isFullWidth = false,
   children,
 }: ProductionContentProps): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +30,7 @@ export function ProductionContent({
 
   if (loadState === "ready" || loadState === "syncing") return <>{children}</>;
   return (
-    <ScrollBody>
+    <ScrollBody isFullWidth={isFullWidth && loadState === "loading"}>
       {loadState === "unavailable" ? (
         <EmptyState
           icon="cloud-off-outline"

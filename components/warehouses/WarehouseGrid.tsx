@@ -1,20 +1,18 @@
 import { useDeferredValue, useMemo, type ReactElement } from "react";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { WarehouseGridCell } from "~/components/warehouses/WarehouseGridCell";
 import { spacing } from "~/constants/theme";
 import { useProps, useWarehouses } from "~/hooks/useOpenProduction";
+import { useWarehouseColumnCount } from "~/hooks/useWarehouseColumnCount";
 import { getEarliestDueDates } from "~/utils/openDueDates";
-
-const PREFERRED_CARD_WIDTH = 190;
 
 export function WarehouseGrid(): ReactElement {
   const warehouses = useWarehouses();
   // Home stays mounted below a list, whose own update must not wait for this pass over all props.
   const props = useDeferredValue(useProps());
   const dueDates = useMemo(() => getEarliestDueDates(props, warehouses), [props, warehouses]);
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = Math.max(1, Math.round(width / (PREFERRED_CARD_WIDTH * fontScale)));
+  const columnCount = useWarehouseColumnCount();
 
   return (
     <View style={styles.grid}>
