@@ -99,6 +99,17 @@ it("R1 marks a swiped prop missing", async () => {
   expect(await screen.findByRole("tab", { name: "Missing 1" })).toBeOnTheScreen();
 });
 
+it("marks the prop that a recycled row shows now", async () => {
+  const { receiveChanges } = await renderWarehouse([lamp]);
+  const [chair] = buildChairs(1);
+  await receiveChanges({ props: [{ ...lamp, status: "returned" }, chair] });
+  await swipeLeft(chair);
+
+  await pressByRole("button", "Mark missing");
+
+  expect(await screen.findByText("Chair marked missing")).toBeOnTheScreen();
+});
+
 it("closes a swiped row when another is swiped", async () => {
   const chairs = buildChairs(2);
   await renderWarehouse(chairs);
