@@ -7,6 +7,8 @@ import { useAnnouncement } from "~/hooks/useAnnouncement";
 
 /** From this text size, the action has a line of its own. */
 const MIN_STACKED_FONT_SCALE = 1.3;
+/** Below this window width, an action with a long label has a line of its own. */
+const MIN_INLINE_LONG_ACTION_WIDTH = 360;
 
 interface ScanResultRowProps {
   /** Fills the row's square. */
@@ -15,6 +17,7 @@ interface ScanResultRowProps {
   /** What a screen reader says after `title`. */
   announcement: string;
   action?: ReactNode;
+  hasLongAction?: boolean;
   children: ReactNode;
 }
 
@@ -23,9 +26,12 @@ export function ScanResultRow({
   title,
   announcement,
   action,
+  hasLongAction = false,
   children,
 }: ScanResultRowProps): ReactElement {
-  const isStacked = useWindowDimensions().fontScale >= MIN_STACKED_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked =
+    fontScale >= MIN_STACKED_FONT_SCALE || (hasLongAction && width < MIN_INLINE_LONG_ACTION_WIDTH);
   useAnnouncement(`${title}. ${announcement}`);
   return (
     <View style={styles.row}>

@@ -49,6 +49,7 @@ export function ScannedProp({ result, onReturn }: ScannedPropProps): ReactElemen
       title={getPropTitle(prop)}
       announcement={warning ?? t(`common.status.${prop.status}`)}
       action={renderAction()}
+      hasLongAction={result.type === "otherWarehouse"}
     >
       {warning === null ? (
         <StatusPill status={prop.status} />
