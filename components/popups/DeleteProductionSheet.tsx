@@ -12,6 +12,7 @@ import { getSyncEngine } from "~/hooks/useSessionStore";
 import { showToast } from "~/hooks/useToastStore";
 import type { Production } from "~/types/entities";
 import { normalizeText } from "~/utils/normalizeText";
+import { truncateName } from "~/utils/truncateName";
 
 interface DeleteProductionSheetProps {
   production: Production;
@@ -27,7 +28,7 @@ export function DeleteProductionSheet({
   return (
     <Sheet
       ignoresBackdropPress
-      title={t("settings.deletion.title", { name: production.name })}
+      title={t("settings.deletion.title", { name: truncateName(production.name) })}
       onClose={onClose}
     >
       <DeletionForm production={production} />
@@ -42,7 +43,7 @@ function DeletionForm({ production: { id, name } }: { production: Production }):
   const form = useForm({ defaultValues: { confirmation: "" } });
   const deletion = useFormSubmission(form, async () => {
     await getSyncEngine().deleteProduction(id);
-    showToast({ message: t("settings.deletion.done", { name }) });
+    showToast({ message: t("settings.deletion.done", { name: truncateName(name) }) });
   });
 
   function validateConfirmation(text: string): string | undefined {

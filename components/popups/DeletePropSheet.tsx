@@ -8,6 +8,7 @@ import { getSyncEngine } from "~/hooks/useSessionStore";
 import { showToast } from "~/hooks/useToastStore";
 import type { Prop } from "~/types/entities";
 import { getPropTitle } from "~/utils/propTitle";
+import { truncateName } from "~/utils/truncateName";
 
 interface DeletePropSheetProps {
   prop: Prop;
@@ -25,7 +26,7 @@ export function DeletePropSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const productionId = useProductionId();
-  const title = getPropTitle(prop);
+  const title = truncateName(getPropTitle(prop));
 
   async function deleteProp(): Promise<void> {
     await getSyncEngine().deleteProps(productionId, [prop.id]);

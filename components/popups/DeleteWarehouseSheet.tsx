@@ -9,6 +9,7 @@ import { getSyncEngine } from "~/hooks/useSessionStore";
 import { showToast } from "~/hooks/useToastStore";
 import type { Warehouse } from "~/types/entities";
 import { getTotalCount } from "~/utils/propCounts";
+import { truncateName } from "~/utils/truncateName";
 
 interface DeleteWarehouseSheetProps {
   warehouse: Warehouse;
@@ -41,13 +42,13 @@ export function DeleteWarehouseSheet({
       throw error;
     }
     navigation.dispatch(StackActions.popTo("Home"));
-    showToast({ message: t("warehouses.delete.done", { name }) });
+    showToast({ message: t("warehouses.delete.done", { name: truncateName(name) }) });
   }
 
   return (
     <ConfirmSheet
       isDestructive
-      title={t("warehouses.delete.title", { name })}
+      title={t("warehouses.delete.title", { name: truncateName(name) })}
       message={
         propCount === 0
           ? t("warehouses.delete.messageWithoutProps")

@@ -8,6 +8,7 @@ import { getSyncEngine } from "~/hooks/useSessionStore";
 import { showToast } from "~/hooks/useToastStore";
 import type { Production } from "~/types/entities";
 import { isSoleAdmin } from "~/utils/members";
+import { truncateName } from "~/utils/truncateName";
 
 interface LeaveProductionSheetProps {
   production: Production;
@@ -24,7 +25,7 @@ export function LeaveProductionSheet({
 
   async function leaveProduction(): Promise<void> {
     await getSyncEngine().leaveProduction(id);
-    showToast({ message: t("settings.leave.done", { name }) });
+    showToast({ message: t("settings.leave.done", { name: truncateName(name) }) });
   }
 
   if (isSoleAdmin(members, userId)) {
@@ -39,7 +40,7 @@ export function LeaveProductionSheet({
   return (
     <ConfirmSheet
       isDestructive
-      title={t("settings.leave.title", { name })}
+      title={t("settings.leave.title", { name: truncateName(name) })}
       message={t("settings.leave.message")}
       confirmLabel={t("settings.leave.action")}
       onConfirm={leaveProduction}

@@ -15,6 +15,7 @@ import { useMembers, useMembership } from "~/hooks/useOpenProduction";
 import { getSyncEngine } from "~/hooks/useSessionStore";
 import type { Member, Role } from "~/types/entities";
 import { isSoleAdmin } from "~/utils/members";
+import { truncateName } from "~/utils/truncateName";
 
 interface MemberSheetProps {
   productionId: string;
@@ -59,7 +60,7 @@ export function MemberSheet({
     return (
       <ConfirmSheet
         isDestructive
-        title={t("settings.members.removeTitle", { name: displayName })}
+        title={t("settings.members.removeTitle", { name: truncateName(displayName) })}
         message={t("settings.members.removeMessage")}
         confirmLabel={t("settings.remove")}
         onConfirm={removeMember}

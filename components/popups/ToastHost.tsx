@@ -1,5 +1,5 @@
 import { memo, useDeferredValue, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,6 +13,8 @@ import { useSheetStore } from "~/hooks/useSheetStore";
 import { hideToast, useToastStore, type Toast } from "~/hooks/useToastStore";
 
 const DURATION_MS = 6000;
+/** At the default text size. Larger text gets more lines, so that the same message fits. */
+const MAX_LINE_COUNT = 4;
 
 export function ToastHost(): ReactElement | null {
   // The change that a toast confirms is painted first.
@@ -26,6 +28,7 @@ const ToastBar = memo(function ToastBar({ toast }: { toast: Toast }): ReactEleme
   const bottom = useBottomBarStore(({ bar }) => (bar ? bar.height + spacing.sm : defaultBottom));
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { top } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const hasOpenSheet = useSheetStore((state) => state.openCount > 0);
 
   return (
@@ -41,7 +44,7 @@ const ToastBar = memo(function ToastBar({ toast }: { toast: Toast }): ReactEleme
       ]}
       style={styles.toast}
     >
-      <Text color="inverseOnSurface" numberOfLines={4}>
+      <Text color="inverseOnSurface" numberOfLines={Math.ceil(MAX_LINE_COUNT * fontScale)}>
         {toast.message}
       </Text>
     </Snackbar>

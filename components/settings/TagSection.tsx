@@ -20,6 +20,7 @@ import type { Actor, Decor, Prop } from "~/types/entities";
 import { normalizeText } from "~/utils/normalizeText";
 import { canManageProduction } from "~/utils/permissions";
 import { validateText } from "~/utils/textValidation";
+import { truncateName } from "~/utils/truncateName";
 
 const TAG_KINDS = {
   decor: { field: "decorId", create: "createDecor", delete: "deleteDecor" },
@@ -60,7 +61,7 @@ export function TagSection({ productionId, kind }: TagSectionProps): ReactElemen
 
   async function addTag(name: string): Promise<void> {
     await getSyncEngine()[create](productionId, name);
-    showToast({ message: t("settings.tags.added", { name }) });
+    showToast({ message: t("settings.tags.added", { name: truncateName(name) }) });
   }
 
   function describeRemoval(tagId: string): string {
@@ -127,7 +128,7 @@ export function TagSection({ productionId, kind }: TagSectionProps): ReactElemen
       {tagToRemove && (
         <ConfirmSheet
           isDestructive
-          title={t("settings.tags.removeTitle", { name: tagToRemove.name })}
+          title={t("settings.tags.removeTitle", { name: truncateName(tagToRemove.name) })}
           message={describeRemoval(tagToRemove.id)}
           confirmLabel={t("settings.remove")}
           onConfirm={() => getSyncEngine()[deleteAction](productionId, tagToRemove.id)}
