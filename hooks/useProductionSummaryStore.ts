@@ -19,7 +19,7 @@ interface ProductionSummaryState {
   summariesById: Record<string, ProductionSummary>;
 }
 
-/** Each production as it was last open, so that the list of productions loads no replica. */
+/** Each production as it was last open, so that the list of productions needs no replica. */
 const useProductionSummaryStore = create<ProductionSummaryState>()(
   persist(() => ({ summariesById: {} }), {
     name: "productionSummaries",
@@ -30,6 +30,14 @@ const useProductionSummaryStore = create<ProductionSummaryState>()(
 
 export function useProductionSummary(productionId: string): ProductionSummary | undefined {
   return useProductionSummaryStore((state) => state.summariesById[productionId]);
+}
+
+export function useLastOpenedProductionId(): string | undefined {
+  return useProductionSummaryStore(({ summariesById }) => {
+    const entries = Object.entries(summariesById);
+    entries.sort(([, left], [, right]) => Date.parse(right.savedAt) - Date.parse(left.savedAt));
+    return entries[0]?.[0];
+  });
 }
 
 export function saveProductionSummary({ id, props, statusCounts }: ProductionView): void {

@@ -134,6 +134,9 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
       return views.open(productionId);
     },
     pollProduction: (productionId) => poller.poll(productionId),
+    async preloadProduction(productionId) {
+      await views.loadView(productionId);
+    },
     async readProduction(productionId) {
       if (!(await replicas.load(productionId)).collections) {
         await poller.poll(productionId);

@@ -96,6 +96,8 @@ export interface SyncEngine
   pollProduction(productionId: string): Promise<boolean>;
   /** Reads any production without opening it. Polls first if it has no stored copy. */
   readProduction(productionId: string): Promise<ProductionView>;
+  /** Reads the stored replica into memory, so that opening the production does not wait for it. */
+  preloadProduction(productionId: string): Promise<void>;
   /** Resolves to the id of the stored production that has the prop, or to null. */
   findProductionOfProp(propId: string): Promise<string | null>;
   getPhotoSource(photo: Pick<Photo, "id" | "localFileName">, size: PhotoSize): PhotoSource;

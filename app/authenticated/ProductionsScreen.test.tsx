@@ -2,7 +2,9 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
 import { ProductionsScreen } from "~/app/authenticated/ProductionsScreen";
-import { useSessionStore } from "~/hooks/useSessionStore";
+import { saveProductionSummary } from "~/hooks/useProductionSummaryStore";
+import { getSyncEngine, useSessionStore } from "~/hooks/useSessionStore";
+import { EMPTY_VIEW } from "~/sync/view/productionView";
 import { PRODUCTION_ID, buildProduction, buildUser } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
 import { fillField, pressButton } from "~/tests/formSteps";
@@ -60,6 +62,15 @@ it("opens a production from a card with its name and role", async () => {
   await pressButton("Night Shift, Admin");
 
   expect(onNavigate).toHaveBeenCalledWith("Production", { productionId: PRODUCTION_ID });
+});
+
+it("preloads the production that was open last", async () => {
+  await renderProductions(replyWithJson([buildProduction()]));
+  const preloadProduction = jest.spyOn(getSyncEngine(), "preloadProduction");
+
+  await act(() => saveProductionSummary({ ...EMPTY_VIEW, id: PRODUCTION_ID }));
+
+  expect(preloadProduction).toHaveBeenCalledWith(PRODUCTION_ID);
 });
 
 it("retries a failed load", async () => {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { BottomBar } from "~/components/common/BottomBar";
@@ -9,11 +9,19 @@ import { SyncBanner } from "~/components/outbox/SyncBanner";
 import { CreateProductionSheet } from "~/components/popups/CreateProductionSheet";
 import { ProductionList } from "~/components/productions/ProductionList";
 import { showInvite } from "~/hooks/useInviteStore";
+import { useLastOpenedProductionId } from "~/hooks/useProductionSummaryStore";
+import { useSyncEngine } from "~/hooks/useSyncState";
 import type { ScreenProps } from "~/types/navigation";
 
 export function ProductionsScreen({ navigation }: ScreenProps<"Productions">): ReactElement {
   const { t } = useTranslation();
   const [isCreating, setIsCreating] = useState(false);
+  const engine = useSyncEngine();
+  const lastOpenedId = useLastOpenedProductionId();
+
+  useEffect(() => {
+    if (lastOpenedId) void engine?.preloadProduction(lastOpenedId);
+  }, [engine, lastOpenedId]);
 
   function openProduction(productionId: string): void {
     navigation.navigate("Production", { productionId });

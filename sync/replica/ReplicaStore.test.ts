@@ -1,5 +1,6 @@
 import { getSyncEngine } from "~/hooks/useSessionStore";
 import { buildProp, buildPropEvent, buildWarehouse } from "~/tests/factories";
+import { restoreTestSession } from "~/tests/openTestProduction";
 import { createEngineFixture } from "~/tests/sync/engineFixture";
 import { replyWithJson } from "~/tests/sync/StubApi";
 
@@ -22,6 +23,17 @@ it("opens the stored productions, replica and outbox on an offline start", async
 
   expect(getState()).toMatchObject({ productions, waitingChanges });
   expect(getState().openProduction).toEqual(openProduction);
+});
+
+it("opens a preloaded production without a loading state", async () => {
+  const { services, productionId, getView } = await createEngineFixture();
+  await getSyncEngine().stop();
+  await restoreTestSession(services);
+  await getSyncEngine().preloadProduction(productionId);
+
+  getSyncEngine().openProduction(productionId);
+
+  expect(getView().loadState).toBe("ready");
 });
 
 it("stores quotes, line breaks and any script unchanged", async () => {
