@@ -25,7 +25,7 @@ export function SwitchRow({ icon, label, isOn, onChange }: SwitchRowProps): Reac
       </Text>
       <Switch
         aria-label={label}
-        color={colors.accent}
+        color={colors.link}
         hitSlop={spacing.md}
         value={isOn}
         onValueChange={onChange}
