@@ -7,6 +7,7 @@ import type { PropChanges } from "~/types/entities";
 import { playHaptic } from "~/utils/haptics";
 import { i18n } from "~/utils/i18n";
 import { getPropTitle } from "~/utils/propTitle";
+import { truncateName } from "~/utils/truncateName";
 
 export type EditProps = (propIds: string[], changes: PropChanges) => Promise<void>;
 
@@ -17,7 +18,10 @@ function getEditMessage(propIds: string[], changes: PropChanges, editedCount: nu
   const prop = getSyncEngine().store.getState().openProduction?.propsById.get(firstPropId);
 
   return prop && propIds.length === 1
-    ? i18n.t(`propFields.editedProp.${editKind}`, { ...values, title: getPropTitle(prop) })
+    ? i18n.t(`propFields.editedProp.${editKind}`, {
+        ...values,
+        title: truncateName(getPropTitle(prop)),
+      })
     : i18n.t(`propFields.editedProps.${editKind}`, { ...values, count: editedCount });
 }
 

@@ -1,6 +1,7 @@
 import type { ChangeKind, ChangeSubject, SyncNotice, WaitingChange } from "~/types/sync";
 import { getErrorCodeMessage } from "~/utils/errorMessages";
 import { i18n } from "~/utils/i18n";
+import { truncateName } from "~/utils/truncateName";
 
 export function isPhotoKind(kind: ChangeKind): boolean {
   return kind === "capture" || kind === "addPhoto";
@@ -34,16 +35,21 @@ export function getNoticeMessage(notice: SyncNotice): string {
     case "refused":
       return i18n.t(
         isPhotoKind(notice.kind) ? "outbox.notice.photoRejected" : "outbox.notice.refused",
-        { title: getSubjectTitle(notice.subject), reason: getFailureReason(notice.errorCode) },
+        {
+          title: truncateName(getSubjectTitle(notice.subject)),
+          reason: getFailureReason(notice.errorCode),
+        },
       );
     case "superseded":
       return notice.fields.includes("note")
         ? i18n.t("outbox.notice.noteSuperseded")
-        : i18n.t("outbox.notice.superseded", { title: getSubjectTitle(notice.subject) });
+        : i18n.t("outbox.notice.superseded", {
+            title: truncateName(getSubjectTitle(notice.subject)),
+          });
     case "membershipEnded":
       return i18n.t(
         notice.isDeleted ? "outbox.notice.productionDeleted" : "outbox.notice.removed",
-        { production: notice.productionName },
+        { production: truncateName(notice.productionName) },
       );
     case "replicaRebuilt":
       return i18n.t("outbox.notice.replicaRebuilt");

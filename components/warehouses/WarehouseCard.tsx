@@ -79,6 +79,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: "wrap",
     alignItems: "flex-start",
     justifyContent: "space-between",
-    rowGap: spacing.xs,
+    gap: spacing.xs,
   },
 }));
