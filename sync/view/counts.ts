@@ -1,7 +1,6 @@
 import { shallow } from "zustand/vanilla/shallow";
 
 import { reuseIfEqual } from "~/sync/identity";
-import type { PropUpdates } from "~/sync/replica/propIndex";
 import type { Prop, StatusCounts } from "~/types/entities";
 import type { ProductionView } from "~/types/sync";
 
@@ -13,7 +12,7 @@ export const ZERO_COUNTS: StatusCounts = { pulled: 0, returned: 0, missing: 0 };
 export function updateCounts(
   previous: Counts,
   previousProps: ReadonlyMap<string, Prop>,
-  updates: PropUpdates,
+  updates: ReadonlyMap<string, Prop | null>,
 ): Counts {
   const statusCounts = { ...previous.statusCounts };
   const changedCounts = new Map<string | null, StatusCounts>();

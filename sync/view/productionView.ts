@@ -93,6 +93,12 @@ export function updateViewContent(
   userId: string,
 ): ViewContent {
   const { replica, entries } = source;
+  if (previous.props.length === 0 && previousSource.replica !== replica) {
+    // A view without props takes the replica's index as it is, and sorts nothing again.
+    const counts = updateCounts(previous, previous.propsById, replica.propIndex.propsById);
+    const content = { ...previous, ...replica.propIndex, ...counts };
+    return updateViewContent(content, { replica, entries: [] }, source, userId);
+  }
   const { warehouses, actors, decors } = applyCollectionEntries(replica, entries);
   const linkableIds = new Set([...warehouses, ...actors, ...decors].map(({ id }) => id));
   const propIds = findAffectedPropIds(previousSource, source);
