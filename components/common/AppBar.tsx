@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "~/components/common/IconButton";
@@ -20,7 +20,6 @@ export interface AppBarProps {
 
 // The bar has a fixed height, like the platforms' own, so its text scales less than the page's.
 const MAX_FONT_SCALE = 1.3;
-const LARGE_FONT_SCALE = 1.15;
 const HEIGHT = 56;
 const LARGE_TEXT_HEIGHT = 64;
 
@@ -34,14 +33,14 @@ export const AppBar = memo(function AppBar({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
 
   return (
     <View
       style={[
         styles.bar,
         {
-          height: insets.top + (fontScale > LARGE_FONT_SCALE ? LARGE_TEXT_HEIGHT : HEIGHT),
+          height: insets.top + (isLargeText ? LARGE_TEXT_HEIGHT : HEIGHT),
           paddingTop: insets.top,
           paddingHorizontal: Math.max(insets.left, insets.right) + spacing.xs,
         },

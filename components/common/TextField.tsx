@@ -9,6 +9,7 @@ import { Text } from "~/components/common/Text";
 import { CONTROL_HEIGHT, fontFamily, radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
+import { useIsLargeText } from "~/hooks/useIsLargeText";
 import type { IconName } from "~/types/icons";
 import { getTextInputColors } from "~/utils/textInputColors";
 
@@ -28,6 +29,7 @@ export function TextField({
   icon,
   errorMessage,
   helpText,
+  placeholder = isLabelHidden ? label : undefined,
   secureTextEntry,
   onFocus,
   onBlur,
@@ -38,6 +40,8 @@ export function TextField({
   const theme = useAppTheme();
   const { colors } = theme;
   const styles = useStyles();
+  // A placeholder cannot wrap, so at large text sizes the label replaces it.
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const validBorderColor = isFocused ? colors.link : colors.outline;
@@ -45,7 +49,7 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      {!isLabelHidden && (
+      {(!isLabelHidden || isLargeText) && (
         <Text aria-hidden variant="labelMedium" color="onSurfaceVariant">
           {label}
         </Text>
@@ -61,7 +65,7 @@ export function TextField({
         {icon && <Icon name={icon} size={20} color={colors.onSurfaceVariant} />}
         <TextInput
           aria-label={label}
-          placeholder={isLabelHidden ? label : undefined}
+          placeholder={isLargeText ? undefined : placeholder}
           {...getTextInputColors(theme)}
           maxFontSizeMultiplier={2}
           secureTextEntry={secureTextEntry && !isRevealed}

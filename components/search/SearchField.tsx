@@ -6,6 +6,7 @@ import { IconButton } from "~/components/common/IconButton";
 import { CONTROL_HEIGHT, fontFamily, radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
+import { useIsLargeText } from "~/hooks/useIsLargeText";
 import { getTextInputColors } from "~/utils/textInputColors";
 
 interface SearchFieldProps {
@@ -25,7 +26,8 @@ export const SearchField = memo(function SearchField({
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const focusInput = useCallback(() => inputRef.current?.focus(), []);
   const clearQuery = useCallback(() => onChangeQuery(""), [onChangeQuery]);
-  const placeholder = t("search.placeholder");
+  const isLargeText = useIsLargeText();
+  const label = t("search.placeholder");
 
   return (
     <View style={styles.field}>
@@ -33,8 +35,8 @@ export const SearchField = memo(function SearchField({
       <TextInput
         ref={inputRef}
         role="searchbox"
-        aria-label={placeholder}
-        placeholder={placeholder}
+        aria-label={label}
+        placeholder={isLargeText ? t("common.search") : label}
         value={query}
         onChangeText={onChangeQuery}
         autoFocus={autoFocus}

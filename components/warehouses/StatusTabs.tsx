@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View, useWindowDimensions } from "react-native";
+import { Pressable, ScrollView, View } from "react-native";
 
 import { Text } from "~/components/common/Text";
 import { spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
+import { useIsLargeText } from "~/hooks/useIsLargeText";
 import type { PropStatus, StatusCounts } from "~/types/entities";
 
 interface StatusTabsProps {
@@ -20,8 +21,6 @@ interface StatusTabProps extends Pick<StatusTabsProps, "onSelect"> {
 }
 
 const STATUSES = ["pulled", "missing", "returned"] as const;
-/** Above this scale the three labels no longer fit a phone's width, and the tabs scroll. */
-const MAX_FITTING_FONT_SCALE = 1.15;
 
 export const StatusTabs = memo(function StatusTabs({
   counts,
@@ -29,7 +28,7 @@ export const StatusTabs = memo(function StatusTabs({
   onSelect,
 }: StatusTabsProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
 
   const tabs = (
     <View role="tablist" style={styles.tabs}>
@@ -45,7 +44,7 @@ export const StatusTabs = memo(function StatusTabs({
     </View>
   );
 
-  if (fontScale <= MAX_FITTING_FONT_SCALE) return tabs;
+  if (!isLargeText) return tabs;
   return (
     <ScrollView
       horizontal

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { DuePill } from "~/components/common/DuePill";
 import { ProgressBar } from "~/components/common/ProgressBar";
@@ -19,6 +19,9 @@ interface WarehouseCardProps {
   dueDate: string | null;
 }
 
+/** Below this window width, the longest due pill fits only beside a smaller icon. */
+const MIN_LARGE_ICON_WIDTH = 360;
+
 export const WarehouseCard = memo(function WarehouseCard({
   warehouse,
   counts,
@@ -26,6 +29,7 @@ export const WarehouseCard = memo(function WarehouseCard({
 }: WarehouseCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const iconSize = useWindowDimensions().width < MIN_LARGE_ICON_WIDTH ? 32 : 40;
   const totalCount = getTotalCount(counts);
 
   return (
@@ -52,7 +56,7 @@ export const WarehouseCard = memo(function WarehouseCard({
         )}
       </View>
       <View style={styles.header}>
-        <WarehouseIcon warehouse={warehouse} size={40} />
+        <WarehouseIcon warehouse={warehouse} size={iconSize} />
         <DuePill dueDate={dueDate} />
       </View>
     </View>
