@@ -48,6 +48,13 @@ test.describe("with text at 200%", () => {
     });
   }
 
+  test("a field shows its label in place of a placeholder", async ({ openPhone }) => {
+    const { page } = await openPhone();
+
+    await expect(page.getByText("Email", { exact: true })).toBeVisible();
+    await expect(page.getByPlaceholder("Email")).toHaveCount(0);
+  });
+
   test("a confirmation's buttons stay in view on a small phone", async ({ adminPage }) => {
     await adminPage.setViewportSize({ width: 320, height: 568 });
 

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "~/components/common/IconButton";
 import { Text } from "~/components/common/Text";
 import { fixedColors, spacing } from "~/constants/theme";
+import { useIsLargeText } from "~/hooks/useIsLargeText";
 
 export interface AppBarProps {
   title: string;

@@ -40,8 +40,8 @@ export function TextField({
   const theme = useAppTheme();
   const { colors } = theme;
   const styles = useStyles();
-  // A placeholder cannot wrap, so at large text sizes the label replaces it.
-  const isLargeText = useIsLargeText();
+  // A single line cannot wrap, so at large text sizes the label replaces its placeholder.
+  const isPlaceholderHidden = useIsLargeText() && !inputProps.multiline;
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const validBorderColor = isFocused ? colors.link : colors.outline;
@@ -49,7 +49,7 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      {(!isLabelHidden || isLargeText) && (
+      {(!isLabelHidden || isPlaceholderHidden) && (
         <Text aria-hidden variant="labelMedium" color="onSurfaceVariant">
           {label}
         </Text>
@@ -65,7 +65,7 @@ export function TextField({
         {icon && <Icon name={icon} size={20} color={colors.onSurfaceVariant} />}
         <TextInput
           aria-label={label}
-          placeholder={isLargeText ? undefined : placeholder}
+          placeholder={isPlaceholderHidden ? undefined : placeholder}
           {...getTextInputColors(theme)}
           maxFontSizeMultiplier={2}
           secureTextEntry={secureTextEntry && !isRevealed}
