@@ -8,12 +8,14 @@ import { Text } from "~/components/common/Text";
 import { CONTROL_HEIGHT, radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
+import { useIsLargeText } from "~/hooks/useIsLargeText";
 
 /** Looks like the search field of the screen that it opens. */
 export function SearchButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   return (
     <TouchableRipple
@@ -26,7 +28,7 @@ export function SearchButton({ onPress }: { onPress: () => void }): ReactElement
       <View style={styles.content}>
         <Icon name="magnify" color={colors.onSurfaceVariant} />
         <Text color="onSurfaceVariant" numberOfLines={1} style={styles.label}>
-          {t("search.placeholder")}
+          {t(isLargeText ? "common.search" : "search.placeholder")}
         </Text>
       </View>
     </TouchableRipple>
