@@ -122,9 +122,7 @@ test("a sheet opens and closes without intermediate frames when motion is reduce
   crew,
   openPhone,
 }) => {
-  const phone = await openPhone({ account: crew.admin });
-  await phone.page.emulateMedia({ reducedMotion: "reduce" });
-  await phone.launch();
+  const { page } = await openPhone({ account: crew.admin, isMotionReduced: true });
 
-  expect(await recordSheetOpacities(phone.page)).toEqual([]);
+  expect(await recordSheetOpacities(page)).toEqual([]);
 });

@@ -41,9 +41,7 @@ test("a row moves without intermediate frames when motion is reduced", async ({
   crew,
   openPhone,
 }) => {
-  const phone = await openPhone({ account: crew.admin });
-  await phone.page.emulateMedia({ reducedMotion: "reduce" });
-  await phone.launch();
+  const { page } = await openPhone({ account: crew.admin, isMotionReduced: true });
 
-  expect(await recordRowOffsets(phone.page)).toEqual([]);
+  expect(await recordRowOffsets(page)).toEqual([]);
 });

@@ -22,6 +22,7 @@ interface PhoneOptions extends LaunchOptions {
   /** Starts signed in as this account. */
   account?: Account;
   isCameraDenied?: boolean;
+  isMotionReduced?: boolean;
 }
 
 interface Fixtures {
@@ -66,11 +67,12 @@ export const test = base.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
 
-    await provide(async ({ account, isCameraDenied, ...launchOptions } = {}) => {
+    await provide(async ({ account, isCameraDenied, isMotionReduced, ...launchOptions } = {}) => {
       const localStorage = account ? getSessionStorage(account) : [];
       const context = await browser.newContext({
         storageState: { cookies: [], origins: [{ origin: server.webUrl, localStorage }] },
         permissions: isCameraDenied ? PERMISSIONS : [...PERMISSIONS, "camera"],
+        reducedMotion: isMotionReduced ? "reduce" : undefined,
       });
       contexts.push(context);
       if (isCameraDenied) {
