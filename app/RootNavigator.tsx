@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo, useState, type ReactElement } from "react";
 
@@ -49,7 +53,14 @@ export function RootNavigator(): ReactElement {
           {isSignedIn ? (
             <>
               <Stack.Screen name="Productions" component={ProductionsScreen} />
-              <Stack.Screen name="Production" component={ProductionNavigator} />
+              <Stack.Screen
+                name="Production"
+                component={ProductionNavigator}
+                // On iOS this stack would take a back swipe that a nested screen refuses.
+                options={({ route }) => ({
+                  gestureEnabled: (getFocusedRouteNameFromRoute(route) ?? "Home") === "Home",
+                })}
+              />
               <Stack.Group
                 screenOptions={{ animation: "slide_from_bottom", gestureEnabled: false }}
               >
