@@ -5,7 +5,12 @@ import type { QrScannerProps } from "~/services/types";
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ["qr"] };
 
-export function QrScanner({ isTorchOn, onScan, style }: QrScannerProps): ReactElement {
+export function QrScanner({
+  isTorchOn,
+  onScan,
+  onMountError,
+  style,
+}: QrScannerProps): ReactElement {
   return (
     <CameraView
       style={style}
@@ -13,6 +18,7 @@ export function QrScanner({ isTorchOn, onScan, style }: QrScannerProps): ReactEl
       enableTorch={isTorchOn}
       barcodeScannerSettings={BARCODE_SETTINGS}
       onBarcodeScanned={({ data }) => onScan(data)}
+      onMountError={onMountError}
     />
   );
 }

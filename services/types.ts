@@ -131,6 +131,8 @@ export interface QrScannerProps {
   isTorchOn: boolean;
   /** Called for every camera frame that contains a QR code, so one label is reported many times. */
   onScan: (data: string) => void;
+  /** Called if the camera cannot start, for example while another app uses it. */
+  onMountError?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 

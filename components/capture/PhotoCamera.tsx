@@ -3,8 +3,8 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { CameraNotice } from "~/components/capture/CameraNotice";
 import { CameraPermissionNotice } from "~/components/capture/CameraPermissionNotice";
+import { CameraUnavailableNotice } from "~/components/capture/CameraUnavailableNotice";
 import { Viewfinder, type ViewfinderProps } from "~/components/capture/Viewfinder";
 import { Button } from "~/components/common/Button";
 import { fixedColors } from "~/constants/theme";
@@ -43,15 +43,9 @@ export function PhotoCamera(viewfinderProps: Omit<ViewfinderProps, "onMountError
   }
   if (hasFailed) {
     return (
-      <CameraNotice
-        icon="camera-off-outline"
-        title={t("capture.unavailable.title")}
-        message={t("capture.unavailable.message")}
-        onClose={onClose}
-      >
-        <Button label={t("common.retry")} onPress={() => setHasFailed(false)} />
+      <CameraUnavailableNotice onRetry={() => setHasFailed(false)} onClose={onClose}>
         {libraryButton}
-      </CameraNotice>
+      </CameraUnavailableNotice>
     );
   }
   return <Viewfinder {...viewfinderProps} onMountError={() => setHasFailed(true)} />;

@@ -8,6 +8,7 @@ import { ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CameraPermissionNotice } from "~/components/capture/CameraPermissionNotice";
+import { CameraUnavailableNotice } from "~/components/capture/CameraUnavailableNotice";
 import { IconButton } from "~/components/common/IconButton";
 import { MAX_CONTENT_WIDTH, darkTheme, fixedColors, radius, spacing } from "~/constants/theme";
 import { useCameraAccess } from "~/hooks/useCameraAccess";
@@ -26,7 +27,7 @@ interface ScannerLayoutProps {
 /** Of the controls, frame and panel. It is fixed, so that the frame stays still between scans. */
 const TYPICAL_CONTENT_HEIGHT = 620;
 
-/** A full-screen QR scanner, or the permission notice if the camera is denied. */
+/** A full-screen QR scanner, or a notice if the camera is denied or fails to start. */
 export function ScannerLayout({ onScan, header, children }: ScannerLayoutProps): ReactElement {
   const { t } = useTranslation();
   const { QrScanner } = useServices();
@@ -38,15 +39,26 @@ export function ScannerLayout({ onScan, header, children }: ScannerLayoutProps):
   const frameOffset = isCompact ? spacing.lg : (height - TYPICAL_CONTENT_HEIGHT) / 2;
   const access = useCameraAccess();
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   if (access === "denied") return <CameraPermissionNotice onClose={navigation.goBack} />;
+  if (hasFailed) {
+    return (
+      <CameraUnavailableNotice onRetry={() => setHasFailed(false)} onClose={navigation.goBack} />
+    );
+  }
   return (
     <ThemeProvider theme={darkTheme}>
       {isFocused && <StatusBar style="light" />}
       <View style={styles.screen}>
         {isFocused && access === "granted" && (
-          <QrScanner isTorchOn={isTorchOn} onScan={onScan} style={StyleSheet.absoluteFill} />
+          <QrScanner
+            isTorchOn={isTorchOn}
+            onScan={onScan}
+            onMountError={() => setHasFailed(true)}
+            style={StyleSheet.absoluteFill}
+          />
         )}
         <View style={[styles.controls, { marginTop: insets.top }]}>
           <IconButton
