@@ -6,7 +6,7 @@ import {
   type Transport,
 } from "~/tests/sync/httpAdapter";
 
-function requestWith(transport: Transport) {
+function sendRequest(transport: Transport) {
   const adapter = createHttpAdapter(transport);
   return createApiClient({ baseUrl: "https://api.example.com", adapter }).get("/me");
 }
@@ -19,7 +19,7 @@ it.each([
   ["timeout", createTimeoutError()],
   ["unreachable", new Error("Network request failed")],
 ])("reports a failed connection as %s", async (kind, error) => {
-  await expect(requestWith(() => Promise.reject(error))).rejects.toMatchObject({
+  await expect(sendRequest(() => Promise.reject(error))).rejects.toMatchObject({
     kind,
     code: kind,
   });
@@ -32,13 +32,13 @@ it.each([
   ["an unknown route", { status: 404, body: '{"code":"unknown_route","detail":"Not Found"}' }],
   ["a gateway's JSON", { status: 403, body: '{"message":"Forbidden"}' }],
 ])("reports %s as unreachable", async (_, response) => {
-  await expect(requestWith(async () => response)).rejects.toMatchObject({ kind: "unreachable" });
+  await expect(sendRequest(async () => response)).rejects.toMatchObject({ kind: "unreachable" });
 });
 
 it("reports the API's refusal with its status, code and fields", async () => {
   const body = { code: "sole_admin", detail: "", productionNames: ["Night Shift"] };
 
-  const request = requestWith(async () => ({ status: 409, body: JSON.stringify(body) }));
+  const request = sendRequest(async () => ({ status: 409, body: JSON.stringify(body) }));
 
   await expect(request).rejects.toMatchObject({
     kind: "refused",
@@ -49,7 +49,7 @@ it("reports the API's refusal with its status, code and fields", async () => {
 });
 
 it("accepts a 204 without a body", async () => {
-  await expect(requestWith(async () => ({ status: 204, body: "" }))).resolves.toMatchObject({
+  await expect(sendRequest(async () => ({ status: 204, body: "" }))).resolves.toMatchObject({
     status: 204,
   });
 });

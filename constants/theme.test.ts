@@ -4,15 +4,19 @@ import { WAREHOUSE_COLORS } from "~/constants/warehouses";
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_CONTROL_CONTRAST = 3;
 
-function getLuminance(hexColor) {
-  const [red, green, blue] = [1, 3, 5].map((offset) => {
-    const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
+function getLinearChannel(hexColor: string, offset: number) {
+  const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
+  return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
+}
+
+function getLuminance(hexColor: string) {
+  const red = getLinearChannel(hexColor, 1);
+  const green = getLinearChannel(hexColor, 3);
+  const blue = getLinearChannel(hexColor, 5);
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-function getContrast(firstColor, secondColor) {
+function getContrast(firstColor: string, secondColor: string) {
   const luminances = [getLuminance(firstColor), getLuminance(secondColor)];
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
@@ -32,12 +36,18 @@ describe.each([
   ["dark", darkTheme],
   ["light", lightTheme],
 ])("%s theme", (_, { colors }) => {
+  const getColor = (name: string) => colors[name as keyof typeof colors] as string;
+
   it.each(TEXT_AND_BACKGROUND_NAMES)("has AA contrast for %s on %s", (text, background) => {
-    expect(getContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    expect(getContrast(getColor(text), getColor(background))).toBeGreaterThanOrEqual(
+      MIN_TEXT_CONTRAST,
+    );
   });
 
   it.each(["background", "surface"])("has AA contrast for a field's outline on %s", (name) => {
-    expect(getContrast(colors.outline, colors[name])).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST);
+    expect(getContrast(colors.outline, getColor(name))).toBeGreaterThanOrEqual(
+      MIN_CONTROL_CONTRAST,
+    );
   });
 });
 

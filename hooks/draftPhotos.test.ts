@@ -161,7 +161,7 @@ describe("when the session ends", () => {
     return { services, api, engine, key, photo: findDraft(key)!.photos[0]! };
   }
 
-  it("keeps the photos of an interrupted save and reports no full storage", async () => {
+  it("keeps the photos of an interrupted save without reporting full storage", async () => {
     const { services, engine, key, photo } = await createSignedInDraft();
     await useSessionStore.getState().signOut();
 

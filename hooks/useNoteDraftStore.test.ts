@@ -5,8 +5,9 @@ import { useSessionStore } from "~/hooks/useSessionStore";
 import { buildUser } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
 import { openTestProduction } from "~/tests/openTestProduction";
+import type { User } from "~/types/entities";
 
-async function readDraftAfterSignIn(user) {
+async function readDraftAfterSignIn(user: User) {
   const { productionId } = await openTestProduction(createFakeServices());
   saveNoteDraft({ productionId, propId: "prop", text: "Mine", baseNote: "" });
   await useSessionStore.getState().signOut();

@@ -7,7 +7,9 @@ import { sharing } from "~/services/sharing";
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 it("shares text as the message, since Android ignores the url field", async () => {
-  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: Share.sharedAction });
+  const share = jest
+    .spyOn(Share, "share")
+    .mockResolvedValue({ action: Share.sharedAction, activityType: undefined });
 
   await sharing.shareText("https://api.example.com/join/ABCD2345");
 

@@ -2,7 +2,13 @@ import { getSyncEngine } from "~/hooks/useSessionStore";
 import { buildProp } from "~/tests/factories";
 import { createEngineFixture, EDIT_ACCEPTED, EDIT_ROUTE } from "~/tests/sync/engineFixture";
 import { flushPromises } from "~/tests/sync/ManualTimers";
-import { FEED_ROUTE, replyNever, replyWithError, type StubApi } from "~/tests/sync/StubApi";
+import {
+  FEED_ROUTE,
+  replyNever,
+  replyWithError,
+  replyWithJson,
+  type StubApi,
+} from "~/tests/sync/StubApi";
 
 /** Returns a function that counts the polls since this call. */
 function watchPolls(api: StubApi) {
@@ -12,13 +18,14 @@ function watchPolls(api: StubApi) {
 
 /** Computes the next poll's response now, and delivers it when the result is called. */
 function delayNextPoll(api: StubApi) {
-  let release = () => {};
-  const removeHandler = api.respond(FEED_ROUTE, (request) => {
+  const release = Promise.withResolvers<void>();
+  const removeHandler = api.respond(FEED_ROUTE, async (request) => {
     removeHandler();
     const reply = api.readFeed(request);
-    return new Promise((resolve) => (release = () => resolve(reply)));
+    await release.promise;
+    return reply;
   });
-  return () => release();
+  return () => release.resolve();
 }
 
 it("R2 polls the open production every 3 seconds", async () => {
@@ -30,14 +37,23 @@ it("R2 polls the open production every 3 seconds", async () => {
   expect(countPolls()).toBe(3);
 });
 
-it("stops polling and disconnects the socket when the production closes", async () => {
+it("stops polling when the production closes", async () => {
   const { api, closeProduction } = await createEngineFixture();
   const countPolls = watchPolls(api);
 
   closeProduction();
   await api.timers.advance(9000);
 
-  expect([countPolls(), api.sockets.size]).toEqual([0, 0]);
+  expect(countPolls()).toBe(0);
+});
+
+it("disconnects the socket when the production closes", async () => {
+  const { api, closeProduction } = await createEngineFixture();
+  expect(api.sockets.size).toBe(1);
+
+  closeProduction();
+
+  expect(api.sockets.size).toBe(0);
 });
 
 it("does not poll in the background", async () => {
@@ -93,27 +109,35 @@ it("sends no poll while one is running", async () => {
   expect(countPolls()).toBe(1);
 });
 
-it("publishes and writes nothing for an unchanged poll", async () => {
-  const { services, user, poll } = await createEngineFixture();
-  const onChange = jest.fn();
-  getSyncEngine().store.subscribe(onChange);
-  const database = await services.databases.open(`replica-v1-${user.id}.db`);
-  database.runAsync = onChange;
-  services.keyValueStore.setItem = onChange;
+it("publishes no state for an unchanged poll", async () => {
+  const { pollProduction } = await createEngineFixture();
+  const listener = jest.fn();
+  getSyncEngine().store.subscribe(listener);
 
-  await poll();
+  await pollProduction();
 
-  expect(onChange).not.toHaveBeenCalled();
+  expect(listener).not.toHaveBeenCalled();
+});
+
+it("writes nothing for an unchanged poll", async () => {
+  const { services, getReplicaDatabase, pollProduction } = await createEngineFixture();
+  const runAsync = jest.spyOn(await getReplicaDatabase(), "runAsync");
+  const setItem = jest.spyOn(services.keyValueStore, "setItem");
+
+  await pollProduction();
+
+  expect(runAsync).not.toHaveBeenCalled();
+  expect(setItem).not.toHaveBeenCalled();
 });
 
 it("keeps an acknowledged edit on screen through a poll that started before it", async () => {
-  const { api, productionId, lamp, edit, getProp } = await createEngineFixture();
+  const { api, productionId, lamp, editProp, getProp } = await createEngineFixture();
   const releaseOldPoll = delayNextPoll(api);
   const oldPoll = getSyncEngine().pollProduction(productionId);
   await flushPromises();
   api.respond(EDIT_ROUTE, EDIT_ACCEPTED);
   api.respond(FEED_ROUTE, replyNever);
-  await edit(lamp.id, { status: "returned" });
+  await editProp(lamp.id, { status: "returned" });
 
   releaseOldPoll();
   await oldPoll;
@@ -122,12 +146,12 @@ it("keeps an acknowledged edit on screen through a poll that started before it",
 });
 
 it("drains and then polls a production that is not open", async () => {
-  const { api, lamp, closeProduction, edit } = await createEngineFixture();
+  const { api, lamp, closeProduction, editProp } = await createEngineFixture();
   closeProduction();
   api.respond(EDIT_ROUTE, EDIT_ACCEPTED);
   const countPolls = watchPolls(api);
 
-  await edit(lamp.id, { status: "returned" });
+  await editProp(lamp.id, { status: "returned" });
 
   expect(countPolls()).toBe(1);
 });
@@ -136,7 +160,7 @@ describe("after a 410", () => {
   async function expireCursor() {
     const fixture = await createEngineFixture();
     const { api, lamp, collections } = fixture;
-    await fixture.edit(lamp.id, { note: "Unsent" });
+    await fixture.editProp(lamp.id, { note: "Unsent" });
     const restoredPage = {
       ...collections,
       cursor: "new",
@@ -146,11 +170,9 @@ describe("after a 410", () => {
       deletedPropIds: [],
     };
     api.respond(FEED_ROUTE, ({ body }) =>
-      body.cursor === "1"
-        ? replyWithError(410, "invalid_cursor")
-        : { status: 200, body: JSON.stringify(restoredPage) },
+      body.cursor === "1" ? replyWithError(410, "invalid_cursor") : replyWithJson(restoredPage),
     );
-    await fixture.poll();
+    await fixture.pollProduction();
     return fixture;
   }
 

@@ -13,10 +13,10 @@ it("prefetches the thumbnails of the props that are still out", async () => {
 
 describe("after a failed download", () => {
   async function failDownload() {
-    const { api, services, poll } = await createEngineFixture({ props: [] });
+    const { api, services, pollProduction } = await createEngineFixture({ props: [] });
     const prefetch = jest.mocked(services.imageCache.prefetch).mockResolvedValueOnce(false);
     api.addPage({ props: [buildProp()] });
-    await poll();
+    await pollProduction();
     return { timers: api.timers, prefetch };
   }
 

@@ -37,6 +37,6 @@ it("rejects when the job fails", async () => {
   expect(await runJob([buildJob("failed")])).toMatchObject({ code: "render_failed" });
 });
 
-it("gives up on a job that no worker picks up", async () => {
+it("times out a job that stays queued", async () => {
   expect(await runJob([buildJob("queued")])).toMatchObject({ code: "queue_unavailable" });
 });

@@ -8,10 +8,10 @@ const OTHER_ACCOUNT = { user: buildUser({ id: "other-user" }), token: "other-tok
 const getSession = useSessionStore.getState;
 
 it("restores the session without a connection", async () => {
-  const { api, user, restart } = await createEngineFixture();
+  const { api, user, restartApp } = await createEngineFixture();
   api.isReachable = false;
 
-  await restart();
+  await restartApp();
 
   expect(getSession()).toMatchObject({ status: "signedIn", user });
 });
@@ -40,7 +40,7 @@ describe("after a 401", () => {
   async function expireSession() {
     const fixture = await createEngineFixture();
     const removeHandler = fixture.api.respond(/./, replyWithError(401, "invalid_token"));
-    const capture = await fixture.capture();
+    const capture = await fixture.captureProp();
     removeHandler();
     fixture.acceptCaptures();
     fixture.api.requests.length = 0;
@@ -94,10 +94,10 @@ describe("after a 401", () => {
 });
 
 it("stays signed in when a proxy answers 401", async () => {
-  const { api, poll } = await createEngineFixture();
+  const { api, pollProduction } = await createEngineFixture();
   api.respond(FEED_ROUTE, { status: 401, body: "<html>Proxy login</html>" });
 
-  await poll();
+  await pollProduction();
 
   expect(getSession().status).toBe("signedIn");
 });
@@ -113,8 +113,8 @@ describe("signing out", () => {
   });
 
   it("aborts running requests", async () => {
-    const { api, capture } = await createEngineFixture();
-    await capture();
+    const { api, captureProp } = await createEngineFixture();
+    await captureProp();
 
     await getSession().signOut();
 
@@ -153,8 +153,8 @@ describe("signing out", () => {
   });
 
   it("keeps the outbox for the account's return", async () => {
-    const { user, capture, getWaitingChanges } = await createEngineFixture();
-    await capture();
+    const { user, captureProp, getWaitingChanges } = await createEngineFixture();
+    await captureProp();
 
     await getSession().signOut();
     await getSession().acceptAuthentication(OTHER_ACCOUNT);
@@ -166,8 +166,8 @@ describe("signing out", () => {
 });
 
 it("deletes unsent photos with the account", async () => {
-  const { api, services, capture } = await createEngineFixture();
-  const { photo } = await capture();
+  const { api, services, captureProp } = await createEngineFixture();
+  const { photo } = await captureProp();
   api.respond(/^POST \/me\/delete$/, { status: 204, body: "" });
 
   await getSession().deleteAccount("password");

@@ -8,6 +8,7 @@ export function mockBackButton() {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
   });
+  const event = { type: "hardwareBackPress", timeStamp: 0 };
   // BackHandler calls the latest listener first and stops at the first that returns true.
-  return () => act(() => [...listeners].reverse().some((listener) => listener()));
+  return () => act(() => [...listeners].reverse().some((listener) => listener(event)));
 }

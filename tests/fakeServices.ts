@@ -40,11 +40,11 @@ function wrapDatabase(database: DatabaseSync): Database {
 function createDatabaseStore(): DatabaseStore {
   const databases = new Map<string, Database>();
   return {
-    open: async (name) => {
+    open: jest.fn(async (name) => {
       const database = databases.get(name) ?? wrapDatabase(new DatabaseSync(":memory:"));
       databases.set(name, database);
       return database;
-    },
+    }),
     delete: async (name) => void databases.delete(name),
   };
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 import type { ComponentType } from "react";
 
 import { createFakeServices } from "~/tests/fakeServices";
@@ -6,10 +6,15 @@ import { openTestProduction, type ProductionContent } from "~/tests/openTestProd
 import { renderScreen } from "~/tests/renderScreen";
 import type { ChangePage } from "~/types/entities";
 
+export interface ProductionScreenOptions extends ProductionContent {
+  /** The route's params. */
+  params?: object;
+}
+
 /** Opens a production that holds `content` and renders `Screen` inside it. */
 export async function renderProductionScreen(
   Screen: ComponentType<never>,
-  { params, ...content }: ProductionContent & { params?: object } = {},
+  { params, ...content }: ProductionScreenOptions = {},
 ) {
   const services = createFakeServices();
   const { api, engine, productionId, collections } = await openTestProduction(services, content);
@@ -17,6 +22,9 @@ export async function renderProductionScreen(
   return {
     ...navigation,
     api,
+    engine,
+    services,
+    productionId,
     collections,
     getView: () => engine.store.getState().openProduction!,
     /** Delivers a colleague's changes. Without `page` it is an unchanged poll. */
@@ -25,8 +33,4 @@ export async function renderProductionScreen(
       await act(() => engine.pollProduction(productionId));
     },
   };
-}
-
-export async function pressByRole(role: string, name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
 }

@@ -27,7 +27,7 @@ it.each([
   expect(getChangeSummary(change as WaitingChange)).toBe(expected);
 });
 
-it("blames the server for an error code without a text", () => {
+it("falls back to a generic reason for an unknown error code", () => {
   expect(getFailureReason("unlisted_code")).toBe("The server could not accept it");
 });
 
@@ -52,6 +52,6 @@ it.each<[SyncNotice, string]>([
   ],
   [{ type: "replicaRebuilt" }, "Reloading this production. Your waiting changes are safe."],
   [{ type: "storageFull" }, "Your phone's storage is full. Free up some space and try again."],
-])("words the notice %j", (notice, expected) => {
+])("formats the notice %j", (notice, expected) => {
   expect(getNoticeMessage(notice)).toBe(expected);
 });

@@ -24,7 +24,7 @@ it.each(["", "ask at the gate", "818 555 0142 or 818 555 0143", "555 0142 or 555
 );
 
 it("keeps an address as text in the platform's maps URL", () => {
-  const scheme = { ios: "maps", android: "geo" }[Platform.OS];
+  const scheme = Platform.select({ ios: "maps", android: "geo" });
 
   expect(getMapUrl("A&B #2\nLondon")).toBe(`${scheme}:0,0?q=A%26B%20%232%2C%20London`);
 });

@@ -20,6 +20,6 @@ it("finds no sole Admin among two", () => {
   expect(isSoleAdmin([admin, buildMember({ role: "admin" })], admin.userId)).toBe(false);
 });
 
-it("does not take another member for the sole Admin", () => {
+it("does not report another member as the sole Admin", () => {
   expect(isSoleAdmin([admin, buyer], buyer.userId)).toBe(false);
 });

@@ -36,7 +36,7 @@ describe("parseMoney", () => {
   it.each([
     ["1,250", GERMAN_EUROS],
     ["1.250", US_DOLLARS],
-  ])("refuses to guess whether %j has thousands or decimals in %j", (text, format) => {
+  ])("rejects the separator of %j as ambiguous in %j", (text, format) => {
     expect(parseMoney(text, format)).toEqual({ error: "ambiguous" });
   });
 

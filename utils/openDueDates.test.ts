@@ -1,9 +1,10 @@
 import { buildProp, buildWarehouse } from "~/tests/factories";
+import type { ServerProp } from "~/types/entities";
 import { getEarliestDueDates } from "~/utils/openDueDates";
 
 const warehouse = buildWarehouse({ dueDate: "2030-06-15" });
 
-function getEarliestDate(...propFields) {
+function getEarliestDate(...propFields: Partial<ServerProp>[]) {
   const props = propFields.map((fields) => buildProp({ warehouseId: warehouse.id, ...fields }));
   return getEarliestDueDates(props, [warehouse]).get(warehouse.id);
 }

@@ -3,7 +3,7 @@ import { compressPhoto, isReadablePhoto, UnreadablePhotoError } from "~/utils/ph
 
 const JPEG_FILE = { uri: "file:///photo.jpg", mimeType: "image/jpeg" };
 
-async function compressSize(width: number, height: number, isBatch: boolean) {
+async function getCompressedSize(width: number, height: number, isBatch: boolean) {
   fakeManipulator.sourceSize = { width, height };
   const result = await compressPhoto(JPEG_FILE, { isBatch });
   return [result.width, result.height];
@@ -11,15 +11,15 @@ async function compressSize(width: number, height: number, isBatch: boolean) {
 
 describe("compressPhoto", () => {
   it("R5 caps the long edge of a single landscape photo at 4,000 px", async () => {
-    expect(await compressSize(8000, 6000, false)).toEqual([4000, 3000]);
+    expect(await getCompressedSize(8000, 6000, false)).toEqual([4000, 3000]);
   });
 
   it("R5 caps the long edge of a single portrait photo at 4,000 px", async () => {
-    expect(await compressSize(6000, 8000, false)).toEqual([3000, 4000]);
+    expect(await getCompressedSize(6000, 8000, false)).toEqual([3000, 4000]);
   });
 
   it("R5 does not upscale a single photo", async () => {
-    expect(await compressSize(640, 480, false)).toEqual([640, 480]);
+    expect(await getCompressedSize(640, 480, false)).toEqual([640, 480]);
   });
 
   it.each([
@@ -27,11 +27,11 @@ describe("compressPhoto", () => {
     [3000, 4000, [800, 1067]],
     [400, 300, [800, 600]],
   ])("R5 scales a %i x %i photo of a batch to 800 px wide", async (width, height, expected) => {
-    expect(await compressSize(width, height, true)).toEqual(expected);
+    expect(await getCompressedSize(width, height, true)).toEqual(expected);
   });
 
   it("bounds the height of a very narrow image in a batch", async () => {
-    expect(await compressSize(10, 4000, true)).toEqual([40, 16_000]);
+    expect(await getCompressedSize(10, 4000, true)).toEqual([40, 16_000]);
   });
 
   it.each([
@@ -56,7 +56,7 @@ describe("compressPhoto", () => {
   });
 
   it("releases every bitmap", async () => {
-    await compressSize(400, 300, true);
+    await getCompressedSize(400, 300, true);
 
     expect(fakeManipulator.liveCount).toBe(0);
   });

@@ -24,7 +24,7 @@ describe("pickLibraryPhotos", () => {
     expect(picker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
   });
 
-  it("R11 returns only the photos that the system picker hands over", async () => {
+  it("R11 returns only the photos that the system picker returns", async () => {
     expect(await pickLibraryPhotos(30)).toEqual([PICKED_FILE]);
   });
 

@@ -1,11 +1,12 @@
 import { buildProp, buildWarehouse } from "~/tests/factories";
-import { filterProps, hasActiveFilter } from "~/utils/propFilters";
+import type { ServerProp } from "~/types/entities";
+import { filterProps, hasActiveFilter, type PropFilters } from "~/utils/propFilters";
 
 const TODAY = "2030-06-15";
-const lateWarehouse = buildWarehouse({ dueDate: "2030-06-14" });
+const overdueWarehouse = buildWarehouse({ dueDate: "2030-06-14" });
 
-function isKept(fields, filters) {
-  return filterProps([buildProp(fields)], filters, [lateWarehouse], TODAY).length === 1;
+function matchesFilters(fields: Partial<ServerProp>, filters: PropFilters) {
+  return filterProps([buildProp(fields)], filters, [overdueWarehouse], TODAY).length === 1;
 }
 
 it.each([
@@ -14,35 +15,41 @@ it.each([
   { decorId: "decor" },
   { actorId: "actor" },
   { isDamaged: true },
-])("keeps only the props that match %j", (filters) => {
-  expect([isKept(filters, filters), isKept({}, filters)]).toEqual([true, false]);
+] as const)("keeps only the props that match %j", (filters) => {
+  expect(matchesFilters(filters, filters)).toBe(true);
+  expect(matchesFilters({}, filters)).toBe(false);
 });
 
 it("keeps only unassigned props for a null warehouse", () => {
   const filters = { warehouseId: null };
 
-  expect([isKept({}, filters), isKept({ warehouseId: "id" }, filters)]).toEqual([true, false]);
+  expect(matchesFilters({}, filters)).toBe(true);
+  expect(matchesFilters({ warehouseId: "id" }, filters)).toBe(false);
 });
 
 it("requires every filter to match", () => {
-  expect(isKept({ status: "missing" }, { status: "missing", isDamaged: true })).toBe(false);
+  expect(matchesFilters({ status: "missing" }, { status: "missing", isDamaged: true })).toBe(false);
 });
 
 it.each([
   ["was due yesterday", { dueDate: "2030-06-14" }, true],
   ["is due today", { dueDate: TODAY }, false],
   ["has no date", {}, false],
-  ["is in a late warehouse", { warehouseId: lateWarehouse.id }, true],
-  ["overrides a late warehouse", { warehouseId: lateWarehouse.id, dueDate: "2030-07-01" }, false],
-  ["is late and missing", { dueDate: "2030-06-14", status: "missing" }, true],
-  ["is late but back", { dueDate: "2030-06-14", status: "returned" }, false],
-])("applies the overdue filter to a prop that %s", (_, fields, isExpected) => {
-  expect(isKept(fields, { isOverdue: true })).toBe(isExpected);
+  ["is in an overdue warehouse", { warehouseId: overdueWarehouse.id }, true],
+  [
+    "overrides an overdue warehouse",
+    { warehouseId: overdueWarehouse.id, dueDate: "2030-07-01" },
+    false,
+  ],
+  ["is past due and missing", { dueDate: "2030-06-14", status: "missing" }, true],
+  ["is past due but returned", { dueDate: "2030-06-14", status: "returned" }, false],
+] as const)("applies the overdue filter to a prop that %s", (_, fields, expected) => {
+  expect(matchesFilters(fields, { isOverdue: true })).toBe(expected);
 });
 
 it.each([
   [{ status: undefined, isOverdue: false }, false],
   [{ warehouseId: null }, true],
-])("reports whether %j is active", (filters, isExpected) => {
-  expect(hasActiveFilter(filters)).toBe(isExpected);
+])("reports whether %j is active", (filters, expected) => {
+  expect(hasActiveFilter(filters)).toBe(expected);
 });

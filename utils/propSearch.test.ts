@@ -6,7 +6,7 @@ const decor = buildDecor({ name: "Café" });
 const actor = buildActor({ name: "Detective" });
 const context = { namedEntities: [warehouse, decor, actor], unnamedTitle: "Prop" };
 
-function findNumbers(query, serialNumbers) {
+function findSerialNumbers(query: string, serialNumbers: number[]) {
   const props = serialNumbers.map((serialNumber) => buildProp({ serialNumber }));
   return searchProps(props, query, context).map((prop) => prop.serialNumber);
 }
@@ -37,19 +37,19 @@ it("requires every word to match", () => {
 });
 
 it.each(["", "  ", "#"])("keeps every prop for the query %j", (query) => {
-  expect(findNumbers(query, [2, 1])).toEqual([2, 1]);
+  expect(findSerialNumbers(query, [2, 1])).toEqual([2, 1]);
 });
 
 it.each(["142", "#142", "# 142", "0142", "１４２"])("finds number 142 by %j", (query) => {
-  expect(findNumbers(query, [3142, 142, 14])).toEqual([142]);
+  expect(findSerialNumbers(query, [3142, 142, 14])).toEqual([142]);
 });
 
 it("lists the typed number before longer numbers that start with it", () => {
-  expect(findNumbers("14", [142, 141, 14, 4])).toEqual([14, 142, 141]);
+  expect(findSerialNumbers("14", [142, 141, 14, 4])).toEqual([14, 142, 141]);
 });
 
 it("matches only the exact number after #", () => {
-  expect(findNumbers("#14", [142, 14])).toEqual([14]);
+  expect(findSerialNumbers("#14", [142, 14])).toEqual([14]);
 });
 
 it("finds a renamed prop by its new name", () => {

@@ -7,16 +7,17 @@ import {
   fakeManipulator,
   fakePicker,
   pickPhotos,
-  pressButton,
 } from "~/tests/capture/setUpCapture";
 
 import { CaptureScreen } from "~/app/authenticated/CaptureScreen";
 import { showToast } from "~/hooks/useToastStore";
 import { mockBackButton } from "~/tests/backButton";
 import { buildActor, buildDecor, buildWarehouse } from "~/tests/factories";
-import { createFakeServices } from "~/tests/fakeServices";
-import { openTestProduction, type ProductionContent } from "~/tests/openTestProduction";
-import { renderScreen } from "~/tests/renderScreen";
+import { chooseOption, fillField, pressButton } from "~/tests/formSteps";
+import {
+  renderProductionScreen,
+  type ProductionScreenOptions,
+} from "~/tests/renderProductionScreen";
 import { playHaptic } from "~/utils/haptics";
 
 jest.mock("~/utils/haptics");
@@ -25,19 +26,19 @@ const warehouse = buildWarehouse({ name: "Stage B" });
 const decor = buildDecor({ name: "Diner" });
 const actor = buildActor({ name: "Detective" });
 
-async function renderCapture(
-  params: object = { warehouseId: warehouse.id },
-  overrides: ProductionContent = {},
-) {
-  const services = createFakeServices();
-  const content = { warehouses: [warehouse], decors: [decor], actors: [actor], ...overrides };
-  const { engine, productionId } = await openTestProduction(services, content);
-  const rendered = await renderScreen(CaptureScreen, { services, productionId, params });
-  return { ...rendered, services, getProps: () => engine.store.getState().openProduction!.props };
+async function renderCapture(options: ProductionScreenOptions = {}) {
+  const rendered = await renderProductionScreen(CaptureScreen, {
+    params: { warehouseId: warehouse.id },
+    warehouses: [warehouse],
+    decors: [decor],
+    actors: [actor],
+    ...options,
+  });
+  return { ...rendered, getProps: () => rendered.getView().props };
 }
 
 async function fillInDetails() {
-  await fireEvent.changeText(await screen.findByLabelText("Name (optional)"), "  Brass lamp ");
+  await fillField("Name (optional)", "  Brass lamp ");
   await fireEvent.press(screen.getByRole("checkbox", { name: "Diner" }));
   await fireEvent.press(screen.getByRole("checkbox", { name: "Detective" }));
 }
@@ -149,11 +150,11 @@ describe("camera", () => {
 
 describe("a production without decors", () => {
   it("lets a Manager create one for the new prop", async () => {
-    const { getProps } = await renderCapture(undefined, { role: "manager", decors: [] });
+    const { getProps } = await renderCapture({ role: "manager", decors: [] });
     await pickPhotos(buildFiles(1));
 
     await pressButton("Add a decor");
-    await fireEvent.changeText(screen.getByLabelText("Find or add a decor"), "Rooftop");
+    await fillField("Find or add a decor", "Rooftop");
     await pressButton("Add “Rooftop”");
     await screen.findByRole("checkbox", { name: "Rooftop", checked: true });
     await pressButton("Save 1 prop to Stage B");
@@ -163,7 +164,7 @@ describe("a production without decors", () => {
   });
 
   it("shows a Member no decor field", async () => {
-    await renderCapture(undefined, { role: "member", decors: [] });
+    await renderCapture({ role: "member", decors: [] });
 
     await pickPhotos(buildFiles(1));
 
@@ -172,7 +173,7 @@ describe("a production without decors", () => {
   });
 });
 
-describe("R11", () => {
+describe("R11 camera access", () => {
   it("returns from the permission notice to the form on Android's back button", async () => {
     fakeCamera.isGranted = false;
     const pressBackButton = mockBackButton();
@@ -216,7 +217,7 @@ describe("R11", () => {
 });
 
 describe("details", () => {
-  it("limits the library to the room that is left in the batch", async () => {
+  it("limits the library to the remaining capacity of the batch", async () => {
     await renderCapture();
     await pressButton("Take photo");
 
@@ -241,7 +242,7 @@ describe("details", () => {
   });
 
   it("asks for a warehouse when none was preselected", async () => {
-    await renderCapture({});
+    await renderCapture({ params: {} });
     await pickPhotos(buildFiles(1));
 
     await pressButton("Save 1 prop");
@@ -253,7 +254,7 @@ describe("details", () => {
     const { getProps } = await renderCapture();
     await pickPhotos(buildFiles(1));
 
-    await fireEvent.press(await screen.findByRole("radio", { name: "Decide later" }));
+    await chooseOption("Decide later");
     await pressButton("Save 1 prop");
 
     await screen.findByText("Saved!");
@@ -264,7 +265,7 @@ describe("details", () => {
     const { getProps } = await renderCapture();
     await pickPhotos(buildFiles(1));
 
-    await fireEvent.changeText(await screen.findByLabelText("Name (optional)"), "x".repeat(81));
+    await fillField("Name (optional)", "x".repeat(81));
     await pressButton("Save 1 prop to Stage B");
 
     expect(screen.getAllByText("Use at most 80 characters")).not.toHaveLength(0);

@@ -1,21 +1,17 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { ChangePasswordScreen } from "~/app/authenticated/ChangePasswordScreen";
-import { createFakeServices } from "~/tests/fakeServices";
 import { fillField, pressButton } from "~/tests/formSteps";
-import { openTestProduction } from "~/tests/openTestProduction";
-import { renderScreen } from "~/tests/renderScreen";
+import { renderProductionScreen } from "~/tests/renderProductionScreen";
 import { replyWithError, replyWithJson, type StubReply } from "~/tests/sync/StubApi";
 
 async function submitPasswords(reply: StubReply) {
-  const services = createFakeServices();
-  const { api } = await openTestProduction(services);
+  const { api, hasGoneBack } = await renderProductionScreen(ChangePasswordScreen);
   api.respond(/^POST \/me\/password$/, reply);
-  const result = await renderScreen(ChangePasswordScreen, { services });
   await fillField("Current password", "the old password");
   await fillField("New password", "the new password");
   await pressButton("Save new password");
-  return result;
+  return { hasGoneBack };
 }
 
 it("goes back once the password is changed", async () => {

@@ -2,21 +2,12 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { DeleteAccountScreen } from "~/app/authenticated/DeleteAccountScreen";
 import { useSessionStore } from "~/hooks/useSessionStore";
-import { createFakeServices } from "~/tests/fakeServices";
 import { fillField, pressButton } from "~/tests/formSteps";
-import { openTestProduction } from "~/tests/openTestProduction";
-import { renderScreen } from "~/tests/renderScreen";
+import { renderProductionScreen } from "~/tests/renderProductionScreen";
 import { replyWithError, replyWithJson, type StubReply } from "~/tests/sync/StubApi";
 
-async function renderDeletion() {
-  const services = createFakeServices();
-  const session = await openTestProduction(services);
-  await renderScreen(DeleteAccountScreen, { services });
-  return session;
-}
-
 async function submitDeletion(reply: StubReply) {
-  const { api } = await renderDeletion();
+  const { api } = await renderProductionScreen(DeleteAccountScreen);
   api.respond(/^POST \/me\/delete$/, reply);
   await fillField("Current password", "a long password");
   await pressButton("Delete my account");
@@ -41,7 +32,7 @@ it("names the productions of which the user is the sole Admin", async () => {
 });
 
 it("warns that waiting changes will be lost", async () => {
-  const { engine, productionId } = await renderDeletion();
+  const { engine, productionId } = await renderProductionScreen(DeleteAccountScreen);
 
   await act(() => engine.createDecor(productionId, "Diner"));
 

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { DocumentsScreen } from "~/app/authenticated/DocumentsScreen";
 import { useDocumentStore } from "~/hooks/useDocumentStore";
 import { useSessionStore } from "~/hooks/useSessionStore";
 import { PRODUCTION_ID, USER_ID } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
+import { pressButton } from "~/tests/formSteps";
 import { openTestProduction } from "~/tests/openTestProduction";
 import { renderScreen } from "~/tests/renderScreen";
 import type { SavedDocument } from "~/types/documents";
@@ -20,7 +21,7 @@ const returnSheet: SavedDocument = {
   createdAt: "2027-01-10T09:00:00.000Z",
 };
 
-async function setUp({ role = "admin" as Role, document = returnSheet } = {}) {
+async function renderDocuments({ role = "admin" as Role, document = returnSheet } = {}) {
   const services = createFakeServices();
   const { productionId } = await openTestProduction(services, { role });
   await services.files.persist("file:///download", document.fileName);
@@ -29,11 +30,8 @@ async function setUp({ role = "admin" as Role, document = returnSheet } = {}) {
   return services;
 }
 
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
-
 it("opens a saved document while offline", async () => {
-  const services = await setUp();
+  const services = await renderDocuments();
   await act(async () => services.setOnline(false));
 
   await pressButton(/^Return sheet/);
@@ -42,7 +40,7 @@ it("opens a saved document while offline", async () => {
 });
 
 it("deletes the file of a document after a confirmation", async () => {
-  const services = await setUp();
+  const services = await renderDocuments();
   await pressButton("Delete Return sheet, Stage B");
 
   await pressButton("Delete");
@@ -51,8 +49,8 @@ it("deletes the file of a document after a confirmation", async () => {
   expect(await services.files.exists(returnSheet.fileName)).toBe(false);
 });
 
-it("says so when the file of a document is gone", async () => {
-  const services = await setUp();
+it("reports a document whose file is missing", async () => {
+  const services = await renderDocuments();
   await services.files.delete(returnSheet.fileName);
 
   await pressButton(/^Return sheet/);
@@ -61,13 +59,13 @@ it("says so when the file of a document is gone", async () => {
 });
 
 it.each(["userId", "productionId"])("hides a document with another %s", async (field) => {
-  await setUp({ document: { ...returnSheet, [field]: "other" } });
+  await renderDocuments({ document: { ...returnSheet, [field]: "other" } });
 
   expect(screen.getByText("No documents yet")).toBeVisible();
 });
 
 it("deletes the account's documents at sign-out", async () => {
-  const services = await setUp();
+  const services = await renderDocuments();
   await screen.unmount();
 
   await useSessionStore.getState().signOut();
@@ -77,7 +75,7 @@ it("deletes the account's documents at sign-out", async () => {
 });
 
 it("downloads the spreadsheet with the session's token", async () => {
-  const services = await setUp({ role: "member" });
+  const services = await renderDocuments({ role: "member" });
 
   await pressButton(/CSV file/);
 
@@ -90,15 +88,13 @@ it("downloads the spreadsheet with the session's token", async () => {
 });
 
 it("deletes a download that finishes after the screen has closed", async () => {
-  const services = await setUp();
-  let finishDownload = () => {};
-  jest
-    .mocked(services.files.download)
-    .mockReturnValue(new Promise((resolve) => (finishDownload = resolve)));
+  const services = await renderDocuments();
+  const download = Promise.withResolvers<void>();
+  jest.mocked(services.files.download).mockReturnValue(download.promise);
   await pressButton(/CSV file/);
   await screen.unmount();
 
-  await act(async () => finishDownload());
+  await act(async () => download.resolve());
 
   expect(services.files.delete).toHaveBeenCalledWith(expect.stringMatching(/\.csv$/));
 });
@@ -107,7 +103,7 @@ it.each([
   ["admin", 1],
   ["manager", 0],
 ] as const)("shows the role %s %i ZIP export rows", async (role, expectedCount) => {
-  await setUp({ role });
+  await renderDocuments({ role });
 
   expect(screen.queryAllByText("Whole production")).toHaveLength(expectedCount);
 });

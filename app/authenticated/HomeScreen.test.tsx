@@ -1,23 +1,26 @@
 import { act, screen } from "@testing-library/react-native";
-import { RefreshControl } from "react-native";
 
 import { HomeScreen } from "~/app/authenticated/HomeScreen";
 import { buildProp, buildWarehouse } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
+import { pressButton, pullToRefresh } from "~/tests/formSteps";
 import { openTestProduction } from "~/tests/openTestProduction";
-import { pressByRole, renderProductionScreen } from "~/tests/renderProductionScreen";
+import {
+  renderProductionScreen,
+  type ProductionScreenOptions,
+} from "~/tests/renderProductionScreen";
 import { renderScreen } from "~/tests/renderScreen";
-import { FEED_ROUTE, replyNever } from "~/tests/sync/StubApi";
+import { FEED_ROUTE, replyNever, type StubHandler } from "~/tests/sync/StubApi";
 
 const warehouse = buildWarehouse({ name: "Stage B" });
 const warehouseId = warehouse.id;
 
-function renderHome(content = {}) {
-  return renderProductionScreen(HomeScreen, { warehouses: [warehouse], ...content });
+function renderHome(options: ProductionScreenOptions = {}) {
+  return renderProductionScreen(HomeScreen, { warehouses: [warehouse], ...options });
 }
 
 /** Opens a production that has no stored copy and whose polls get `reply`. */
-async function renderUnloadedHome(reply) {
+async function renderUnloadedHome(reply: StubHandler) {
   const services = createFakeServices();
   const { api, engine } = await openTestProduction(services);
   const restoreFeed = api.respond(FEED_ROUTE, reply);
@@ -26,12 +29,8 @@ async function renderUnloadedHome(reply) {
   return { restoreFeed };
 }
 
-function pullToRefresh() {
-  return act(() => RefreshControl.latestRef.props.onRefresh());
-}
-
 it("R2 counts each status across the production", async () => {
-  const statuses = ["pulled", "pulled", "pulled", "returned", "returned"];
+  const statuses = ["pulled", "pulled", "pulled", "returned", "returned"] as const;
   const props = statuses.map((status) => buildProp({ status, warehouseId }));
 
   await renderHome({ props: [...props, buildProp({ status: "missing" })] });
@@ -54,7 +53,7 @@ it("R2 updates the counters within 5 seconds of a colleague's change", async () 
 it("opens Search filtered by a counter's status", async () => {
   const { onNavigate } = await renderHome();
 
-  await pressByRole("button", /Missing/);
+  await pressButton(/Missing/);
 
   expect(onNavigate).toHaveBeenCalledWith("Search", { status: "missing" });
 });
@@ -62,7 +61,7 @@ it("opens Search filtered by a counter's status", async () => {
 it("opens a warehouse from its card", async () => {
   const { onNavigate } = await renderHome();
 
-  await pressByRole("button", /Stage B/);
+  await pressButton(/Stage B/);
 
   expect(onNavigate).toHaveBeenCalledWith("Warehouse", { warehouseId });
 });
@@ -81,7 +80,7 @@ it("marks a warehouse that has an overdue prop", async () => {
   expect(screen.getByRole("button", { name: /Stage B.*Overdue/ })).toBeOnTheScreen();
 });
 
-it("does not mark a late warehouse whose props are all back", async () => {
+it("does not mark an overdue warehouse whose props are all back", async () => {
   await renderHome({
     warehouses: [{ ...warehouse, dueDate: "2020-01-01" }],
     props: [buildProp({ warehouseId, status: "returned" })],
@@ -106,7 +105,7 @@ it("R8 hides the Unassigned card while it has no props", async () => {
 it.each([
   ["manager", "Add your first warehouse"],
   ["member", "No warehouses yet"],
-])("shows a %s the empty state %j", async (role, name) => {
+] as const)("shows a %s the empty state %j", async (role, name) => {
   await renderHome({ role, warehouses: [] });
 
   expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
@@ -116,7 +115,7 @@ it.each([
   ["admin", 1],
   ["manager", 1],
   ["member", 0],
-])("shows a %s %i buttons that add a warehouse", async (role, expectedCount) => {
+] as const)("shows a %s %i buttons that add a warehouse", async (role, expectedCount) => {
   await renderHome({ role });
 
   expect(screen.queryAllByRole("button", { name: "Add warehouse" })).toHaveLength(expectedCount);
@@ -133,7 +132,7 @@ it("loads an unavailable production on Try again", async () => {
   await screen.findByRole("heading", { name: "Can't load this production" });
   restoreFeed();
 
-  await pressByRole("button", "Try again");
+  await pressButton("Try again");
 
   expect(await screen.findByRole("button", { name: "Pull props" })).toBeOnTheScreen();
 });

@@ -12,24 +12,24 @@ jest.mock("~/utils/haptics");
 async function renderScanner() {
   const services = createFakeServices();
   const { hasGoneBack } = await renderScreen(InviteScannerScreen, { services });
-  return { hasGoneBack, scan: (code: string) => act(async () => services.emitScan(code)) };
+  return { hasGoneBack, scanCode: (code: string) => act(async () => services.emitScan(code)) };
 }
 
 beforeEach(hideInvite);
 
 it("closes and opens the join sheet with a scanned invite", async () => {
-  const { scan, hasGoneBack } = await renderScanner();
+  const { scanCode, hasGoneBack } = await renderScanner();
 
-  await scan("https://props.example.com/join/ABCD2345");
+  await scanCode("https://props.example.com/join/ABCD2345");
 
   expect(hasGoneBack()).toBe(true);
   expect(useInviteStore.getState().code).toBe("ABCD2345");
 });
 
 it("keeps scanning after a code that is no invite", async () => {
-  const { scan, hasGoneBack } = await renderScanner();
+  const { scanCode, hasGoneBack } = await renderScanner();
 
-  await scan("https://example.com/menu");
+  await scanCode("https://example.com/menu");
 
   expect(screen.getByText("Not an invite")).toBeOnTheScreen();
   expect(hasGoneBack()).toBe(false);

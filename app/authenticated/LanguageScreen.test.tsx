@@ -5,7 +5,7 @@ import { setPreferences, usePreferencesStore } from "~/hooks/usePreferencesStore
 import { chooseOption } from "~/tests/formSteps";
 import { renderScreen } from "~/tests/renderScreen";
 
-beforeEach(() => setPreferences({ language: "system" }));
+beforeEach(() => setPreferences(usePreferencesStore.getInitialState()));
 
 it("follows the phone by default", async () => {
   await renderScreen(LanguageScreen);

@@ -1,11 +1,13 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { NewDocumentScreen } from "~/app/authenticated/NewDocumentScreen";
 import { useDocumentStore } from "~/hooks/useDocumentStore";
 import { buildDecor, buildProp, buildWarehouse } from "~/tests/factories";
-import { createFakeServices } from "~/tests/fakeServices";
-import { openTestProduction } from "~/tests/openTestProduction";
-import { renderScreen } from "~/tests/renderScreen";
+import { chooseOption, pressButton } from "~/tests/formSteps";
+import {
+  renderProductionScreen,
+  type ProductionScreenOptions,
+} from "~/tests/renderProductionScreen";
 import { replyNever, replyWithError, replyWithJson } from "~/tests/sync/StubApi";
 
 const CREATE_ROUTE = /^POST .*\/documents$/;
@@ -15,27 +17,22 @@ const lamp = buildProp({ warehouseId: stage.id });
 const chair = buildProp({ warehouseId: stage.id, status: "returned" });
 const fern = buildProp({ decorId: diner.id });
 
-async function setUp(params?: object, props = [lamp, chair, fern]) {
-  const services = createFakeServices();
-  const content = { warehouses: [stage], decors: [diner], props };
-  const { api, engine, productionId } = await openTestProduction(services, content);
-  api.respond(
-    CREATE_ROUTE,
-    replyWithJson({ id: "1", status: "done", progress: 100, propCount: 2 }),
-  );
-  await renderScreen(NewDocumentScreen, { services, productionId, params });
-  const getRequest = () => api.findRequests(CREATE_ROUTE)[0];
-  return { services, api, engine, productionId, getRequest };
+async function renderNewDocument(options: ProductionScreenOptions = {}) {
+  const rendered = await renderProductionScreen(NewDocumentScreen, {
+    warehouses: [stage],
+    decors: [diner],
+    props: [lamp, chair, fern],
+    ...options,
+  });
+  const job = { id: "1", status: "done", progress: 100, propCount: 2 };
+  rendered.api.respond(CREATE_ROUTE, replyWithJson(job));
+  return { ...rendered, getRequest: () => rendered.api.findRequests(CREATE_ROUTE)[0] };
 }
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
-const pressRadio = (name: string | RegExp) => fireEvent.press(screen.getByRole("radio", { name }));
 
 beforeEach(() => useDocumentStore.setState({ documents: [] }));
 
-it("hands the finished document to the share sheet", async () => {
-  const { services } = await setUp();
+it("passes the finished document to the share sheet", async () => {
+  const { services } = await renderNewDocument();
   await pressButton("Create PDF");
 
   await pressButton("Open or share");
@@ -47,7 +44,7 @@ it("hands the finished document to the share sheet", async () => {
 });
 
 it("starts with the warehouse that it was opened from", async () => {
-  const { getRequest } = await setUp({ warehouseId: stage.id });
+  const { getRequest } = await renderNewDocument({ params: { warehouseId: stage.id } });
 
   await pressButton("Create PDF");
 
@@ -55,7 +52,7 @@ it("starts with the warehouse that it was opened from", async () => {
 });
 
 it("requests exactly the selected props", async () => {
-  const { getRequest } = await setUp({ propIds: [chair.id] });
+  const { getRequest } = await renderNewDocument({ params: { propIds: [chair.id] } });
 
   await pressButton("Create PDF");
 
@@ -63,9 +60,9 @@ it("requests exactly the selected props", async () => {
 });
 
 it("requests the chosen decor", async () => {
-  const { getRequest } = await setUp();
+  const { getRequest } = await renderNewDocument();
   await pressButton(/Whole production/);
-  await pressRadio(/Diner/);
+  await chooseOption(/Diner/);
 
   await pressButton("Create PDF");
 
@@ -73,10 +70,10 @@ it("requests the chosen decor", async () => {
 });
 
 it("requests labels from the chosen position on the chosen stock", async () => {
-  const { getRequest } = await setUp();
-  await pressRadio(/QR labels/);
-  await pressRadio(/5160/);
-  await pressRadio("Label 30");
+  const { getRequest } = await renderNewDocument();
+  await chooseOption(/QR labels/);
+  await chooseOption(/5160/);
+  await chooseOption("Label 30");
 
   await pressButton("Create PDF");
 
@@ -84,36 +81,33 @@ it("requests labels from the chosen position on the chosen stock", async () => {
 });
 
 it("counts the sheets that the labels need from the start position", async () => {
-  await setUp();
-  await pressRadio(/QR labels/);
-  await pressRadio(/L7160/);
+  await renderNewDocument();
+  await chooseOption(/QR labels/);
+  await chooseOption(/L7160/);
 
-  await pressRadio("Label 21");
+  await chooseOption("Label 21");
 
   expect(screen.getByText("2 props · 2 sheets")).toBeVisible();
 });
 
 it("explains why a report would be empty", async () => {
-  await setUp();
+  await renderNewDocument();
 
-  await pressRadio(/Loss and damage report/);
+  await chooseOption(/Loss and damage report/);
 
   expect(screen.getByText("Nothing here is missing or damaged")).toBeVisible();
   expect(screen.getByRole("button", { name: "Create PDF" })).toBeDisabled();
 });
 
 it("states the limit when the scope has too many props", async () => {
-  await setUp(
-    undefined,
-    Array.from({ length: 1001 }, () => buildProp()),
-  );
+  await renderNewDocument({ props: Array.from({ length: 1001 }, () => buildProp()) });
 
   expect(screen.getByText(/a document holds 1,000/)).toBeVisible();
   expect(screen.getByRole("button", { name: "Create PDF" })).toBeDisabled();
 });
 
 it("warns about changes that are still waiting", async () => {
-  const { engine, productionId } = await setUp();
+  const { engine, productionId } = await renderNewDocument();
 
   await act(() => engine.editProp(productionId, lamp.id, { isDamaged: true }));
 
@@ -121,7 +115,7 @@ it("warns about changes that are still waiting", async () => {
 });
 
 it("needs a connection", async () => {
-  const { services } = await setUp();
+  const { services } = await renderNewDocument();
 
   await act(async () => services.setOnline(false));
 
@@ -130,7 +124,7 @@ it("needs a connection", async () => {
 });
 
 it("succeeds on retry after the job queue was down", async () => {
-  const { api } = await setUp();
+  const { api } = await renderNewDocument();
   const restoreQueue = api.respond(CREATE_ROUTE, replyWithError(503, "queue_unavailable"));
   await pressButton("Create PDF");
   await screen.findByText(/make documents right now/);
@@ -142,7 +136,7 @@ it("succeeds on retry after the job queue was down", async () => {
 });
 
 it("keeps no document whose download failed", async () => {
-  const { services } = await setUp();
+  const { services } = await renderNewDocument();
   jest.mocked(services.files.download).mockRejectedValue(new Error("Connection lost"));
 
   await pressButton("Create PDF");
@@ -152,7 +146,7 @@ it("keeps no document whose download failed", async () => {
 });
 
 it("aborts the request on Cancel", async () => {
-  const { api, getRequest } = await setUp();
+  const { api, getRequest } = await renderNewDocument();
   api.respond(CREATE_ROUTE, replyNever);
   await pressButton("Create PDF");
 

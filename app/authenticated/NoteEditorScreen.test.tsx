@@ -1,31 +1,21 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { NoteEditorScreen } from "~/app/authenticated/NoteEditorScreen";
 import { buildProp } from "~/tests/factories";
-import { createFakeServices } from "~/tests/fakeServices";
-import { openTestProduction } from "~/tests/openTestProduction";
-import { renderScreen } from "~/tests/renderScreen";
+import { pressButton } from "~/tests/formSteps";
+import { renderProductionScreen } from "~/tests/renderProductionScreen";
 
 async function renderNoteEditor(note = "") {
   const prop = buildProp({ note });
-  const services = createFakeServices();
-  const { api, engine, productionId } = await openTestProduction(services, { props: [prop] });
-  const navigation = await renderScreen(NoteEditorScreen, {
-    services,
-    productionId,
+  const { getView, hasGoneBack, receiveChanges } = await renderProductionScreen(NoteEditorScreen, {
+    props: [prop],
     params: { propId: prop.id },
   });
-
-  async function receivePage(page) {
-    api.addPage(page);
-    await act(() => engine.pollProduction(productionId));
-  }
-
   return {
-    ...navigation,
-    getNote: () => engine.store.getState().openProduction.propsById.get(prop.id).note,
-    receiveNote: (newNote) => receivePage({ props: [{ ...prop, note: newNote }] }),
-    receiveDeletion: () => receivePage({ deletedPropIds: [prop.id] }),
+    hasGoneBack,
+    getNote: () => getView().propsById.get(prop.id)!.note,
+    receiveNote: (newNote: string) => receiveChanges({ props: [{ ...prop, note: newNote }] }),
+    receiveDeletion: () => receiveChanges({ deletedPropIds: [prop.id] }),
   };
 }
 
@@ -35,7 +25,7 @@ it("saves the note without surrounding spaces", async () => {
   const { getNote } = await renderNoteEditor();
 
   await fireEvent.changeText(getField(), " Needle is loose \n");
-  await fireEvent.press(screen.getByRole("button", { name: "Save note" }));
+  await pressButton("Save note");
 
   await waitFor(() => expect(getNote()).toBe("Needle is loose"));
 });
@@ -63,7 +53,7 @@ it("joins both notes on Keep both", async () => {
   await fireEvent.changeText(getField(), "Mine");
   await receiveNote("Theirs");
 
-  await fireEvent.press(screen.getByRole("button", { name: "Keep both" }));
+  await pressButton("Keep both");
 
   expect(getField().props.value).toBe("Theirs\n\nMine");
 });
@@ -72,7 +62,7 @@ it("does not overwrite a newer note with untouched text", async () => {
   const { getNote, receiveNote, hasGoneBack } = await renderNoteEditor("Old");
   await receiveNote("Theirs");
 
-  await fireEvent.press(screen.getByRole("button", { name: "Save note" }));
+  await pressButton("Save note");
   await waitFor(() => expect(hasGoneBack()).toBe(true));
 
   expect(getNote()).toBe("Theirs");

@@ -1,21 +1,16 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { PhotoViewerScreen } from "~/app/authenticated/PhotoViewerScreen";
 import { buildPhoto, buildProp } from "~/tests/factories";
-import { createFakeServices } from "~/tests/fakeServices";
-import { openTestProduction } from "~/tests/openTestProduction";
-import { renderScreen } from "~/tests/renderScreen";
+import { pressButton } from "~/tests/formSteps";
+import { renderProductionScreen } from "~/tests/renderProductionScreen";
+import type { Role, ServerProp } from "~/types/entities";
 
 const OTHER_USER_ID = "another-user";
 
-async function renderPhotoViewer(role, prop) {
-  const services = createFakeServices();
-  const { productionId } = await openTestProduction(services, { role, props: [prop] });
-  await renderScreen(PhotoViewerScreen, {
-    services,
-    productionId,
-    params: { propId: prop.id, photoIndex: 0 },
-  });
+function renderPhotoViewer(role: Role, prop: ServerProp) {
+  const params = { propId: prop.id, photoIndex: 0 };
+  return renderProductionScreen(PhotoViewerScreen, { role, props: [prop], params });
 }
 
 it("R4 offers a Member no deletion of another user's photo", async () => {
@@ -39,7 +34,7 @@ it("R4 offers a Manager the deletion of another user's photo", async () => {
 it("R4 offers to delete the prop instead of its last photo", async () => {
   await renderPhotoViewer("member", buildProp());
 
-  await fireEvent.press(screen.getByRole("button", { name: "Delete photo" }));
+  await pressButton("Delete photo");
 
   expect(await screen.findByRole("button", { name: "Delete prop instead" })).toBeOnTheScreen();
 });
@@ -47,7 +42,7 @@ it("R4 offers to delete the prop instead of its last photo", async () => {
 it("R4 does not offer to delete a prop that belongs to another user", async () => {
   await renderPhotoViewer("member", buildProp({ createdBy: OTHER_USER_ID }));
 
-  await fireEvent.press(screen.getByRole("button", { name: "Delete photo" }));
+  await pressButton("Delete photo");
   await screen.findByText("This is the only photo");
 
   expect(screen.queryByRole("button", { name: "Delete prop instead" })).toBeNull();

@@ -2,28 +2,26 @@ import { act, screen } from "@testing-library/react-native";
 
 import { ProductionSettingsScreen } from "~/app/authenticated/ProductionSettingsScreen";
 import { USER_ID, buildDecor, buildMember, buildProp } from "~/tests/factories";
-import { createFakeServices } from "~/tests/fakeServices";
 import { chooseOption, fillField, pressButton, pressSheetButton } from "~/tests/formSteps";
-import { openTestProduction, type ProductionContent } from "~/tests/openTestProduction";
-import { renderScreen } from "~/tests/renderScreen";
+import {
+  renderProductionScreen,
+  type ProductionScreenOptions,
+} from "~/tests/renderProductionScreen";
 import { replyWithJson } from "~/tests/sync/StubApi";
 
 const admin = buildMember({ userId: USER_ID, displayName: "Prop Master", role: "admin" });
 const dresser = buildMember({ displayName: "Set Dresser" });
 const diner = buildDecor({ name: "Diner" });
 
-async function renderSettings(content: ProductionContent = {}) {
-  const services = createFakeServices();
-  const { api, productionId } = await openTestProduction(services, {
-    members: [{ ...admin, role: content.role ?? "admin" }, dresser],
+function renderSettings(options: ProductionScreenOptions = {}) {
+  return renderProductionScreen(ProductionSettingsScreen, {
+    members: [{ ...admin, role: options.role ?? "admin" }, dresser],
     decors: [diner],
-    ...content,
+    ...options,
   });
-  await renderScreen(ProductionSettingsScreen, { services, productionId });
-  return { api, services };
 }
 
-describe("R3: controls by role", () => {
+describe("R3 controls by role", () => {
   const MANAGER_CONTROLS = ["Add decor", "Add actor", "Remove Diner"];
   const ADMIN_CONTROLS = ["Regenerate code", /^Set Dresser/, /^Currency/, "Delete production"];
 
@@ -31,7 +29,7 @@ describe("R3: controls by role", () => {
     ["admin", [...MANAGER_CONTROLS, ...ADMIN_CONTROLS]],
     ["manager", MANAGER_CONTROLS],
     ["member", []],
-  ] as const)("shows the %s only their own", async (role, expectedControls) => {
+  ] as const)("shows the %s only the permitted controls", async (role, expectedControls) => {
     await renderSettings({ role });
 
     const controls = [...MANAGER_CONTROLS, ...ADMIN_CONTROLS].filter((name) =>
@@ -96,7 +94,7 @@ describe("crew", () => {
     expect(await screen.findByText("Can't reach server")).toBeOnTheScreen();
   });
 
-  it("R3: offers the sole Admin no other role", async () => {
+  it("R3 offers the sole Admin no other role", async () => {
     await renderSettings();
 
     await pressButton(/^Prop Master/);
@@ -147,7 +145,7 @@ describe("decors and actors", () => {
     expect(await screen.findByText("That name is already in the list")).toBeOnTheScreen();
   });
 
-  it("R9: says how many props lose their decor", async () => {
+  it("R9 says how many props lose their decor", async () => {
     const props = [buildProp({ decorId: diner.id }), buildProp({ decorId: diner.id }), buildProp()];
     await renderSettings({ props });
 
@@ -158,7 +156,7 @@ describe("decors and actors", () => {
 });
 
 describe("leaving and deleting", () => {
-  it("R3: tells the sole Admin to hand over before leaving", async () => {
+  it("R3 tells the sole Admin to appoint another Admin before leaving", async () => {
     await renderSettings();
 
     await pressButton("Leave production");
@@ -166,7 +164,7 @@ describe("leaving and deleting", () => {
     expect(await screen.findByText(/Make someone else Admin first/)).toBeOnTheScreen();
   });
 
-  it("says how many props a deletion takes", async () => {
+  it("says how many props a deletion removes", async () => {
     await renderSettings({ props: [buildProp(), buildProp()] });
 
     await pressButton("Delete production");

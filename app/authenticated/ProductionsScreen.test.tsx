@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { RefreshControl } from "react-native";
 
 import { ProductionsScreen } from "~/app/authenticated/ProductionsScreen";
 import { saveProductionSummary } from "~/hooks/useProductionSummaryStore";
@@ -7,7 +6,7 @@ import { getSyncEngine, useSessionStore } from "~/hooks/useSessionStore";
 import { EMPTY_VIEW } from "~/sync/view/productionView";
 import { PRODUCTION_ID, buildProduction, buildUser } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
-import { fillField, pressButton } from "~/tests/formSteps";
+import { fillField, pressButton, pullToRefresh } from "~/tests/formSteps";
 import { restoreTestSession } from "~/tests/openTestProduction";
 import { renderScreen } from "~/tests/renderScreen";
 import { replyWithError, replyWithJson, type StubReply } from "~/tests/sync/StubApi";
@@ -45,7 +44,7 @@ it("loads the list again on pull to refresh", async () => {
   await screen.findByText("No productions yet");
   api.respond(LIST_ROUTE, replyWithJson([buildProduction({ name: "Day Shift" })]));
 
-  await act(() => RefreshControl.latestRef.props.onRefresh());
+  await pullToRefresh();
 
   expect(await screen.findByText("Day Shift")).toBeOnTheScreen();
 });

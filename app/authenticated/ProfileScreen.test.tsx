@@ -1,32 +1,22 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { ProfileScreen } from "~/app/authenticated/ProfileScreen";
 import { usePreferencesStore } from "~/hooks/usePreferencesStore";
 import { useSessionStore } from "~/hooks/useSessionStore";
 import { buildUser } from "~/tests/factories";
-import { createFakeServices } from "~/tests/fakeServices";
 import { chooseOption, fillField, pressButton, pressSheetButton } from "~/tests/formSteps";
-import { openTestProduction } from "~/tests/openTestProduction";
-import { renderScreen } from "~/tests/renderScreen";
+import { renderProductionScreen } from "~/tests/renderProductionScreen";
 import { replyWithJson } from "~/tests/sync/StubApi";
 
-async function renderProfile({ waitingDecorNames = [] as string[] } = {}) {
-  const services = createFakeServices();
-  const { api, engine, productionId } = await openTestProduction(services);
-  for (const name of waitingDecorNames) await engine.createDecor(productionId, name);
-  await renderScreen(ProfileScreen, { services });
-  return api;
-}
-
 it("shows the user's name and email", async () => {
-  await renderProfile();
+  await renderProductionScreen(ProfileScreen);
 
   expect(screen.getByText("Prop Master")).toBeOnTheScreen();
   expect(screen.getByText("prop.master@example.com")).toBeOnTheScreen();
 });
 
 it("shows a changed name", async () => {
-  const api = await renderProfile();
+  const { api } = await renderProductionScreen(ProfileScreen);
   api.respond(/^PATCH \/me$/, ({ body }) => replyWithJson(buildUser(body)));
 
   await pressButton("Change name");
@@ -37,7 +27,7 @@ it("shows a changed name", async () => {
 });
 
 it("overrides the phone's theme", async () => {
-  await renderProfile();
+  await renderProductionScreen(ProfileScreen);
 
   await pressButton(/^Theme/);
   await chooseOption("Light");
@@ -46,7 +36,7 @@ it("overrides the phone's theme", async () => {
 });
 
 it("signs out after a confirmation", async () => {
-  await renderProfile();
+  await renderProductionScreen(ProfileScreen);
 
   await pressButton("Sign out");
   await pressSheetButton("Sign out");
@@ -55,7 +45,9 @@ it("signs out after a confirmation", async () => {
 });
 
 it("warns of waiting changes before signing out", async () => {
-  await renderProfile({ waitingDecorNames: ["Diner", "Newsroom"] });
+  const { engine, productionId } = await renderProductionScreen(ProfileScreen);
+  await act(() => engine.createDecor(productionId, "Diner"));
+  await act(() => engine.createDecor(productionId, "Newsroom"));
 
   await pressButton("Sign out");
 

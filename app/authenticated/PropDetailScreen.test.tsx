@@ -3,11 +3,16 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { PropDetailScreen } from "~/app/authenticated/PropDetailScreen";
 import { buildDecor, buildProp, buildPropEvent, buildWarehouse } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
-import { openTestProduction } from "~/tests/openTestProduction";
+import { chooseOption, fillField, pressButton } from "~/tests/formSteps";
+import { openTestProduction, type ProductionContent } from "~/tests/openTestProduction";
 import { renderScreen } from "~/tests/renderScreen";
 import { replyWithJson } from "~/tests/sync/StubApi";
+import type { PropEvent, ServerProp } from "~/types/entities";
 
-async function renderPropDetail(prop, { events = [], ...content } = {}) {
+async function renderPropDetail(
+  prop: ServerProp,
+  { events = [], ...content }: ProductionContent & { events?: PropEvent[] } = {},
+) {
   const services = createFakeServices();
   const { api, engine, productionId } = await openTestProduction(services, {
     props: [prop],
@@ -21,12 +26,8 @@ async function renderPropDetail(prop, { events = [], ...content } = {}) {
   });
   return {
     ...navigation,
-    getProp: () => engine.store.getState().openProduction.propsById.get(prop.id),
+    getProp: () => engine.store.getState().openProduction!.propsById.get(prop.id)!,
   };
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 it("titles an unnamed prop by its number", async () => {
@@ -43,7 +44,7 @@ it("R1 disables Missing for a returned prop", async () => {
 
 it("restores the status on Undo", async () => {
   await renderPropDetail(buildProp({ status: "missing" }));
-  await fireEvent.press(screen.getByRole("radio", { name: "Returned" }));
+  await chooseOption("Returned");
 
   await pressButton("Undo");
 
@@ -55,7 +56,7 @@ it("changes the warehouse", async () => {
   await renderPropDetail(buildProp(), { warehouses: [warehouse] });
 
   await pressButton(/Warehouse/);
-  await fireEvent.press(await screen.findByRole("radio", { name: /Greens/ }));
+  await chooseOption(/Greens/);
 
   expect(await screen.findByRole("button", { name: /Warehouse.*Greens/ })).toBeOnTheScreen();
 });
@@ -95,7 +96,7 @@ it("stores a replacement value exactly", async () => {
   const { getProp } = await renderPropDetail(buildProp());
 
   await pressButton(/Replacement value/);
-  await fireEvent.changeText(await screen.findByLabelText("Amount in USD"), "$1,250.5");
+  await fillField("Amount in USD", "$1,250.5");
   await pressButton("Save");
   await screen.findByText("$1,250.50");
 
@@ -106,13 +107,13 @@ it("names the cause when an amount is ambiguous", async () => {
   await renderPropDetail(buildProp());
 
   await pressButton(/Replacement value/);
-  await fireEvent.changeText(await screen.findByLabelText("Amount in USD"), "1.250");
+  await fillField("Amount in USD", "1.250");
   await pressButton("Save");
 
   expect(await screen.findByText(/could mean thousands or decimals/)).toBeOnTheScreen();
 });
 
-it("credits the event of a deleted account to a former member", async () => {
+it("attributes the event of a deleted account to a former member", async () => {
   const events = [buildPropEvent({ userId: null, userDisplayName: null })];
 
   await renderPropDetail(buildProp(), { events });
@@ -120,7 +121,7 @@ it("credits the event of a deleted account to a former member", async () => {
   expect(await screen.findByText(/^Former member ·/)).toBeOnTheScreen();
 });
 
-it("says so when the prop no longer exists", async () => {
+it("reports a prop that no longer exists", async () => {
   await renderPropDetail(buildProp(), { props: [] });
 
   expect(screen.getByText("This prop is gone")).toBeOnTheScreen();

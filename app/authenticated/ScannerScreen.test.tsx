@@ -1,13 +1,12 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { useCameraPermissions } from "expo-camera";
 import { randomUUID } from "node:crypto";
 
 import { ScannerScreen } from "~/app/authenticated/ScannerScreen";
 import { showInvite } from "~/hooks/useInviteStore";
 import { buildProp, buildWarehouse } from "~/tests/factories";
-import { createFakeServices } from "~/tests/fakeServices";
-import { openTestProduction } from "~/tests/openTestProduction";
-import { renderScreen } from "~/tests/renderScreen";
+import { chooseOption, pressButton } from "~/tests/formSteps";
+import { renderProductionScreen } from "~/tests/renderProductionScreen";
 import { playHaptic } from "~/utils/haptics";
 
 jest.mock("expo-camera", () => ({ useCameraPermissions: jest.fn() }));
@@ -20,39 +19,38 @@ const lamp = buildProp({ name: "Lamp", warehouseId: stage.id });
 const clock = buildProp({ name: "Clock", warehouseId: stage.id, status: "missing" });
 const chair = buildProp({ name: "Chair", warehouseId: stage.id, status: "returned" });
 const fern = buildProp({ name: "Fern", warehouseId: greens.id });
-const AT_STAGE = { warehouseId: stage.id };
+const STAGE_PARAMS = { warehouseId: stage.id };
 
-async function setUp(params?: object, { granted = true } = {}) {
-  jest.mocked(useCameraPermissions).mockReturnValue([{ granted }, jest.fn(), jest.fn()] as never);
-  const services = createFakeServices();
-  const { engine, productionId } = await openTestProduction(services, {
+async function renderScanner(params?: object) {
+  const { services, onNavigate, getView } = await renderProductionScreen(ScannerScreen, {
     warehouses: [stage, greens],
     props: [lamp, clock, chair, fern],
+    params,
   });
-  const { onNavigate } = await renderScreen(ScannerScreen, { services, productionId, params });
-  const scan = (code: string) => act(async () => services.emitScan(code));
+  const scanCode = (code: string) => act(async () => services.emitScan(code));
   return {
     services,
     onNavigate,
-    scan,
-    scanLabel: ({ id }: { id: string }) => scan(`pullsheet://props/${id}`),
-    getStatus: ({ id }: { id: string }) =>
-      engine.store.getState().openProduction?.propsById.get(id)?.status,
+    scanCode,
+    scanLabel: ({ id }: { id: string }) => scanCode(`pullsheet://props/${id}`),
+    getStatus: ({ id }: { id: string }) => getView().propsById.get(id)?.status,
   };
 }
 
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
+function mockCameraPermission({ granted }: { granted: boolean }) {
+  jest.mocked(useCameraPermissions).mockReturnValue([{ granted }, jest.fn(), jest.fn()] as never);
+}
 
 beforeEach(() => {
   jest.clearAllMocks();
+  mockCameraPermission({ granted: true });
   // A slow test run must not look like a label that has left the view.
   jest.spyOn(Date, "now").mockReturnValue(Date.UTC(2027, 0, 10));
 });
 
 describe("Look up", () => {
   it("opens the prop without changing it", async () => {
-    const { scanLabel, onNavigate, getStatus } = await setUp();
+    const { scanLabel, onNavigate, getStatus } = await renderScanner();
 
     await scanLabel(lamp);
 
@@ -60,24 +58,24 @@ describe("Look up", () => {
     expect(getStatus(lamp)).toBe("pulled");
   });
 
-  it("hands an invite link to the join dialog", async () => {
-    const { scan } = await setUp();
+  it("passes an invite link to the join dialog", async () => {
+    const { scanCode } = await renderScanner();
 
-    await scan("https://api.example.com/join/WXYZ2345");
+    await scanCode("https://api.example.com/join/WXYZ2345");
 
     expect(showInvite).toHaveBeenCalledWith("WXYZ2345");
   });
 
   it("says that a foreign code is unknown", async () => {
-    const { scan } = await setUp();
+    const { scanCode } = await renderScanner();
 
-    await scan("https://example.com/menu");
+    await scanCode("https://example.com/menu");
 
     expect(screen.getByText("Unknown code")).toBeVisible();
   });
 
   it("says that a label without a prop is unknown", async () => {
-    const { scanLabel } = await setUp();
+    const { scanLabel } = await renderScanner();
 
     await scanLabel({ id: randomUUID() });
 
@@ -87,7 +85,7 @@ describe("Look up", () => {
 
 describe("Return", () => {
   it("counts a scanned prop as back while offline", async () => {
-    const { services, scanLabel } = await setUp(AT_STAGE);
+    const { services, scanLabel } = await renderScanner(STAGE_PARAMS);
     await act(async () => services.setOnline(false));
 
     await scanLabel(lamp);
@@ -96,7 +94,7 @@ describe("Return", () => {
   });
 
   it("acts once on a label that stays in view", async () => {
-    const { scanLabel } = await setUp(AT_STAGE);
+    const { scanLabel } = await renderScanner(STAGE_PARAMS);
     await scanLabel(lamp);
     await screen.findByText("Returned");
 
@@ -106,7 +104,7 @@ describe("Return", () => {
   });
 
   it("restores the previous status on Undo", async () => {
-    const { scanLabel, getStatus } = await setUp(AT_STAGE);
+    const { scanLabel, getStatus } = await renderScanner(STAGE_PARAMS);
     await scanLabel(clock);
 
     await pressButton("Undo");
@@ -116,7 +114,7 @@ describe("Return", () => {
   });
 
   it("does not return an undone prop again while its label is in view", async () => {
-    const { scanLabel, getStatus } = await setUp(AT_STAGE);
+    const { scanLabel, getStatus } = await renderScanner(STAGE_PARAMS);
     await scanLabel(lamp);
     await pressButton("Undo");
     await screen.findByText("Pulled");
@@ -127,7 +125,7 @@ describe("Return", () => {
   });
 
   it("warns that a prop is already back", async () => {
-    const { scanLabel } = await setUp(AT_STAGE);
+    const { scanLabel } = await renderScanner(STAGE_PARAMS);
 
     await scanLabel(chair);
 
@@ -136,7 +134,7 @@ describe("Return", () => {
   });
 
   it("leaves a prop of another warehouse out and names that warehouse", async () => {
-    const { scanLabel, getStatus } = await setUp(AT_STAGE);
+    const { scanLabel, getStatus } = await renderScanner(STAGE_PARAMS);
 
     await scanLabel(fern);
 
@@ -145,7 +143,7 @@ describe("Return", () => {
   });
 
   it("returns a prop of another warehouse on request", async () => {
-    const { scanLabel, getStatus } = await setUp(AT_STAGE);
+    const { scanLabel, getStatus } = await renderScanner(STAGE_PARAMS);
     await scanLabel(fern);
 
     await pressButton("Return anyway");
@@ -155,8 +153,8 @@ describe("Return", () => {
   });
 
   it("covers every warehouse when none was chosen", async () => {
-    const { scanLabel } = await setUp();
-    await fireEvent.press(screen.getByRole("radio", { name: "Return" }));
+    const { scanLabel } = await renderScanner();
+    await chooseOption("Return");
 
     await scanLabel(fern);
 
@@ -164,7 +162,7 @@ describe("Return", () => {
   });
 
   it("reports a return that could not be stored", async () => {
-    const { services, scanLabel, getStatus } = await setUp(AT_STAGE);
+    const { services, scanLabel, getStatus } = await renderScanner(STAGE_PARAMS);
     jest.spyOn(services.keyValueStore, "setItem").mockRejectedValue(new Error("Disk full"));
 
     await scanLabel(lamp);
@@ -175,7 +173,9 @@ describe("Return", () => {
 });
 
 it("R11 offers Settings when the camera is denied", async () => {
-  await setUp(undefined, { granted: false });
+  mockCameraPermission({ granted: false });
+
+  await renderScanner();
 
   expect(screen.getByRole("button", { name: "Open Settings" })).toBeVisible();
 });

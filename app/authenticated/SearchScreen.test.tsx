@@ -2,7 +2,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { SearchScreen } from "~/app/authenticated/SearchScreen";
 import { buildDecor, buildProp, buildWarehouse } from "~/tests/factories";
-import { pressByRole, renderProductionScreen } from "~/tests/renderProductionScreen";
+import { chooseOption, fillField, pressButton, pressByRole } from "~/tests/formSteps";
+import {
+  renderProductionScreen,
+  type ProductionScreenOptions,
+} from "~/tests/renderProductionScreen";
 
 const warehouse = buildWarehouse({ name: "Stage B" });
 const decor = buildDecor({ name: "Diner" });
@@ -12,13 +16,13 @@ const props = [
   buildProp({ name: "Étagère", decorId: decor.id }),
 ];
 
-function renderSearch(content = {}) {
+function renderSearch(options: ProductionScreenOptions = {}) {
   const collections = { warehouses: [warehouse], decors: [decor] };
-  return renderProductionScreen(SearchScreen, { props, ...collections, ...content });
+  return renderProductionScreen(SearchScreen, { props, ...collections, ...options });
 }
 
-function typeQuery(query) {
-  return fireEvent.changeText(screen.getByLabelText("Find a prop, decor or actor"), query);
+function typeQuery(query: string) {
+  return fillField("Find a prop, decor or actor", query);
 }
 
 function getListedNames() {
@@ -77,9 +81,9 @@ it.each([
   ["decor", "Diner", ["Étagère"]],
 ])("filters by the %s %s", async (field, option, expectedNames) => {
   await renderSearch();
-  await pressByRole("button", `Filter by ${field}`);
+  await pressButton(`Filter by ${field}`);
 
-  await pressByRole("radio", option);
+  await chooseOption(option);
 
   expect(getListedNames()).toEqual(expectedNames);
 });
@@ -113,7 +117,7 @@ it("clears the filters that match nothing", async () => {
   await renderSearch({ params: { status: "returned" } });
   await screen.findByRole("heading", { name: "No props match these filters" });
 
-  await pressByRole("button", "Clear filters");
+  await pressButton("Clear filters");
 
   expect(getListedNames()).toHaveLength(3);
 });
@@ -121,10 +125,10 @@ it("clears the filters that match nothing", async () => {
 it("selects only the matches on Select all", async () => {
   await renderSearch();
   await typeQuery("lamp");
-  await pressByRole("button", "More options");
-  await pressByRole("button", /Select props/);
+  await pressButton("More options");
+  await pressButton(/Select props/);
 
-  await pressByRole("button", "Select all");
+  await pressButton("Select all");
 
   expect(screen.getByRole("heading", { name: "1 selected" })).toBeOnTheScreen();
 });

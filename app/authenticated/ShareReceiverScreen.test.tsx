@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { BROKEN_FILE, buildFiles, pressButton } from "~/tests/capture/setUpCapture";
+import { BROKEN_FILE, buildFiles } from "~/tests/capture/setUpCapture";
 
 import { ShareReceiverScreen } from "~/app/authenticated/ShareReceiverScreen";
 import { importDraftPhotos } from "~/hooks/draftPhotos";
@@ -8,6 +8,7 @@ import { findDraft, getInboxKey } from "~/hooks/useDraftStore";
 import type { SharedFile } from "~/services/types";
 import { buildProduction, buildWarehouse, USER_ID } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
+import { chooseOption, pressButton } from "~/tests/formSteps";
 import { openTestProduction } from "~/tests/openTestProduction";
 import { renderScreen } from "~/tests/renderScreen";
 import { FEED_ROUTE, replyWithError, replyWithJson } from "~/tests/sync/StubApi";
@@ -30,7 +31,7 @@ async function renderShare(files: SharedFile[], productions = [buildProduction()
 }
 
 async function saveToWarehouse() {
-  await fireEvent.press(await screen.findByRole("radio", { name: "Stage B" }));
+  await chooseOption("Stage B");
   await pressButton(/^Save \d+ props? to Stage B$/);
   await screen.findByText("Saved!", {}, { timeout: 10_000 });
 }
@@ -45,7 +46,7 @@ it("saves to the production that the user chooses", async () => {
   const productions = [buildProduction({ id: "other", name: "Pilot" }), buildProduction()];
   const { getChanges } = await renderShare(buildFiles(1), productions);
 
-  await fireEvent.press(screen.getByRole("radio", { name: /Night Shift/ }));
+  await chooseOption(/Night Shift/);
   await saveToWarehouse();
 
   expect(getChanges()).toMatchObject([{ kind: "capture", productionId: productions[1]!.id }]);

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { useKeepAwake } from "expo-keep-awake";
 
 import { WaitingChangesScreen } from "~/app/authenticated/WaitingChangesScreen";
 import { openOutbox } from "~/tests/capture/openOutbox";
+import { pressButton } from "~/tests/formSteps";
 import { renderScreen } from "~/tests/renderScreen";
 import { UPLOAD_ROUTE } from "~/tests/sync/StubApi";
 
@@ -17,19 +18,18 @@ beforeEach(async () => {
   outbox = await openOutbox();
 });
 
-const renderList = () => renderScreen(WaitingChangesScreen, { services: outbox.services });
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
+const renderWaitingChanges = () =>
+  renderScreen(WaitingChangesScreen, { services: outbox.services });
 
 it("says when everything is sent", async () => {
-  await renderList();
+  await renderWaitingChanges();
 
   expect(screen.getByText("Everything is sent")).toBeOnTheScreen();
 });
 
 it("shows the progress of an upload", async () => {
   await outbox.queuePhoto();
-  await renderList();
+  await renderWaitingChanges();
 
   await act(async () => outbox.api.findRequests(UPLOAD_ROUTE)[0]!.onProgress!(0.4));
 
@@ -39,7 +39,7 @@ it("shows the progress of an upload", async () => {
 it("keeps the screen awake while uploading", async () => {
   await outbox.queuePhoto();
 
-  await renderList();
+  await renderWaitingChanges();
 
   expect(useKeepAwake).toHaveBeenCalled();
 });
@@ -47,7 +47,7 @@ it("keeps the screen awake while uploading", async () => {
 it("lets the screen sleep when only failed changes are left", async () => {
   await outbox.queueFailedPhoto();
 
-  await renderList();
+  await renderWaitingChanges();
 
   expect(useKeepAwake).not.toHaveBeenCalled();
 });
@@ -55,7 +55,7 @@ it("lets the screen sleep when only failed changes are left", async () => {
 it("R12 gives the reason for a failed upload", async () => {
   await outbox.queueFailedPhoto();
 
-  await renderList();
+  await renderWaitingChanges();
 
   expect(screen.getByText(/The server is having trouble/)).toBeOnTheScreen();
 });
@@ -63,7 +63,7 @@ it("R12 gives the reason for a failed upload", async () => {
 it("R12 retries one failed upload", async () => {
   await outbox.queueFailedPhoto("Clock");
   await outbox.queueFailedPhoto("Chair");
-  await renderList();
+  await renderWaitingChanges();
 
   await pressButton("Retry Clock");
 
@@ -73,7 +73,7 @@ it("R12 retries one failed upload", async () => {
 it("R12 retries every failed upload", async () => {
   await outbox.queueFailedPhoto("Clock");
   await outbox.queueFailedPhoto("Chair");
-  await renderList();
+  await renderWaitingChanges();
 
   await pressButton("Retry all");
 
@@ -82,7 +82,7 @@ it("R12 retries every failed upload", async () => {
 
 it("keeps a photo until its discard is confirmed", async () => {
   const { photo } = await outbox.queueFailedPhoto();
-  await renderList();
+  await renderWaitingChanges();
 
   await pressButton("Discard Clock");
 
@@ -92,7 +92,7 @@ it("keeps a photo until its discard is confirmed", async () => {
 
 it("discards a photo", async () => {
   await outbox.queueFailedPhoto();
-  await renderList();
+  await renderWaitingChanges();
 
   await pressButton("Discard Clock");
   await pressButton("Discard");
@@ -103,7 +103,7 @@ it("discards a photo", async () => {
 it("saves rejected photos to another warehouse", async () => {
   await outbox.queueRejectedPhoto("Clock");
   await outbox.queueRejectedPhoto("Chair");
-  await renderList();
+  await renderWaitingChanges();
 
   await pressButton("Save 2 photos elsewhere");
   await pressButton(/Stage B/);
@@ -115,7 +115,7 @@ it("saves rejected photos to another warehouse", async () => {
 
 it("copies the text of a rejected note", async () => {
   await outbox.queueRejectedNote("Shade is torn");
-  await renderList();
+  await renderWaitingChanges();
 
   await pressButton("Copy text");
 
@@ -126,7 +126,7 @@ it("does not offer to save rejected notes as props", async () => {
   await outbox.queueRejectedNote("Shade is torn");
   await outbox.queueRejectedNote("Bulb is missing");
 
-  await renderList();
+  await renderWaitingChanges();
 
   expect(screen.queryByRole("button", { name: /elsewhere/ })).toBeNull();
 });

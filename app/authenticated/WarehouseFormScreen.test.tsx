@@ -1,38 +1,38 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { WarehouseFormScreen } from "~/app/authenticated/WarehouseFormScreen";
 import { buildProp, buildWarehouse } from "~/tests/factories";
-import { pressByRole, renderProductionScreen } from "~/tests/renderProductionScreen";
+import { chooseOption, fillField, pressButton, pressSheetButton } from "~/tests/formSteps";
+import {
+  renderProductionScreen,
+  type ProductionScreenOptions,
+} from "~/tests/renderProductionScreen";
 import { replyWithError } from "~/tests/sync/StubApi";
 
 const DELETE_ROUTE = /^DELETE \/warehouses/;
 const warehouse = buildWarehouse({ name: "Stage B", colorIndex: 0 });
 const warehouseId = warehouse.id;
 
-function renderNewForm(content = {}) {
-  return renderProductionScreen(WarehouseFormScreen, content);
+function renderNewForm(options: ProductionScreenOptions = {}) {
+  return renderProductionScreen(WarehouseFormScreen, options);
 }
 
-function renderEditForm(content = {}) {
-  return renderNewForm({ warehouses: [warehouse], params: { warehouseId }, ...content });
-}
-
-function typeText(label, text) {
-  return fireEvent.changeText(screen.getByLabelText(label), text);
+function renderEditForm(options: ProductionScreenOptions = {}) {
+  return renderNewForm({ warehouses: [warehouse], params: { warehouseId }, ...options });
 }
 
 async function confirmDeletion() {
   await screen.findByRole("heading", { name: "Delete “Stage B”?" });
-  await fireEvent.press(screen.getAllByRole("button", { name: "Delete warehouse" }).at(-1));
+  await pressSheetButton("Delete warehouse");
 }
 
 it("creates a warehouse with a trimmed name and the chosen colour and icon", async () => {
   const { getView, hasGoneBack } = await renderNewForm();
-  await typeText("Name", "  Stage B ");
-  await pressByRole("radio", "Lime");
-  await pressByRole("radio", "Shop");
+  await fillField("Name", "  Stage B ");
+  await chooseOption("Lime");
+  await chooseOption("Shop");
 
-  await pressByRole("button", "Save");
+  await pressButton("Save");
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));
   expect(getView().warehouses).toMatchObject([{ name: "Stage B", colorIndex: 3, iconIndex: 7 }]);
@@ -53,7 +53,7 @@ it("preselects a colour that no warehouse has", async () => {
 it("previews the typed name", async () => {
   await renderNewForm();
 
-  await typeText("Name", "Greens");
+  await fillField("Name", "Greens");
 
   expect(screen.getByText("Greens", { includeHiddenElements: true })).toBeOnTheScreen();
 });
@@ -65,9 +65,9 @@ it.each([
   ["Address", "a".repeat(201), "Use at most 200 characters"],
 ])("refuses an invalid %s", async (label, text, expectedMessage) => {
   const { getView } = await renderEditForm();
-  await typeText(label, text);
+  await fillField(label, text);
 
-  await pressByRole("button", "Save");
+  await pressButton("Save");
 
   expect(await screen.findByRole("alert")).toHaveTextContent(expectedMessage);
   expect(getView().warehouses).toEqual([warehouse]);
@@ -75,10 +75,10 @@ it.each([
 
 it("keeps a colleague's change to a field that the user did not touch", async () => {
   const { collections, getView, receiveChanges } = await renderEditForm();
-  await typeText("Name", "Stage C");
+  await fillField("Name", "Stage C");
   await receiveChanges({ ...collections, warehouses: [{ ...warehouse, address: "Gate 4" }] });
 
-  await pressByRole("button", "Save");
+  await pressButton("Save");
 
   await waitFor(() =>
     expect(getView().warehouses).toMatchObject([{ name: "Stage C", address: "Gate 4" }]),
@@ -87,9 +87,9 @@ it("keeps a colleague's change to a field that the user did not touch", async ()
 
 it("asks before discarding typed text", async () => {
   await renderNewForm();
-  await typeText("Name", "Stage B");
+  await fillField("Name", "Stage B");
 
-  await pressByRole("button", "Close");
+  await pressButton("Close");
 
   expect(await screen.findByRole("heading", { name: "Discard your changes?" })).toBeOnTheScreen();
 });
@@ -101,10 +101,10 @@ it("shows a Member no form", async () => {
 });
 
 it("R8 counts props of every status in the confirmation", async () => {
-  const statuses = ["pulled", "missing", "returned"];
+  const statuses = ["pulled", "missing", "returned"] as const;
   await renderEditForm({ props: statuses.map((status) => buildProp({ warehouseId, status })) });
 
-  await pressByRole("button", /Delete warehouse/);
+  await pressButton(/Delete warehouse/);
 
   expect(await screen.findByText(/its 3 props/)).toBeOnTheScreen();
 });
@@ -112,7 +112,7 @@ it("R8 counts props of every status in the confirmation", async () => {
 it("R8 sends the count that the confirmation first showed", async () => {
   const { api, receiveChanges } = await renderEditForm({ props: [buildProp({ warehouseId })] });
   api.respond(DELETE_ROUTE, replyWithError(409, "prop_count_changed"));
-  await pressByRole("button", /Delete warehouse/);
+  await pressButton(/Delete warehouse/);
   await receiveChanges({ props: [buildProp({ warehouseId })] });
 
   await confirmDeletion();
@@ -128,7 +128,7 @@ it("R8 shows the new count after a 409", async () => {
     api.addPage({ props: [buildProp({ warehouseId })] });
     return replyWithError(409, "prop_count_changed");
   });
-  await pressByRole("button", /Delete warehouse/);
+  await pressButton(/Delete warehouse/);
 
   await confirmDeletion();
 
@@ -138,7 +138,7 @@ it("R8 shows the new count after a 409", async () => {
 it("says that deleting needs a connection", async () => {
   const { api } = await renderEditForm();
   api.isReachable = false;
-  await pressByRole("button", /Delete warehouse/);
+  await pressButton(/Delete warehouse/);
 
   await confirmDeletion();
 

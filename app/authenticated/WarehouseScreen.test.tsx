@@ -5,8 +5,13 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { WarehouseScreen } from "~/app/authenticated/WarehouseScreen";
 import { setPreferences } from "~/hooks/usePreferencesStore";
 import { buildActor, buildDecor, buildProp, buildWarehouse } from "~/tests/factories";
-import { pressByRole, renderProductionScreen } from "~/tests/renderProductionScreen";
+import { pressButton, pressByRole } from "~/tests/formSteps";
+import {
+  renderProductionScreen,
+  type ProductionScreenOptions,
+} from "~/tests/renderProductionScreen";
 import { replyWithError } from "~/tests/sync/StubApi";
+import type { ServerProp } from "~/types/entities";
 import { getMapUrl } from "~/utils/contactLinks";
 import * as propTitle from "~/utils/propTitle";
 
@@ -14,25 +19,29 @@ const warehouse = buildWarehouse({ contactPhone: "(818) 555-0142", address: "Gat
 const warehouseId = warehouse.id;
 const lamp = buildProp({ name: "Lamp", warehouseId, serialNumber: 142 });
 
-function renderWarehouse(props, content = {}) {
+function renderWarehouse(props: ServerProp[], options: ProductionScreenOptions = {}) {
   return renderProductionScreen(WarehouseScreen, {
     params: { warehouseId },
     warehouses: [warehouse],
     props,
-    ...content,
+    ...options,
   });
 }
 
-function buildChairs(count) {
-  return Array.from({ length: count }, () => buildProp({ name: "Chair", warehouseId }));
+function buildChair() {
+  return buildProp({ name: "Chair", warehouseId });
 }
 
-function swipeLeft(prop) {
+function buildChairs(count: number) {
+  return Array.from({ length: count }, buildChair);
+}
+
+function swipeLeft(prop: ServerProp) {
   const events = [{ translationX: 0 }, { translationX: -120 }, { velocityX: -1000 }];
   const row = screen
     .getAllByTestId(/^swipe-/)
     .find((view) => within(view).queryByText(`#${prop.serialNumber}`));
-  return act(async () => fireGestureHandler(getByGestureTestId(row.props.testID), events));
+  return act(async () => fireGestureHandler(getByGestureTestId(row!.props.testID), events));
 }
 
 afterEach(async () => {
@@ -63,7 +72,7 @@ it("leaves out the props of other warehouses", async () => {
 it("opens a prop from its row", async () => {
   const { onNavigate } = await renderWarehouse([lamp]);
 
-  await pressByRole("button", /Lamp/);
+  await pressButton(/Lamp/);
 
   expect(onNavigate).toHaveBeenCalledWith("PropDetail", { propId: lamp.id });
 });
@@ -72,20 +81,23 @@ it.each([
   ["pulled", /Pulled/, "Archive 1"],
   ["missing", /Missing/, "Archive 1"],
   ["returned", /Archive/, "Pulled 1"],
-])("R1 moves a %s prop to another tab on its checkbox", async (status, tab, expectedTab) => {
-  await renderWarehouse([{ ...lamp, status }]);
-  await pressByRole("tab", tab);
+] as const)(
+  "R1 moves a %s prop to another tab on its checkbox",
+  async (status, tab, expectedTab) => {
+    await renderWarehouse([{ ...lamp, status }]);
+    await pressByRole("tab", tab);
 
-  await pressByRole("checkbox", "Return Lamp");
+    await pressByRole("checkbox", "Return Lamp");
 
-  expect(await screen.findByRole("tab", { name: expectedTab })).toBeOnTheScreen();
-});
+    expect(await screen.findByRole("tab", { name: expectedTab })).toBeOnTheScreen();
+  },
+);
 
 it("brings a returned prop back on Undo", async () => {
   await renderWarehouse([lamp]);
   await pressByRole("checkbox", "Return Lamp");
 
-  await pressByRole("button", "Undo");
+  await pressButton("Undo");
 
   expect(await screen.findByRole("checkbox", { name: "Return Lamp" })).not.toBeChecked();
 });
@@ -94,28 +106,28 @@ it("R1 marks a swiped prop missing", async () => {
   await renderWarehouse([lamp]);
   await swipeLeft(lamp);
 
-  await pressByRole("button", "Mark missing");
+  await pressButton("Mark missing");
 
   expect(await screen.findByRole("tab", { name: "Missing 1" })).toBeOnTheScreen();
 });
 
 it("marks the prop that a recycled row shows now", async () => {
   const { receiveChanges } = await renderWarehouse([lamp]);
-  const [chair] = buildChairs(1);
+  const chair = buildChair();
   await receiveChanges({ props: [{ ...lamp, status: "returned" }, chair] });
   await swipeLeft(chair);
 
-  await pressByRole("button", "Mark missing");
+  await pressButton("Mark missing");
 
   expect(await screen.findByText("Chair marked missing")).toBeOnTheScreen();
 });
 
 it("closes a swiped row when another is swiped", async () => {
-  const chairs = buildChairs(2);
-  await renderWarehouse(chairs);
-  await swipeLeft(chairs[0]);
+  const [firstChair, secondChair] = [buildChair(), buildChair()];
+  await renderWarehouse([firstChair, secondChair]);
+  await swipeLeft(firstChair);
 
-  await swipeLeft(chairs[1]);
+  await swipeLeft(secondChair);
 
   expect(await screen.findAllByRole("button", { name: "Mark missing" })).toHaveLength(1);
 });
@@ -142,7 +154,7 @@ it("R1 does not offer to mark a returned prop missing", async () => {
 
 it("returns a prop from the photo grid", async () => {
   await renderWarehouse([lamp]);
-  await pressByRole("button", "Show photo grid");
+  await pressButton("Show photo grid");
   await screen.findByRole("button", { name: "Lamp, #142" });
 
   await pressByRole("checkbox", "Return Lamp");
@@ -158,7 +170,7 @@ it("R12 sends a failed change again from the row", async () => {
   await pressByRole("checkbox", "Return Lamp");
   await pressByRole("tab", "Pulled 1");
 
-  await pressByRole("button", "Retry Lamp");
+  await pressButton("Retry Lamp");
 
   await waitFor(() => expect(api.findRequests(editRoute)).toHaveLength(2));
 });
@@ -167,7 +179,7 @@ it.each([
   [[], "Nothing pulled yet"],
   [["returned"], "Everything is back"],
   [["returned", "missing"], "Nothing left to check in"],
-])("words the empty Pulled tab for the statuses %j", async (statuses, name) => {
+] as const)("titles the empty Pulled tab for the statuses %j", async (statuses, name) => {
   await renderWarehouse(statuses.map((status) => buildProp({ warehouseId, status })));
 
   expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
@@ -180,7 +192,7 @@ it.each([
   const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(undefined);
   await renderWarehouse([]);
 
-  await pressByRole("button", name);
+  await pressButton(name);
 
   expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
 });
@@ -189,7 +201,7 @@ it("shows the number when the device has no dialler", async () => {
   jest.spyOn(Linking, "openURL").mockRejectedValue(new Error("No activity found"));
   await renderWarehouse([]);
 
-  await pressByRole("button", /^Call/);
+  await pressButton(/^Call/);
 
   expect(await screen.findByText(/can open \(818\) 555-0142/)).toBeOnTheScreen();
 });
@@ -197,7 +209,7 @@ it("shows the number when the device has no dialler", async () => {
 it("preselects the warehouse for a capture", async () => {
   const { onNavigate } = await renderWarehouse([]);
 
-  await pressByRole("button", "Pull props");
+  await pressButton("Pull props");
 
   expect(onNavigate).toHaveBeenCalledWith("Capture", { warehouseId });
 });
@@ -205,13 +217,13 @@ it("preselects the warehouse for a capture", async () => {
 it("does not offer a Member to edit the warehouse", async () => {
   await renderWarehouse([], { role: "member" });
 
-  await pressByRole("button", "More options");
+  await pressButton("More options");
 
   await screen.findByText("Scan to return");
   expect(screen.queryByText("Edit warehouse")).toBeNull();
 });
 
-it("R8 says so when a colleague deletes the warehouse", async () => {
+it("R8 reports that a colleague deleted the warehouse", async () => {
   const { collections, receiveChanges } = await renderWarehouse([lamp]);
 
   await receiveChanges({ ...collections, warehouses: [], deletedPropIds: [lamp.id] });
@@ -220,7 +232,7 @@ it("R8 says so when a colleague deletes the warehouse", async () => {
 });
 
 describe("rendering", () => {
-  /** Every render of a row asks for its title. */
+  /** Every render of a row calls `getPropTitle`. */
   function recordRenderedNames() {
     const getTitle = jest.spyOn(propTitle, "getPropTitle");
     return () => getTitle.mock.calls.map(([prop]) => prop.name);
@@ -242,7 +254,7 @@ describe("rendering", () => {
   });
 
   it("renders no other row when one leaves the list", async () => {
-    const [olderChair, newerChair] = buildChairs(2);
+    const [olderChair, newerChair] = [buildChair(), buildChair()];
     const { receiveChanges } = await renderWarehouse([olderChair, newerChair, lamp]);
     const getRenderedNames = recordRenderedNames();
 
@@ -253,7 +265,7 @@ describe("rendering", () => {
 
   it("renders only the row that is selected", async () => {
     await renderWarehouse([lamp, ...buildChairs(5)]);
-    await fireEvent(screen.getAllByRole("button", { name: /Chair/ })[0], "longPress");
+    await fireEvent(screen.getAllByRole("button", { name: /Chair/ })[0]!, "longPress");
     const getRenderedNames = recordRenderedNames();
 
     await pressByRole("checkbox", /Lamp/);

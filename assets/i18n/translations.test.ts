@@ -5,13 +5,13 @@ import { fr } from "~/assets/i18n/fr";
 
 const PLURAL_SUFFIX = /_(one|many|other)$/;
 
-function flattenTexts(resources, prefix = "") {
+function flattenTexts(resources: object, prefix = ""): [string, string][] {
   return Object.entries(resources).flatMap(([key, value]) =>
     typeof value === "string" ? [[prefix + key, value]] : flattenTexts(value, `${prefix}${key}.`),
   );
 }
 
-function listPlaceholders(text) {
+function listPlaceholders(text: string) {
   return (text.match(/{{.*?}}/g) ?? []).filter((name) => !name.startsWith("{{count")).sort();
 }
 
@@ -32,11 +32,11 @@ describe.each(Object.entries({ fr, de, es }))("%s", (language, resources) => {
   });
 
   it("has the placeholders of the English text", () => {
-    const mismatchedKeys = [...texts].filter(([key, text]) => {
+    const mismatchedEntries = [...texts].filter(([key, text]) => {
       const englishText = englishTexts.get(key.replace(/_many$/, "_other")) ?? "";
       return String(listPlaceholders(text)) !== String(listPlaceholders(englishText));
     });
 
-    expect(mismatchedKeys).toEqual([]);
+    expect(mismatchedEntries).toEqual([]);
   });
 });

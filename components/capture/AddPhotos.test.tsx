@@ -1,10 +1,11 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { BROKEN_FILE, buildFiles, pickPhotos, pressButton } from "~/tests/capture/setUpCapture";
+import { BROKEN_FILE, buildFiles, pickPhotos } from "~/tests/capture/setUpCapture";
 
 import { AddPhotos } from "~/components/capture/AddPhotos";
 import { buildProp } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
+import { pressButton } from "~/tests/formSteps";
 import { openTestProduction } from "~/tests/openTestProduction";
 import { renderComponent } from "~/tests/renderScreen";
 

@@ -1,11 +1,6 @@
 import { act, render, screen } from "@testing-library/react-native";
 
-import {
-  buildFiles,
-  buildPickerResult,
-  fakePicker,
-  pressButton,
-} from "~/tests/capture/setUpCapture";
+import { buildFiles, buildPickerResult, fakePicker } from "~/tests/capture/setUpCapture";
 
 import { AppProviders } from "~/app/AppProviders";
 import { RootNavigator } from "~/app/RootNavigator";
@@ -13,6 +8,7 @@ import { importDraftPhotos } from "~/hooks/draftPhotos";
 import { writeDraftState } from "~/hooks/useDraftStore";
 import { buildProp, PRODUCTION_ID, USER_ID } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
+import { pressButton } from "~/tests/formSteps";
 import { openTestProduction } from "~/tests/openTestProduction";
 import type { DraftKey } from "~/types/capture";
 import { navigationRef } from "~/utils/navigation";
@@ -33,7 +29,7 @@ async function launchApp(storedDraftKey?: DraftKey) {
   return services;
 }
 
-async function findRouteShowing(text: string) {
+async function findRouteNameByText(text: string) {
   await screen.findByText(text, {}, { timeout: 10_000 });
   return navigationRef.getCurrentRoute()?.name;
 }
@@ -43,7 +39,7 @@ it("opens the share receiver for a share", async () => {
 
   await act(async () => services.emitShare(buildFiles(2)));
 
-  expect(await findRouteShowing("Pull 2 props")).toBe("ShareReceiver");
+  expect(await findRouteNameByText("Pull 2 props")).toBe("ShareReceiver");
 });
 
 it("says that a share could not be read", async () => {
@@ -57,7 +53,7 @@ it("says that a share could not be read", async () => {
 it("stays closed after the user discards a share", async () => {
   const services = await launchApp();
   await act(async () => services.emitShare(buildFiles(2)));
-  await findRouteShowing("Pull 2 props");
+  await findRouteNameByText("Pull 2 props");
 
   await pressButton("Close");
   await pressButton("Discard");
@@ -68,7 +64,7 @@ it("stays closed after the user discards a share", async () => {
 it("reopens a production's draft", async () => {
   await launchApp(productionKey);
 
-  expect(await findRouteShowing("Pull 2 props")).toBe("Capture");
+  expect(await findRouteNameByText("Pull 2 props")).toBe("Capture");
 });
 
 it("reopens the unsaved photos of a prop", async () => {
@@ -77,22 +73,22 @@ it("reopens the unsaved photos of a prop", async () => {
   expect(await screen.findByRole("button", { name: "Add 2 photos" })).toBeOnTheScreen();
 });
 
-it("moves the draft of a lost production to the share receiver", async () => {
-  await launchApp({ ...productionKey, productionId: "lost" });
+it("moves the draft of a production that the user is no longer in to the share receiver", async () => {
+  await launchApp({ ...productionKey, productionId: "unknown" });
 
-  expect(await findRouteShowing("Pull 2 props")).toBe("ShareReceiver");
+  expect(await findRouteNameByText("Pull 2 props")).toBe("ShareReceiver");
 });
 
 it("gives photos that were shared while signed out to the account that signs in", async () => {
   await launchApp({ userId: null, productionId: null, propId: null });
 
-  expect(await findRouteShowing("Pull 2 props")).toBe("ShareReceiver");
+  expect(await findRouteNameByText("Pull 2 props")).toBe("ShareReceiver");
 });
 
 it("does not open the draft of another account", async () => {
   await launchApp({ ...productionKey, userId: "other" });
 
-  expect(await findRouteShowing("Night Shift")).toBe("Productions");
+  expect(await findRouteNameByText("Night Shift")).toBe("Productions");
 });
 
 it("recovers a pick for which Android destroyed the activity", async () => {
@@ -101,5 +97,5 @@ it("recovers a pick for which Android destroyed the activity", async () => {
 
   await launchApp();
 
-  expect(await findRouteShowing("Pull 3 props")).toBe("Capture");
+  expect(await findRouteNameByText("Pull 3 props")).toBe("Capture");
 });

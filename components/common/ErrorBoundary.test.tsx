@@ -1,15 +1,16 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { reloadAppAsync } from "expo";
 
 import { Sheet } from "~/components/popups/Sheet";
 import { NO_CAPTURE_DETAILS, buildCapture } from "~/tests/factories";
 import { createFakeServices } from "~/tests/fakeServices";
+import { pressButton } from "~/tests/formSteps";
 import { openTestProduction } from "~/tests/openTestProduction";
 import { renderComponent } from "~/tests/renderScreen";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), reloadAppAsync: jest.fn() }));
 
-function CrashingContent() {
+function CrashingContent(): never {
   throw new Error("render failed");
 }
 
@@ -18,7 +19,7 @@ beforeEach(() => jest.spyOn(console, "error").mockImplementation(() => undefined
 it("offers a restart after a render error", async () => {
   await renderComponent(<CrashingContent />);
 
-  await fireEvent.press(screen.getByRole("button", { name: "Restart Pullsheet" }));
+  await pressButton("Restart Pullsheet");
 
   expect(reloadAppAsync).toHaveBeenCalled();
 });

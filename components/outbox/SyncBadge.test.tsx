@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { SyncBadge } from "~/components/outbox/SyncBadge";
 import { useProp } from "~/hooks/useOpenProduction";
 import { openOutbox } from "~/tests/capture/openOutbox";
+import { pressButton } from "~/tests/formSteps";
 import { renderComponent } from "~/tests/renderScreen";
 
 function PropBadge({ propId }: { propId: string }) {
@@ -23,7 +24,7 @@ it("R12 retries a failed upload on a tap", async () => {
   const { propId } = await queueFailedPhoto();
   await renderComponent(<PropBadge propId={propId} />, { services });
 
-  await fireEvent.press(screen.getByRole("button", { name: "Retry upload" }));
+  await pressButton("Retry upload");
 
   expect(await screen.findByText("Waiting to upload")).toBeOnTheScreen();
 });

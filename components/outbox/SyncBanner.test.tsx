@@ -1,26 +1,27 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { SyncBanner } from "~/components/outbox/SyncBanner";
 import { openOutbox } from "~/tests/capture/openOutbox";
+import { pressButton } from "~/tests/formSteps";
 import { renderComponent } from "~/tests/renderScreen";
 
 async function renderBanner() {
   const outbox = await openOutbox();
   const rendered = await renderComponent(<SyncBanner />, { services: outbox.services });
 
-  async function goOffline() {
+  async function disconnectNetwork() {
     outbox.api.isReachable = false;
     await act(async () => outbox.services.setOnline(false));
   }
 
-  return { ...outbox, ...rendered, goOffline };
+  return { ...outbox, ...rendered, disconnectNetwork };
 }
 
 afterEach(() => jest.useRealTimers());
 
 it("R6 counts the changes that wait offline", async () => {
-  const { goOffline, queuePhoto } = await renderBanner();
-  await goOffline();
+  const { disconnectNetwork, queuePhoto } = await renderBanner();
+  await disconnectNetwork();
 
   await queuePhoto();
   await queuePhoto();
@@ -29,10 +30,10 @@ it("R6 counts the changes that wait offline", async () => {
 });
 
 it("opens the waiting changes", async () => {
-  const { goOffline, onNavigate } = await renderBanner();
-  await goOffline();
+  const { disconnectNetwork, onNavigate } = await renderBanner();
+  await disconnectNetwork();
 
-  await fireEvent.press(screen.getByRole("button", { name: "Offline" }));
+  await pressButton("Offline");
 
   expect(onNavigate).toHaveBeenCalledWith("WaitingChanges", undefined);
 });

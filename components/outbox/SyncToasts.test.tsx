@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { SyncToasts } from "~/components/outbox/SyncToasts";
 import { openOutbox } from "~/tests/capture/openOutbox";
+import { pressButton } from "~/tests/formSteps";
 import { renderComponent } from "~/tests/renderScreen";
 import { replyWithJson } from "~/tests/sync/StubApi";
 
@@ -20,7 +21,7 @@ it("leads from a rejected photo to the waiting changes", async () => {
   const { onNavigate } = await renderComponent(<SyncToasts />, { services });
   await queueRejectedPhoto();
 
-  await fireEvent.press(await screen.findByRole("button", { name: "View" }));
+  await pressButton("View");
 
   expect(onNavigate).toHaveBeenCalledWith("WaitingChanges", undefined);
 });

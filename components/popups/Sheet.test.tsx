@@ -13,15 +13,19 @@ import { pressButton } from "~/tests/formSteps";
 import { renderComponent } from "~/tests/renderScreen";
 import { navigationRef } from "~/utils/navigation";
 
+function EmptySheet({ title = "Title", onClose = () => {} }) {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {null}
+    </Sheet>
+  );
+}
+
 /** Mounts the sheet after the navigator, which has a back button listener of its own. */
 function SheetOpener({ onClose }: { onClose?: () => void }) {
   const [isOpen, setIsOpen] = useState(false);
   if (!isOpen) return <Button label="Open" onPress={() => setIsOpen(true)} />;
-  return (
-    <Sheet title="Title" onClose={onClose ?? (() => setIsOpen(false))}>
-      {null}
-    </Sheet>
-  );
+  return <EmptySheet onClose={onClose ?? (() => setIsOpen(false))} />;
 }
 
 async function openAndCloseSheet() {
@@ -87,11 +91,7 @@ it("dismisses the keyboard when it closes", async () => {
 });
 
 it("stops hiding the screen from screen readers once it is closed", async () => {
-  await renderComponent(
-    <Sheet title="Title" onClose={jest.fn()}>
-      {null}
-    </Sheet>,
-  );
+  await renderComponent(<EmptySheet />);
 
   await screen.unmount();
 
@@ -99,11 +99,7 @@ it("stops hiding the screen from screen readers once it is closed", async () => 
 });
 
 it("hides while another screen covers its own", async () => {
-  await renderComponent(
-    <Sheet title="Title" onClose={jest.fn()}>
-      {null}
-    </Sheet>,
-  );
+  await renderComponent(<EmptySheet />);
 
   await act(() => navigationRef.navigate("Previous" as never));
 
@@ -112,11 +108,7 @@ it("hides while another screen covers its own", async () => {
 });
 
 it("announces its title", async () => {
-  await renderComponent(
-    <Sheet title="Delete prop?" onClose={jest.fn()}>
-      {null}
-    </Sheet>,
-  );
+  await renderComponent(<EmptySheet title="Delete prop?" />);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Delete prop?");
 });
@@ -126,9 +118,7 @@ it("takes the theme of its screen, not of the app", async () => {
 
   await renderComponent(
     <ThemeProvider theme={darkTheme}>
-      <Sheet title="Title" onClose={jest.fn()}>
-        {null}
-      </Sheet>
+      <EmptySheet />
     </ThemeProvider>,
   );
 

@@ -78,12 +78,12 @@ describe("invite link", () => {
     expect(showProduction).toHaveBeenCalledWith(PRODUCTION_ID);
   });
 
-  it("navigates nowhere when it is closed before the answer", async () => {
-    let answerLookup = (_reply: StubReply) => {};
-    await openLink(INVITE_LINK, new Promise((resolve) => (answerLookup = resolve)));
+  it("navigates nowhere when it is closed before the response", async () => {
+    const lookup = Promise.withResolvers<StubReply>();
+    await openLink(INVITE_LINK, lookup.promise);
 
     await pressButton("Close");
-    await act(async () => answerLookup(replyWithJson({ ...invite, isMember: true })));
+    await act(async () => lookup.resolve(replyWithJson({ ...invite, isMember: true })));
 
     expect(showProduction).not.toHaveBeenCalled();
   });

@@ -1,9 +1,15 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { BackHandler, Platform } from "react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { WarehouseScreen } from "~/app/authenticated/WarehouseScreen";
+import { mockBackButton } from "~/tests/backButton";
 import { buildActor, buildDecor, buildProp, buildWarehouse } from "~/tests/factories";
-import { pressByRole, renderProductionScreen } from "~/tests/renderProductionScreen";
+import { chooseOption, pressButton, pressByRole } from "~/tests/formSteps";
+import {
+  renderProductionScreen,
+  type ProductionScreenOptions,
+} from "~/tests/renderProductionScreen";
+import type { Prop } from "~/types/entities";
 import { addDays, toCalendarDate } from "~/utils/calendarDate";
 
 const warehouse = buildWarehouse({ name: "Stage B" });
@@ -13,8 +19,11 @@ const lamp = buildProp({ name: "Lamp" });
 const clock = buildProp({ name: "Clock", createdBy: "colleague" });
 
 /** Renders the Unassigned section and selects every prop of one tab. */
-async function renderSelection({ tab = /Pulled/, ...content } = {}) {
-  const context = await renderProductionScreen(WarehouseScreen, {
+async function renderSelection({
+  tab = /Pulled/,
+  ...content
+}: ProductionScreenOptions & { tab?: RegExp } = {}) {
+  const rendered = await renderProductionScreen(WarehouseScreen, {
     params: { warehouseId: null },
     props: [lamp, clock],
     warehouses: [warehouse],
@@ -23,25 +32,25 @@ async function renderSelection({ tab = /Pulled/, ...content } = {}) {
     ...content,
   });
   await pressByRole("tab", tab);
-  await pressByRole("button", "More options");
-  await pressByRole("button", /Select props/);
-  await pressByRole("button", "Select all");
+  await pressButton("More options");
+  await pressButton(/Select props/);
+  await pressButton("Select all");
   return {
-    ...context,
-    expectProps: (expected) =>
-      waitFor(() => expect(context.getView().props).toMatchObject(expected)),
+    ...rendered,
+    expectProps: (expected: Partial<Prop>[]) =>
+      waitFor(() => expect(rendered.getView().props).toMatchObject(expected)),
   };
 }
 
-async function pressMenuAction(name) {
-  await pressByRole("button", "More actions");
-  await pressByRole("button", name);
+async function pressMenuAction(name: RegExp) {
+  await pressButton("More actions");
+  await pressButton(name);
 }
 
 it("R1 returns the selected props", async () => {
   const { expectProps } = await renderSelection();
 
-  await pressByRole("button", "Return selected");
+  await pressButton("Return selected");
 
   await expectProps([{ status: "returned" }, { status: "returned" }]);
 });
@@ -60,7 +69,7 @@ it("R1 pulls returned props again", async () => {
     props: [{ ...lamp, status: "returned" }],
   });
 
-  await pressByRole("button", "Pull again");
+  await pressButton("Pull again");
 
   await expectProps([{ status: "pulled", returnedAt: null }]);
 });
@@ -68,7 +77,7 @@ it("R1 pulls returned props again", async () => {
 it("R1 does not offer to mark returned props missing", async () => {
   await renderSelection({ tab: /Archive/, props: [{ ...lamp, status: "returned" }] });
 
-  await pressByRole("button", "More actions");
+  await pressButton("More actions");
 
   await screen.findByText("Change warehouse");
   expect(screen.queryByText("Mark missing")).toBeNull();
@@ -82,7 +91,7 @@ it.each([
   const { expectProps } = await renderSelection();
   await pressMenuAction(action);
 
-  await pressByRole("radio", option);
+  await chooseOption(option);
 
   await expectProps([expectedFields, expectedFields]);
 });
@@ -91,7 +100,7 @@ it("sets the due date of the selected props", async () => {
   const { expectProps } = await renderSelection({ props: [lamp] });
   await pressMenuAction(/Set due date/);
 
-  await pressByRole("button", "Tomorrow");
+  await pressButton("Tomorrow");
 
   await expectProps([{ dueDate: addDays(toCalendarDate(new Date()), 1) }]);
 });
@@ -99,11 +108,11 @@ it("sets the due date of the selected props", async () => {
 it("restores each previous location on Undo", async () => {
   const props = [clock, { ...lamp, currentLocation: "Truck" }];
   const { expectProps } = await renderSelection({ props });
-  await pressByRole("button", "Move selected");
-  await pressByRole("radio", /Truck/);
+  await pressButton("Move selected");
+  await chooseOption(/Truck/);
   await expectProps([{ currentLocation: "Truck" }, { currentLocation: "Truck" }]);
 
-  await pressByRole("button", "Undo");
+  await pressButton("Undo");
 
   await expectProps([{ currentLocation: "" }, { currentLocation: "Truck" }]);
 });
@@ -128,17 +137,17 @@ it("drops a prop from the selection when a colleague returns it", async () => {
 it("disables the actions after Deselect all", async () => {
   await renderSelection();
 
-  await pressByRole("button", "Deselect all");
+  await pressButton("Deselect all");
 
   expect(screen.getByRole("button", { name: "Delete selected" })).toBeDisabled();
 });
 
 it("does not delete a prop that arrives during the confirmation", async () => {
   const { expectProps, receiveChanges } = await renderSelection();
-  await pressByRole("button", "Delete selected");
+  await pressButton("Delete selected");
   await receiveChanges({ props: [buildProp({ name: "Radio" })] });
 
-  await pressByRole("button", "Delete 2 props");
+  await pressButton("Delete 2 props");
 
   await expectProps([{ name: "Radio" }]);
 });
@@ -146,16 +155,16 @@ it("does not delete a prop that arrives during the confirmation", async () => {
 it("R3 tells a Member which props are not theirs", async () => {
   await renderSelection({ role: "member" });
 
-  await pressByRole("button", "Delete selected");
+  await pressButton("Delete selected");
 
   expect(await screen.findByText(/someone else pulled it: “Clock”/)).toBeOnTheScreen();
 });
 
 it("R3 deletes only a Member's own props", async () => {
   const { expectProps } = await renderSelection({ role: "member" });
-  await pressByRole("button", "Delete selected");
+  await pressButton("Delete selected");
 
-  await pressByRole("button", "Delete 1 prop");
+  await pressButton("Delete 1 prop");
 
   await expectProps([{ name: "Clock" }]);
 });
@@ -163,17 +172,17 @@ it("R3 deletes only a Member's own props", async () => {
 it("R3 offers a Member no deletion when no selected prop is theirs", async () => {
   await renderSelection({ role: "member", props: [clock] });
 
-  await pressByRole("button", "Delete selected");
+  await pressButton("Delete selected");
 
   expect(await screen.findByRole("heading", { name: "Not yours to delete" })).toBeOnTheScreen();
 });
 
 it("leaves select mode, not the screen, on the platform's back control", async () => {
-  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  const pressBackButton = mockBackButton();
   const { hasGoneBack } = await renderSelection();
 
-  if (Platform.OS === "android") await act(() => addListener.mock.lastCall[1]());
-  else await fireEvent.press(screen.getByRole("button", { name: "Close" }));
+  if (Platform.OS === "android") await pressBackButton();
+  else await pressButton("Close");
 
   expect(screen.queryByText("2 selected")).toBeNull();
   expect(hasGoneBack()).toBe(false);
@@ -183,7 +192,7 @@ it("names only one prop in the confirmation when the titles are long", async () 
   const name = "x".repeat(80);
   await renderSelection({ props: [buildProp({ name }), buildProp({ name })] });
 
-  await pressByRole("button", "Delete selected");
+  await pressButton("Delete selected");
 
   expect(await screen.findByText(/^“x+” and 1 more will be deleted/)).toBeOnTheScreen();
 });

@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { WarehouseScreen } from "~/app/authenticated/WarehouseScreen";
 import { buildProp, buildWarehouse } from "~/tests/factories";
-import { pressByRole, renderProductionScreen } from "~/tests/renderProductionScreen";
+import { pressByRole } from "~/tests/formSteps";
+import { renderProductionScreen } from "~/tests/renderProductionScreen";
 import { playHaptic } from "~/utils/haptics";
 
 jest.mock("~/utils/haptics");

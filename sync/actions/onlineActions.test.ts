@@ -19,9 +19,9 @@ it("shows a renamed production when the action resolves", async () => {
 });
 
 it("sends waiting changes before it deletes a warehouse", async () => {
-  const { api, productionId, lamp, edit } = await createEngineFixture();
+  const { api, productionId, lamp, editProp } = await createEngineFixture();
   api.isReachable = false;
-  await edit(lamp.id, { warehouseId: null, note: "Moved out" });
+  await editProp(lamp.id, { warehouseId: null, note: "Moved out" });
   api.isReachable = true;
   api.requests.length = 0;
   api.respond(EDIT_ROUTE, EDIT_ACCEPTED);
@@ -36,9 +36,9 @@ it("sends waiting changes before it deletes a warehouse", async () => {
 });
 
 it("does not leave while a change cannot be sent", async () => {
-  const { api, productionId, lamp, edit } = await createEngineFixture();
+  const { api, productionId, lamp, editProp } = await createEngineFixture();
   api.respond(EDIT_ROUTE, replyWithError(503, "service_unavailable"));
-  await edit(lamp.id, { status: "returned" });
+  await editProp(lamp.id, { status: "returned" });
 
   const leaving = getSyncEngine().leaveProduction(productionId);
 
@@ -46,26 +46,27 @@ it("does not leave while a change cannot be sent", async () => {
 });
 
 it("needs a connection to leave", async () => {
-  const { api, productionId, lamp, edit } = await createEngineFixture();
+  const { api, productionId, lamp, editProp } = await createEngineFixture();
   api.isReachable = false;
-  await edit(lamp.id, { status: "returned" });
+  await editProp(lamp.id, { status: "returned" });
 
   const leaving = getSyncEngine().leaveProduction(productionId);
 
   await expect(leaving).rejects.toMatchObject({ code: "unreachable" });
 });
 
-it("gives no notice to a user who leaves", async () => {
-  const { api, productionId, notices, poll, getState } = await createEngineFixture();
+it("drops the production without a notice when its user leaves", async () => {
+  const { api, productionId, notices, pollProduction, getState } = await createEngineFixture();
   api.respond(/^DELETE/, async () => {
     api.respond(FEED_ROUTE, replyWithError(403, "not_member"));
-    await poll();
+    await pollProduction();
     return NO_CONTENT;
   });
 
   await getSyncEngine().leaveProduction(productionId);
 
-  expect([...notices, ...getState().productions!]).toEqual([]);
+  expect(getState().productions).toEqual([]);
+  expect(notices).toEqual([]);
 });
 
 it("drops a deleted production on a refresh of the list", async () => {
@@ -88,9 +89,9 @@ it("keeps a production that only an outdated list omits", async () => {
 });
 
 it("opens a production again after rejoining it", async () => {
-  const { api, collections, poll, getView } = await createEngineFixture();
+  const { api, collections, pollProduction, getView } = await createEngineFixture();
   const restoreAccess = api.respond(FEED_ROUTE, replyWithError(403, "not_member"));
-  await poll();
+  await pollProduction();
   restoreAccess();
   api.respond(/join$/, replyWithJson(collections.production));
 

@@ -13,46 +13,46 @@ const HOUR_MS = 3_600_000;
 
 describe("status", () => {
   it("R1 sets returnedAt on a returned prop", async () => {
-    const { api, lamp, edit, getProp } = await createEngineFixture();
+    const { api, lamp, editProp, getProp } = await createEngineFixture();
 
-    await edit(lamp.id, { status: "returned" });
+    await editProp(lamp.id, { status: "returned" });
 
     expect(getProp(lamp.id)?.returnedAt).toBe(new Date(api.getServerTime()).toISOString());
   });
 
   it("R1 clears returnedAt on a new pull", async () => {
-    const { lamp, edit, getProp } = await createEngineFixture();
-    await edit(lamp.id, { status: "returned" });
+    const { lamp, editProp, getProp } = await createEngineFixture();
+    await editProp(lamp.id, { status: "returned" });
 
-    await edit(lamp.id, { status: "pulled" });
+    await editProp(lamp.id, { status: "pulled" });
 
     expect(getProp(lamp.id)?.returnedAt).toBeNull();
   });
 
   it("R1 does not mark a returned prop missing", async () => {
     const prop = buildProp({ status: "returned" });
-    const { edit } = await createEngineFixture({ props: [prop] });
+    const { editProp } = await createEngineFixture({ props: [prop] });
 
-    const { editedCount } = await edit(prop.id, { status: "missing" });
+    const { editedCount } = await editProp(prop.id, { status: "missing" });
 
     expect(editedCount).toBe(0);
   });
 
   it("queues one change for a double tap", async () => {
-    const { lamp, edit, getWaitingChanges } = await createEngineFixture();
+    const { lamp, editProp, getWaitingChanges } = await createEngineFixture();
 
     await Promise.all([
-      edit(lamp.id, { status: "returned" }),
-      edit(lamp.id, { status: "returned" }),
+      editProp(lamp.id, { status: "returned" }),
+      editProp(lamp.id, { status: "returned" }),
     ]);
 
     expect(getWaitingChanges()).toHaveLength(1);
   });
 
-  it("undoes the return of a missing prop by way of pulled", async () => {
+  it("undoes the return of a missing prop through the status pulled", async () => {
     const prop = buildProp({ status: "missing" });
-    const { edit, getWaitingChanges } = await createEngineFixture({ props: [prop] });
-    const { undo } = await edit(prop.id, { status: "returned" });
+    const { editProp, getWaitingChanges } = await createEngineFixture({ props: [prop] });
+    const { undo } = await editProp(prop.id, { status: "returned" });
 
     await undo();
 
@@ -109,9 +109,9 @@ describe("bulk edit", () => {
 
 describe("conflicts", () => {
   it("R7 sends only the changed field and the status that the user saw", async () => {
-    const { api, lamp, edit } = await createEngineFixture();
+    const { api, lamp, editProp } = await createEngineFixture();
 
-    await edit(lamp.id, { status: "missing", name: lamp.name });
+    await editProp(lamp.id, { status: "missing", name: lamp.name });
 
     expect(api.findRequests(EDIT_ROUTE)[0]?.body).toEqual({
       status: "missing",
@@ -122,11 +122,11 @@ describe("conflicts", () => {
   });
 
   it("R7 corrects a wrong clock by the server's time", async () => {
-    const { api, lamp, edit, poll } = await createEngineFixture();
+    const { api, lamp, editProp, pollProduction } = await createEngineFixture();
     api.clockErrorMs = 5 * HOUR_MS;
-    await poll();
+    await pollProduction();
 
-    await edit(lamp.id, { note: "Chipped" });
+    await editProp(lamp.id, { note: "Chipped" });
 
     expect(api.findRequests(EDIT_ROUTE)[0]?.body.updatedAt).toBe(
       new Date(api.getServerTime()).toISOString(),
@@ -134,23 +134,24 @@ describe("conflicts", () => {
   });
 
   it("R7 keeps the clock correction over an offline restart", async () => {
-    const { api, lamp, edit, poll, restart, getWaitingChanges } = await createEngineFixture();
+    const { api, lamp, editProp, pollProduction, restartApp, getWaitingChanges } =
+      await createEngineFixture();
     api.clockErrorMs = -5 * HOUR_MS;
-    await poll();
+    await pollProduction();
     api.isReachable = false;
-    await restart();
+    await restartApp();
 
-    await edit(lamp.id, { note: "Chipped" });
+    await editProp(lamp.id, { note: "Chipped" });
 
     expect(getWaitingChanges()[0]?.createdAt).toBe(new Date(api.getServerTime()).toISOString());
   });
 
   it("R7 issues increasing timestamps when the clock is set back", async () => {
-    const { api, lamp, clock, edit, getWaitingChanges } = await createEngineFixture();
-    await edit(lamp.id, { note: "First" });
+    const { api, lamp, clock, editProp, getWaitingChanges } = await createEngineFixture();
+    await editProp(lamp.id, { note: "First" });
     api.clockErrorMs = -HOUR_MS;
 
-    await edit(clock.id, { note: "Second" });
+    await editProp(clock.id, { note: "Second" });
 
     const [firstTime, secondTime] = getWaitingChanges().map(({ createdAt }) =>
       Date.parse(createdAt),
@@ -160,41 +161,41 @@ describe("conflicts", () => {
 
   it("R7 stamps an edit later than the version that the user saw", async () => {
     const prop = buildProp({ updatedAt: new Date(Date.now() + HOUR_MS).toISOString() });
-    const { edit, getWaitingChanges } = await createEngineFixture({ props: [prop] });
+    const { editProp, getWaitingChanges } = await createEngineFixture({ props: [prop] });
 
-    await edit(prop.id, { note: "Chipped" });
+    await editProp(prop.id, { note: "Chipped" });
 
     expect(Date.parse(getWaitingChanges()[0]!.createdAt)).toBe(Date.parse(prop.updatedAt) + 1);
   });
 
   it("R7 tells the author of a superseded note", async () => {
-    const { api, lamp, edit, notices } = await createEngineFixture();
+    const { api, lamp, editProp, notices } = await createEngineFixture();
     api.addPage({ props: [{ ...lamp, note: "A colleague's note" }] });
     api.respond(EDIT_ROUTE, replyWithJson({ supersededFields: ["note"] }));
 
-    await edit(lamp.id, { note: "My note" });
+    await editProp(lamp.id, { note: "My note" });
 
     expect(notices).toMatchObject([
       { type: "superseded", subject: { name: "Lamp" }, fields: ["note"] },
     ]);
   });
 
-  it("R7 stays silent when the newer edit set the same value", async () => {
-    const { api, lamp, edit, notices } = await createEngineFixture();
+  it("R7 gives no notice when the newer edit set the same value", async () => {
+    const { api, lamp, editProp, notices } = await createEngineFixture();
     api.addPage({ props: [{ ...lamp, status: "returned" }] });
     api.respond(EDIT_ROUTE, replyWithJson({ supersededFields: ["status"] }));
 
-    await edit(lamp.id, { status: "returned" });
+    await editProp(lamp.id, { status: "returned" });
 
     expect(notices).toEqual([]);
   });
 
   it("R7 shows a colleague's return under a pending note", async () => {
-    const { api, lamp, edit, poll, getProp } = await createEngineFixture();
-    await edit(lamp.id, { note: "Chipped" });
+    const { api, lamp, editProp, pollProduction, getProp } = await createEngineFixture();
+    await editProp(lamp.id, { note: "Chipped" });
 
     api.addPage({ props: [{ ...lamp, status: "returned" }] });
-    await poll();
+    await pollProduction();
 
     expect(getProp(lamp.id)).toMatchObject({ status: "returned", note: "Chipped" });
   });
@@ -202,23 +203,24 @@ describe("conflicts", () => {
 
 describe("with full storage", () => {
   it("rejects a capture and shows no prop", async () => {
-    const { services, capture, getView } = await createEngineFixture({ props: [] });
+    const { services, captureProp, getView } = await createEngineFixture({ props: [] });
     jest.spyOn(services.keyValueStore, "setItem").mockRejectedValue(new Error("Disk full"));
 
-    await expect(capture()).rejects.toMatchObject({ code: "storage_full" });
+    await expect(captureProp()).rejects.toMatchObject({ code: "storage_full" });
 
     expect(getView().props).toEqual([]);
   });
 
   it("still sends the changes that were waiting", async () => {
-    const { api, services, lamp, edit, poll, getWaitingChanges } = await createEngineFixture();
+    const { api, services, lamp, editProp, pollProduction, getWaitingChanges } =
+      await createEngineFixture();
     api.isReachable = false;
-    await edit(lamp.id, { status: "returned" });
+    await editProp(lamp.id, { status: "returned" });
     jest.spyOn(services.keyValueStore, "setItem").mockRejectedValue(new Error("Disk full"));
 
     api.respond(EDIT_ROUTE, EDIT_ACCEPTED);
     api.isReachable = true;
-    await poll();
+    await pollProduction();
 
     expect(getWaitingChanges()).toEqual([]);
   });

@@ -10,19 +10,19 @@ import { flushPromises } from "~/tests/sync/ManualTimers";
 import { FEED_ROUTE, replyWithError, replyWithJson, UPLOAD_ROUTE } from "~/tests/sync/StubApi";
 
 it("undoes a refused edit", async () => {
-  const { api, lamp, edit, getProp } = await createEngineFixture();
+  const { api, lamp, editProp, getProp } = await createEngineFixture();
   api.respond(EDIT_ROUTE, replyWithError(403, "forbidden"));
 
-  await edit(lamp.id, { status: "returned" });
+  await editProp(lamp.id, { status: "returned" });
 
   expect(getProp(lamp.id)).toEqual(lamp);
 });
 
 it("names the prop and the reason of a refusal", async () => {
-  const { api, lamp, edit, notices } = await createEngineFixture();
+  const { api, lamp, editProp, notices } = await createEngineFixture();
   api.respond(EDIT_ROUTE, replyWithError(409, "invalid_transition"));
 
-  await edit(lamp.id, { status: "missing" });
+  await editProp(lamp.id, { status: "missing" });
 
   expect(notices).toMatchObject([
     { type: "refused", subject: { name: "Lamp" }, errorCode: "invalid_transition" },
@@ -30,8 +30,8 @@ it("names the prop and the reason of a refusal", async () => {
 });
 
 it("delivers a refusal that arrives before any screen has subscribed", async () => {
-  const { api, services, lamp, edit } = await createEngineFixture();
-  await edit(lamp.id, { status: "returned" });
+  const { api, services, lamp, editProp } = await createEngineFixture();
+  await editProp(lamp.id, { status: "returned" });
   api.respond(EDIT_ROUTE, replyWithError(403, "forbidden"));
   await useSessionStore.getState().restore(services, api.runtime);
   await flushPromises();
@@ -43,12 +43,13 @@ it("delivers a refusal that arrives before any screen has subscribed", async () 
 });
 
 it("drops an edit of a deleted prop without a notice", async () => {
-  const { api, lamp, edit, notices, getWaitingChanges } = await createEngineFixture();
+  const { api, lamp, editProp, notices, getWaitingChanges } = await createEngineFixture();
   api.respond(EDIT_ROUTE, replyWithError(404, "deleted"));
 
-  await edit(lamp.id, { status: "returned" });
+  await editProp(lamp.id, { status: "returned" });
 
-  expect([...notices, ...getWaitingChanges()]).toEqual([]);
+  expect(getWaitingChanges()).toEqual([]);
+  expect(notices).toEqual([]);
 });
 
 it.each([
@@ -56,11 +57,11 @@ it.each([
   [404, "not_found"],
   [422, "invalid_input"],
 ])("keeps the text of a note that is refused with %i %s", async (status, errorCode) => {
-  const { api, lamp, edit, restart, getWaitingChanges } = await createEngineFixture();
+  const { api, lamp, editProp, restartApp, getWaitingChanges } = await createEngineFixture();
   api.respond(EDIT_ROUTE, replyWithError(status, errorCode));
 
-  await edit(lamp.id, { note: "Shade is torn" });
-  await restart();
+  await editProp(lamp.id, { note: "Shade is torn" });
+  await restartApp();
 
   expect(getWaitingChanges()).toMatchObject([
     { state: "rejected", errorCode, changes: { note: "Shade is torn" } },
@@ -89,21 +90,22 @@ it.each([
   ["invalid_image", replyWithError(422, "invalid_image")],
   ["too_large", { status: 413, body: "Request Entity Too Large" }],
 ])("keeps a photo that is refused as %s, with its file", async (errorCode, reply) => {
-  const { api, services, capture, acceptCaptures, getWaitingChanges } = await createEngineFixture();
+  const { api, services, captureProp, acceptCaptures, getWaitingChanges } =
+    await createEngineFixture();
   acceptCaptures();
   api.respond(UPLOAD_ROUTE, reply);
 
-  const { photo } = await capture();
+  const { photo } = await captureProp();
 
   expect(getWaitingChanges()).toMatchObject([{ state: "rejected", errorCode }]);
   expect(await services.files.exists(photo.fileName)).toBe(true);
 });
 
 it("sends a rejected photo as a new prop when it is saved elsewhere", async () => {
-  const { api, productionId, capture, acceptCaptures, getWaitingChanges } =
+  const { api, productionId, captureProp, acceptCaptures, getWaitingChanges } =
     await createEngineFixture();
   api.respond(CREATE_ROUTE, replyWithError(404, "deleted"));
-  const { propId } = await capture();
+  const { propId } = await captureProp();
   acceptCaptures();
 
   await getSyncEngine().saveRejectedPhoto(
@@ -120,35 +122,35 @@ it("sends a rejected photo as a new prop when it is saved elsewhere", async () =
 });
 
 it("rejects a capture whose file is missing and sends the others", async () => {
-  const { api, services, capture, acceptCaptures, poll, getWaitingChanges } =
+  const { api, services, captureProp, acceptCaptures, pollProduction, getWaitingChanges } =
     await createEngineFixture();
   api.isReachable = false;
-  const lostCapture = await capture();
-  const intactCapture = await capture();
-  await services.files.delete(lostCapture.photo.fileName);
+  const captureWithoutFile = await captureProp();
+  const intactCapture = await captureProp();
+  await services.files.delete(captureWithoutFile.photo.fileName);
 
   acceptCaptures();
   api.isReachable = true;
-  await poll();
+  await pollProduction();
 
   expect(getWaitingChanges()).toMatchObject([{ state: "rejected", errorCode: "file_missing" }]);
   expect(api.findRequests(UPLOAD_ROUTE)).toMatchObject([{ body: { id: intactCapture.photo.id } }]);
 });
 
 describe("when the membership ends", () => {
-  async function loseMembership() {
+  async function endMembership() {
     const fixture = await createEngineFixture();
     fixture.api.isReachable = false;
-    await fixture.edit(fixture.lamp.id, { status: "returned" });
-    await fixture.capture();
+    await fixture.editProp(fixture.lamp.id, { status: "returned" });
+    await fixture.captureProp();
     fixture.api.respond(/./, replyWithError(403, "not_member"));
     fixture.api.isReachable = true;
-    await fixture.poll();
+    await fixture.pollProduction();
     return fixture;
   }
 
   it("drops the production", async () => {
-    const { getState } = await loseMembership();
+    const { getState } = await endMembership();
 
     expect(getState()).toMatchObject({
       productions: [],
@@ -157,19 +159,19 @@ describe("when the membership ends", () => {
   });
 
   it("deletes the stored replica", async () => {
-    const { lamp } = await loseMembership();
+    const { lamp } = await endMembership();
 
     expect(await getSyncEngine().findProductionOfProp(lamp.id)).toBeNull();
   });
 
   it("clears the cached photos", async () => {
-    const { services } = await loseMembership();
+    const { services } = await endMembership();
 
     expect(services.imageCache.clear).toHaveBeenCalled();
   });
 
   it("keeps only the unsent photo", async () => {
-    const { getWaitingChanges } = await loseMembership();
+    const { getWaitingChanges } = await endMembership();
 
     expect(getWaitingChanges()).toMatchObject([
       { kind: "capture", state: "rejected", errorCode: "membership_ended" },
@@ -177,10 +179,10 @@ describe("when the membership ends", () => {
   });
 
   it("keeps the text of an unsent note", async () => {
-    const { api, lamp, edit, getWaitingChanges } = await createEngineFixture();
+    const { api, lamp, editProp, getWaitingChanges } = await createEngineFixture();
     api.respond(/./, replyWithError(403, "not_member"));
 
-    await edit(lamp.id, { note: "Shade is torn" });
+    await editProp(lamp.id, { note: "Shade is torn" });
 
     expect(getWaitingChanges()).toMatchObject([
       { state: "rejected", errorCode: "membership_ended", changes: { note: "Shade is torn" } },
@@ -188,7 +190,7 @@ describe("when the membership ends", () => {
   });
 
   it("gives one notice", async () => {
-    const { notices } = await loseMembership();
+    const { notices } = await endMembership();
 
     expect(notices).toMatchObject([
       { type: "membershipEnded", productionName: "Night Shift", isDeleted: false },
@@ -197,10 +199,10 @@ describe("when the membership ends", () => {
 });
 
 it("keeps the replica when a proxy answers a poll with 403", async () => {
-  const { api, poll, getView } = await createEngineFixture();
+  const { api, pollProduction, getView } = await createEngineFixture();
   api.respond(FEED_ROUTE, { status: 403, body: "<html>Blocked</html>" });
 
-  await poll();
+  await pollProduction();
 
   expect(getView().props).toHaveLength(2);
 });

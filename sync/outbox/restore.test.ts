@@ -7,10 +7,10 @@ import {
 import { FEED_ROUTE, replyWithError, replyWithJson, UPLOAD_ROUTE } from "~/tests/sync/StubApi";
 
 it("sends a waiting edit after the capture has recreated a prop that a restore lost", async () => {
-  const { api, capture, edit } = await createEngineFixture();
+  const { api, captureProp, editProp } = await createEngineFixture();
   api.respond(CREATE_ROUTE, replyWithJson());
   api.respond(UPLOAD_ROUTE, replyWithError(503, "service_unavailable"));
-  const { propId } = await capture();
+  const { propId } = await captureProp();
   const removeFeedHandler = api.respond(FEED_ROUTE, () => {
     removeFeedHandler();
     return replyWithError(410, "invalid_cursor");
@@ -19,7 +19,7 @@ it("sends a waiting edit after the capture has recreated a prop that a restore l
     api.findRequests(CREATE_ROUTE).length > 1 ? EDIT_ACCEPTED : replyWithError(404, "not_found"),
   );
 
-  await edit(propId, { status: "returned" });
+  await editProp(propId, { status: "returned" });
   await api.timers.advance(2000);
 
   const writes = api.findRequests(/^(POST \/props$|PATCH)/).map(({ route }) => route);

@@ -15,10 +15,10 @@ const FIVE_ATTEMPTS_MS = 2000 + 4000 + 8000 + 60_000;
 
 describe("without a connection", () => {
   it("R6 retries after 2, 4 and 8 seconds and then every 60 seconds", async () => {
-    const { api, capture } = await createEngineFixture();
+    const { api, captureProp } = await createEngineFixture();
     api.isReachable = false;
 
-    await capture();
+    await captureProp();
     await api.timers.advance(140_000);
 
     const attemptTimes = api.findRequests(CREATE_ROUTE).map(({ elapsedMs }) => elapsedMs);
@@ -26,21 +26,21 @@ describe("without a connection", () => {
   });
 
   it("R6 counts no attempts", async () => {
-    const { api, capture, getWaitingChanges } = await createEngineFixture();
+    const { api, captureProp, getWaitingChanges } = await createEngineFixture();
     api.isReachable = false;
 
-    await capture();
+    await captureProp();
     await api.timers.advance(600_000);
 
     expect(getWaitingChanges()).toMatchObject([{ state: "queued", attemptCount: 0 }]);
   });
 
   it("R6 lists one waiting change per captured photo", async () => {
-    const { api, capture, getState } = await createEngineFixture();
+    const { api, captureProp, getState } = await createEngineFixture();
     api.isReachable = false;
 
-    await capture();
-    await capture();
+    await captureProp();
+    await captureProp();
 
     expect(getState()).toMatchObject({
       isOnline: false,
@@ -49,10 +49,10 @@ describe("without a connection", () => {
   });
 
   it("R6 sends at once on reconnecting", async () => {
-    const { api, services, capture, acceptCaptures, getWaitingChanges } =
+    const { api, services, captureProp, acceptCaptures, getWaitingChanges } =
       await createEngineFixture();
     api.isReachable = false;
-    await capture();
+    await captureProp();
     acceptCaptures();
 
     api.isReachable = true;
@@ -63,16 +63,16 @@ describe("without a connection", () => {
   });
 
   it("R6 replays status changes and notes in order", async () => {
-    const { api, lamp, clock, edit, poll } = await createEngineFixture();
+    const { api, lamp, clock, editProp, pollProduction } = await createEngineFixture();
     api.isReachable = false;
-    await edit(lamp.id, { status: "missing" });
-    await edit(clock.id, { note: "Runs slow" });
-    await edit(lamp.id, { status: "returned" });
+    await editProp(lamp.id, { status: "missing" });
+    await editProp(clock.id, { note: "Runs slow" });
+    await editProp(lamp.id, { status: "returned" });
     api.requests.length = 0;
 
     api.respond(EDIT_ROUTE, EDIT_ACCEPTED);
     api.isReachable = true;
-    await poll();
+    await pollProduction();
 
     expect(api.findRequests(EDIT_ROUTE).map(({ body }) => body.status ?? body.note)).toEqual([
       "missing",
@@ -82,10 +82,10 @@ describe("without a connection", () => {
   });
 
   it("treats a captive portal's page as no connection", async () => {
-    const { api, lamp, edit, getState } = await createEngineFixture();
+    const { api, lamp, editProp, getState } = await createEngineFixture();
     api.respond(/./, CAPTIVE_PORTAL_RESPONSE);
 
-    await edit(lamp.id, { status: "returned" });
+    await editProp(lamp.id, { status: "returned" });
 
     expect(getState()).toMatchObject({
       isOnline: false,
@@ -94,11 +94,11 @@ describe("without a connection", () => {
   });
 
   it("keeps a photo whose upload is answered with another server's JSON", async () => {
-    const { api, services, capture, acceptCaptures } = await createEngineFixture();
+    const { api, services, captureProp, acceptCaptures } = await createEngineFixture();
     acceptCaptures();
     api.respond(UPLOAD_ROUTE, replyWithJson({ portal: "Sign in" }));
 
-    const { photo } = await capture();
+    const { photo } = await captureProp();
 
     expect(await services.files.exists(photo.fileName)).toBe(true);
   });
@@ -112,43 +112,43 @@ describe("while polls succeed", () => {
     ["a proxy's 502", { status: 502, body: "Bad Gateway" }],
     ["a proxy's 403", { status: 403, body: "<html>Blocked</html>" }],
   ])("counts an attempt after %s", async (_, reply) => {
-    const { api, lamp, edit, getWaitingChanges } = await createEngineFixture();
+    const { api, lamp, editProp, getWaitingChanges } = await createEngineFixture();
     api.respond(EDIT_ROUTE, reply);
 
-    await edit(lamp.id, { status: "returned" });
+    await editProp(lamp.id, { status: "returned" });
 
     expect(getWaitingChanges()).toMatchObject([{ state: "queued", attemptCount: 1 }]);
   });
 
   it("repeats an edit with the same operationId and timestamp", async () => {
-    const { api, lamp, edit } = await createEngineFixture();
+    const { api, lamp, editProp } = await createEngineFixture();
     api.respond(EDIT_ROUTE, createTimeoutError());
 
-    await edit(lamp.id, { status: "returned" });
+    await editProp(lamp.id, { status: "returned" });
     await api.timers.advance(2000);
 
     const [first, second] = api.findRequests(EDIT_ROUTE);
     expect(second!.body).toEqual({ ...first!.body, operationId: expect.any(String) });
   });
 
-  it("holds later writes back while one waits for its retry", async () => {
-    const { api, lamp, clock, edit } = await createEngineFixture();
+  it("defers later writes while one waits for its retry", async () => {
+    const { api, lamp, clock, editProp } = await createEngineFixture();
     api.respond(EDIT_ROUTE, SERVER_ERROR);
 
-    await edit(lamp.id, { status: "returned" });
-    await edit(clock.id, { status: "returned" });
+    await editProp(lamp.id, { status: "returned" });
+    await editProp(clock.id, { status: "returned" });
 
     expect(api.findRequests(new RegExp(clock.id))).toEqual([]);
   });
 
   it("lets a failed edit block only later changes to the same prop", async () => {
-    const { api, lamp, clock, edit, getWaitingChanges } = await createEngineFixture();
+    const { api, lamp, clock, editProp, getWaitingChanges } = await createEngineFixture();
     api.respond(EDIT_ROUTE, ({ body }) =>
       body.status === "missing" ? SERVER_ERROR : EDIT_ACCEPTED,
     );
-    await edit(lamp.id, { status: "missing" });
-    await edit(lamp.id, { note: "Blocked" });
-    await edit(clock.id, { note: "Not blocked" });
+    await editProp(lamp.id, { status: "missing" });
+    await editProp(lamp.id, { note: "Blocked" });
+    await editProp(clock.id, { note: "Not blocked" });
 
     await api.timers.advance(FIVE_ATTEMPTS_MS);
 
@@ -158,12 +158,12 @@ describe("while polls succeed", () => {
     ]);
   });
 
-  it("holds a capture back while the creation of its warehouse has failed", async () => {
-    const { api, productionId, capture } = await createEngineFixture();
+  it("defers a capture while the creation of its warehouse has failed", async () => {
+    const { api, productionId, captureProp } = await createEngineFixture();
     api.respond(/^POST \/warehouses$/, SERVER_ERROR);
     const warehouseId = await getSyncEngine().createWarehouse(productionId, buildWarehouse());
 
-    await capture({ warehouseId });
+    await captureProp({ warehouseId });
     await api.timers.advance(FIVE_ATTEMPTS_MS);
 
     expect(api.findRequests(CREATE_ROUTE)).toEqual([]);
@@ -174,8 +174,8 @@ describe("a failing upload", () => {
   async function captureWithFailingUpload() {
     const fixture = await createEngineFixture();
     fixture.acceptCaptures();
-    const repairUploads = fixture.api.respond(UPLOAD_ROUTE, SERVER_ERROR);
-    return { ...fixture, ...(await fixture.capture()), repairUploads };
+    const removeErrorHandler = fixture.api.respond(UPLOAD_ROUTE, SERVER_ERROR);
+    return { ...fixture, ...(await fixture.captureProp()), removeErrorHandler };
   }
 
   it("R12 puts the retry badge on its prop", async () => {
@@ -204,19 +204,20 @@ describe("a failing upload", () => {
   });
 
   it("R12 still waits for a tap after a restart", async () => {
-    const { api, propId, repairUploads, restart, getProp } = await captureWithFailingUpload();
+    const { api, propId, removeErrorHandler, restartApp, getProp } =
+      await captureWithFailingUpload();
     await api.timers.advance(FIVE_ATTEMPTS_MS);
-    repairUploads();
+    removeErrorHandler();
 
-    await restart();
+    await restartApp();
 
     expect(getProp(propId)?.syncState).toBe("failed");
   });
 
   it("R12 is sent again on a tap", async () => {
-    const { api, propId, repairUploads, getWaitingChanges } = await captureWithFailingUpload();
+    const { api, propId, removeErrorHandler, getWaitingChanges } = await captureWithFailingUpload();
     await api.timers.advance(FIVE_ATTEMPTS_MS);
-    repairUploads();
+    removeErrorHandler();
 
     await getSyncEngine().retryProp(propId);
     await flushPromises();
@@ -225,10 +226,10 @@ describe("a failing upload", () => {
   });
 
   it("does not block an edit of its prop", async () => {
-    const { api, propId, edit } = await captureWithFailingUpload();
+    const { api, propId, editProp } = await captureWithFailingUpload();
     await api.timers.advance(FIVE_ATTEMPTS_MS);
 
-    await edit(propId, { status: "returned" });
+    await editProp(propId, { status: "returned" });
 
     expect(api.findRequests(EDIT_ROUTE)).toHaveLength(1);
   });

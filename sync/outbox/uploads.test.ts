@@ -11,23 +11,23 @@ const GET_PROP_ROUTE = /^GET \/props\/[^/]+$/;
 async function startUpload() {
   const fixture = await createEngineFixture();
   fixture.api.respond(CREATE_ROUTE, replyWithJson());
-  const capture = await fixture.capture();
+  const capture = await fixture.captureProp();
   return { ...fixture, ...capture, upload: fixture.api.findRequests(UPLOAD_ROUTE)[0]! };
 }
 
 it("R5 uploads 4 photos at a time", async () => {
-  const { api, capture } = await startUpload();
+  const { api, captureProp } = await startUpload();
 
   for (let count = 1; count < 7; count++) {
-    await capture();
+    await captureProp();
   }
 
   expect(api.findRequests(UPLOAD_ROUTE)).toHaveLength(4);
 });
 
 it("uploads no photo before its prop exists", async () => {
-  const { api, productionId, capture, takePhoto } = await createEngineFixture();
-  const { propId } = await capture();
+  const { api, productionId, captureProp, takePhoto } = await createEngineFixture();
+  const { propId } = await captureProp();
 
   await getSyncEngine().addPhotos(productionId, propId, [(await takePhoto()).photo]);
   await flushPromises();
@@ -38,9 +38,10 @@ it("uploads no photo before its prop exists", async () => {
 it("ignores a repeated Save", async () => {
   const { productionId, takePhoto, getWaitingChanges } = await createEngineFixture();
   const captures = [await takePhoto()];
-  const save = () => getSyncEngine().createCaptures(productionId, captures, NO_CAPTURE_DETAILS);
+  const saveCaptures = () =>
+    getSyncEngine().createCaptures(productionId, captures, NO_CAPTURE_DETAILS);
 
-  await Promise.all([save(), save()]);
+  await Promise.all([saveCaptures(), saveCaptures()]);
 
   expect(getWaitingChanges()).toHaveLength(1);
 });
@@ -73,39 +74,39 @@ it("lets a slow upload run while it makes progress", async () => {
 });
 
 it("resumes an interrupted upload after a restart", async () => {
-  const { acceptCaptures, restart, getWaitingChanges } = await startUpload();
+  const { acceptCaptures, restartApp, getWaitingChanges } = await startUpload();
   acceptCaptures();
 
-  await restart();
+  await restartApp();
 
   expect(getWaitingChanges()).toEqual([]);
 });
 
 describe("after a confirmed upload", () => {
   it("deletes the local file", async () => {
-    const { services, capture, acceptCaptures } = await createEngineFixture();
+    const { services, captureProp, acceptCaptures } = await createEngineFixture();
     acceptCaptures();
 
-    const { photo } = await capture();
+    const { photo } = await captureProp();
 
     expect(await services.files.exists(photo.fileName)).toBe(false);
   });
 
   it("shows the local file until the thumbnail is cached", async () => {
-    const { services, capture, acceptCaptures, getProp } = await createEngineFixture();
+    const { services, captureProp, acceptCaptures, getProp } = await createEngineFixture();
     jest.mocked(services.imageCache.prefetch).mockReturnValue(new Promise(() => undefined));
     acceptCaptures();
 
-    const { propId, photo } = await capture();
+    const { propId, photo } = await captureProp();
 
     expect(getProp(propId)?.photos).toMatchObject([{ localFileName: photo.fileName }]);
   });
 
   it("sends the capture again if the server was restored before the next poll", async () => {
-    const { api, capture, acceptCaptures, poll } = await createEngineFixture();
+    const { api, captureProp, acceptCaptures, pollProduction } = await createEngineFixture();
     acceptCaptures();
     api.respond(FEED_ROUTE, new Error("Offline"));
-    await capture();
+    await captureProp();
 
     api.respond(FEED_ROUTE, (request) =>
       request.body.cursor ? replyWithError(410, "invalid_cursor") : api.readFeed(request),
@@ -115,7 +116,7 @@ describe("after a confirmed upload", () => {
       api.respond(FEED_ROUTE, (request) => api.readFeed(request));
       return replyWithJson();
     });
-    await poll();
+    await pollProduction();
 
     expect(api.findRequests(UPLOAD_ROUTE)).toHaveLength(2);
   });
@@ -130,7 +131,7 @@ describe("deleting a prop", () => {
     expect(upload.signal?.aborted).toBe(true);
   });
 
-  it("deletes its unsent photo once the server agrees", async () => {
+  it("deletes its unsent photo once the server confirms", async () => {
     const { api, services, productionId, propId, photo } = await startUpload();
     api.respond(DELETE_ROUTE, replyWithJson());
 
@@ -186,10 +187,10 @@ describe("discarding a capture", () => {
   });
 
   it("keeps an unsent prop that has another photo", async () => {
-    const { api, services, productionId, capture, takePhoto, getProp } =
+    const { api, services, productionId, captureProp, takePhoto, getProp } =
       await createEngineFixture();
     api.isReachable = false;
-    const { propId } = await capture();
+    const { propId } = await captureProp();
     const { photo } = await takePhoto();
     await getSyncEngine().addPhotos(productionId, propId, [photo]);
 
@@ -211,14 +212,14 @@ describe("discarding a capture", () => {
   });
 
   it("keeps the waiting note of a prop whose second photo is not in the replica yet", async () => {
-    const { api, productionId, propId, takePhoto, edit, getProp } = await startUpload();
+    const { api, productionId, propId, takePhoto, editProp, getProp } = await startUpload();
     api.respond(UPLOAD_ROUTE, ({ body }) => {
       api.isReachable = false;
       return replyWithJson({ id: body.id });
     });
     await getSyncEngine().addPhotos(productionId, propId, [(await takePhoto()).photo]);
     await flushPromises();
-    await edit(propId, { note: "Shade is torn" });
+    await editProp(propId, { note: "Shade is torn" });
 
     await discardFirstChange();
 
@@ -227,16 +228,16 @@ describe("discarding a capture", () => {
 });
 
 it("keeps a prop's second photo when its first is discarded with storage full", async () => {
-  const { api, services, productionId, capture, takePhoto, restart, getWaitingChanges } =
+  const { api, services, productionId, captureProp, takePhoto, restartApp, getWaitingChanges } =
     await createEngineFixture();
   api.isReachable = false;
-  const { propId } = await capture();
+  const { propId } = await captureProp();
   const { photo } = await takePhoto();
   await getSyncEngine().addPhotos(productionId, propId, [photo]);
   jest.spyOn(services.keyValueStore, "setItem").mockRejectedValue(new Error("Disk full"));
 
   await getSyncEngine().discardChange(getWaitingChanges()[0]!.id);
-  await restart();
+  await restartApp();
 
   expect(getWaitingChanges().map((change) => change.photo?.id)).toContain(photo.id);
 });

@@ -6,20 +6,19 @@ import { replyWithJson } from "~/tests/sync/StubApi";
 
 async function createFixtureWithDatabase() {
   const fixture = await createEngineFixture();
-  const database = await fixture.services.databases.open(`replica-v1-${fixture.user.id}.db`);
-  return { ...fixture, database };
+  return { ...fixture, database: await fixture.getReplicaDatabase() };
 }
 
 it("opens the stored productions, replica and outbox on an offline start", async () => {
-  const { api, lamp, capture, edit, restart, getState } = await createEngineFixture({
+  const { api, lamp, captureProp, editProp, restartApp, getState } = await createEngineFixture({
     warehouses: [buildWarehouse()],
   });
   api.isReachable = false;
-  await capture({ name: "Chair" });
-  await edit(lamp.id, { status: "returned" });
+  await captureProp({ name: "Chair" });
+  await editProp(lamp.id, { status: "returned" });
   const { productions, openProduction, waitingChanges } = getState();
 
-  await restart();
+  await restartApp();
 
   expect(getState()).toMatchObject({ productions, waitingChanges });
   expect(getState().openProduction).toEqual(openProduction);
@@ -41,20 +40,20 @@ it("stores quotes, line breaks and any script unchanged", async () => {
     name: `Étagère "1920" 椅子 🪑`,
     note: "'); DROP TABLE props;\n\\ \u2028",
   });
-  const { api, restart, getProp } = await createEngineFixture({ props: [prop] });
+  const { api, restartApp, getProp } = await createEngineFixture({ props: [prop] });
   api.isReachable = false;
 
-  await restart();
+  await restartApp();
 
   expect(getProp(prop.id)).toEqual(prop);
 });
 
 it("does not restore a deleted prop on a restart", async () => {
-  const { api, lamp, poll, restart, getProp } = await createEngineFixture();
+  const { api, lamp, pollProduction, restartApp, getProp } = await createEngineFixture();
   api.addPage({ deletedPropIds: [lamp.id] });
-  await poll();
+  await pollProduction();
 
-  await restart();
+  await restartApp();
 
   expect(getProp(lamp.id)).toBeUndefined();
 });
@@ -66,35 +65,36 @@ it("finds the production of a stored prop", async () => {
 });
 
 it("keeps the last fetched history over a restart", async () => {
-  const { api, lamp, restart } = await createEngineFixture();
+  const { api, lamp, restartApp } = await createEngineFixture();
   const events = [buildPropEvent({ propId: lamp.id })];
   api.respond(/events$/, replyWithJson(events));
   await getSyncEngine().fetchEvents(lamp.id);
 
-  await restart();
+  await restartApp();
 
   expect(await getSyncEngine().readStoredEvents(lamp.id)).toEqual(events);
 });
 
-it("rebuilds a replica with a damaged row and keeps the outbox", async () => {
-  const { database, lamp, edit, restart, notices, getProp } = await createFixtureWithDatabase();
-  await edit(lamp.id, { note: "Unsent" });
+it("rebuilds a replica with a corrupt row and keeps the outbox", async () => {
+  const { database, lamp, editProp, restartApp, notices, getProp } =
+    await createFixtureWithDatabase();
+  await editProp(lamp.id, { note: "Unsent" });
   await database.execAsync("UPDATE props SET data = '{'");
 
-  await restart();
+  await restartApp();
 
   expect(notices).toEqual([{ type: "replicaRebuilt" }]);
   expect(getProp(lamp.id)).toMatchObject({ name: "Lamp", note: "Unsent" });
 });
 
 it("fetches everything again when a write finds the file corrupt", async () => {
-  const { api, database, poll, restart, getView } = await createFixtureWithDatabase();
+  const { api, database, pollProduction, restartApp, getView } = await createFixtureWithDatabase();
   jest.spyOn(database, "runAsync").mockRejectedValue(new Error("database disk image is malformed"));
   api.addPage({ props: [buildProp()] });
-  await poll();
+  await pollProduction();
   api.isReachable = false;
 
-  await restart();
+  await restartApp();
 
   expect(getView().props).toHaveLength(3);
 });
@@ -102,12 +102,12 @@ it("fetches everything again when a write finds the file corrupt", async () => {
 describe("with full storage", () => {
   async function failToStorePage() {
     const fixture = await createFixtureWithDatabase();
-    const write = jest
+    const runAsync = jest
       .spyOn(fixture.database, "runAsync")
       .mockRejectedValue(new Error("database or disk is full"));
     fixture.api.addPage({ props: [buildProp()] });
     await fixture.api.timers.advance(9000);
-    return { ...fixture, freeStorage: () => write.mockRestore() };
+    return { ...fixture, freeStorage: () => runAsync.mockRestore() };
   }
 
   it("gives one notice", async () => {
@@ -117,10 +117,10 @@ describe("with full storage", () => {
   });
 
   it("fetches the unstored page again", async () => {
-    const { freeStorage, poll, getView } = await failToStorePage();
+    const { freeStorage, pollProduction, getView } = await failToStorePage();
 
     freeStorage();
-    await poll();
+    await pollProduction();
 
     expect(getView().props).toHaveLength(3);
   });

@@ -29,17 +29,17 @@ export async function openOutbox() {
   }
 
   async function queueFailedPhoto(name?: string) {
-    const restoreUploads = api.respond(UPLOAD_ROUTE, replyWithError(500, "internal_error"));
+    const removeErrorHandler = api.respond(UPLOAD_ROUTE, replyWithError(500, "internal_error"));
     const capture = await queuePhoto(name);
     await act(() => api.timers.advance(RETRY_DURATION_MS));
-    restoreUploads();
+    removeErrorHandler();
     return capture;
   }
 
   async function queueRejectedPhoto(name?: string) {
-    const restoreUploads = api.respond(UPLOAD_ROUTE, replyWithError(422, "invalid_image"));
+    const removeErrorHandler = api.respond(UPLOAD_ROUTE, replyWithError(422, "invalid_image"));
     await queuePhoto(name);
-    restoreUploads();
+    removeErrorHandler();
   }
 
   async function queueRejectedNote(note: string) {

@@ -1,10 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
 
 import { useDraftStore } from "~/hooks/useDraftStore";
 import { hideToast } from "~/hooks/useToastStore";
 import type { SharedFile } from "~/services/types";
+import { pressButton } from "~/tests/formSteps";
 
 // Import this module before the code under test, which then gets the fakes.
 jest.mock("expo-camera", () => jest.requireActual("~/tests/capture/fakeCamera"));
@@ -37,10 +38,6 @@ export function buildFiles(count: number): SharedFile[] {
 export function buildPickerResult(files: SharedFile[]) {
   const assets = files.map((file) => ({ ...file, width: 0, height: 0 }));
   return { canceled: false as const, assets };
-}
-
-export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
 }
 
 export async function pickPhotos(files: SharedFile[], buttonName = "Library") {

@@ -17,7 +17,7 @@ export interface StubRequest {
 
 /** An `Error` fails the connection. */
 export type StubReply = UploadResponse | Error;
-type Handler = StubReply | ((request: StubRequest) => StubReply | Promise<StubReply>);
+export type StubHandler = StubReply | ((request: StubRequest) => StubReply | Promise<StubReply>);
 
 export const FEED_ROUTE = /^GET .*\/changes$/;
 export const UPLOAD_ROUTE = /^POST .*\/photos$/;
@@ -45,7 +45,7 @@ export class StubApi {
   isReachable = true;
   /** The phone's clock minus the server's. */
   clockErrorMs = 0;
-  private readonly handlers: [RegExp, Handler][] = [];
+  private readonly handlers: [RegExp, StubHandler][] = [];
   private readonly pages: Partial<ChangePage>[] = [];
   private readonly startTime = Date.now();
 
@@ -57,7 +57,7 @@ export class StubApi {
       return () => void this.sockets.delete(subscription);
     },
     httpAdapter: createHttpAdapter(({ method, url, headers, body, signal }) =>
-      this.handle({
+      this.handleRequest({
         route: `${method} ${url.pathname}`,
         body: body ? JSON.parse(String(body)) : Object.fromEntries(url.searchParams),
         authorization: headers.Authorization,
@@ -69,7 +69,7 @@ export class StubApi {
   constructor(services: Services) {
     this.respond(FEED_ROUTE, (request) => this.readFeed(request));
     services.files.upload = ({ url, fields, headers, signal, onProgress }) =>
-      this.handle({
+      this.handleRequest({
         route: `POST ${new URL(url).pathname}`,
         body: fields,
         authorization: headers.Authorization,
@@ -83,8 +83,8 @@ export class StubApi {
   }
 
   /** The handler that was added last wins. The result removes it. */
-  respond(route: RegExp, handler: Handler): () => void {
-    const entry: [RegExp, Handler] = [route, handler];
+  respond(route: RegExp, handler: StubHandler): () => void {
+    const entry: [RegExp, StubHandler] = [route, handler];
     this.handlers.unshift(entry);
     return () => void this.handlers.splice(this.handlers.indexOf(entry), 1);
   }
@@ -110,7 +110,7 @@ export class StubApi {
     });
   }
 
-  private async handle(fields: Omit<StubRequest, "elapsedMs">): Promise<UploadResponse> {
+  private async handleRequest(fields: Omit<StubRequest, "elapsedMs">): Promise<UploadResponse> {
     const request = { ...fields, elapsedMs: this.timers.elapsedMs };
     this.requests.push(request);
     if (!this.isReachable || request.signal?.aborted) {

@@ -51,7 +51,7 @@ export async function createEngineFixture(content: ProductionContent = {}) {
     getProp: (id: string) => getState().openProduction!.propsById.get(id),
     getWaitingChanges: () => getState().waitingChanges,
 
-    async capture(details: Partial<CaptureDetails> = {}) {
+    async captureProp(details: Partial<CaptureDetails> = {}) {
       const capture = await takePhoto();
       await getSyncEngine().createCaptures(productionId, [capture], {
         ...NO_CAPTURE_DETAILS,
@@ -61,13 +61,13 @@ export async function createEngineFixture(content: ProductionContent = {}) {
       return capture;
     },
 
-    async edit(propId: string, changes: PropChanges) {
+    async editProp(propId: string, changes: PropChanges) {
       const result = await getSyncEngine().editProp(productionId, propId, changes);
       await flushPromises();
       return result;
     },
 
-    async poll() {
+    async pollProduction() {
       await getSyncEngine().pollProduction(productionId);
       await flushPromises();
     },
@@ -77,7 +77,13 @@ export async function createEngineFixture(content: ProductionContent = {}) {
       api.respond(UPLOAD_ROUTE, ({ body }) => replyWithJson({ id: body.id }));
     },
 
-    async restart() {
+    /** Returns the database that the engine has open. */
+    async getReplicaDatabase() {
+      const name = jest.mocked(services.databases.open).mock.lastCall![0];
+      return services.databases.open(name);
+    },
+
+    async restartApp() {
       await useSessionStore.getState().restore(services, api.runtime);
       recordNotices();
       getSyncEngine().openProduction(productionId);
