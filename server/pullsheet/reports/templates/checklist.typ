@@ -6,10 +6,10 @@
   width: 5mm,
   height: 5mm,
   radius: 1mm,
-  stroke: 0.9pt + ink,
+  stroke: 0.9pt + text-color,
   if is-checked {
     place(curve(
-      stroke: (thickness: 1.3pt, paint: ink, cap: "round", join: "round"),
+      stroke: (thickness: 1.3pt, paint: text-color, cap: "round", join: "round"),
       curve.move((1.2mm, 2.6mm)),
       curve.line((2.2mm, 3.6mm)),
       curve.line((3.9mm, 1.5mm)),
@@ -27,7 +27,7 @@
 #let render-checklist(group, summary, last-caption, render-last-cell, signatures, is-checked: prop => false) = {
   render-group-table(
     group,
-    text(fill: muted, summary),
+    text(fill: muted-color, summary),
     (5mm, 20.5mm, auto, 1fr, 52mm),
     ([], [], ..(strings.number, strings.prop, last-caption).map(render-caption)),
     group

@@ -55,11 +55,11 @@
   ),
 ))
 
-#let used-cells = ([],) * (data.options.start_position - 1)
+#let skipped-cells = ([],) * (data.options.start_position - 1)
 #let labels = data.groups.map(group => group.props.map(prop => render-label(prop, group.name))).flatten()
 
 // Both stocks centre their labels on the sheet.
-#for cells in (used-cells + labels).chunks(column-count * stock.row-count) {
+#for cells in (skipped-cells + labels).chunks(column-count * stock.row-count) {
   page(align(center + horizon, grid(
     columns: (stock.width,) * column-count,
     rows: (stock.height,) * stock.row-count,

@@ -6,7 +6,7 @@
 
 #let render-money(value, size: 9pt) = align(right, {
   if value == none {
-    text(fill: muted, "–")
+    text(fill: muted-color, "–")
   } else {
     text(size: size, weight: "semibold", number-width: "tabular", value)
   }
@@ -46,20 +46,20 @@
   if prop.note != "" { text(size: if prop.note.clusters().len() > 1000 { 6pt } else { 8pt }, wrap-text(prop.note)) },
 )
 
-#render-masthead(data.totals)
+#render-header(data.totals)
 
 #block(below: 11mm, {
   table(
     columns: (1fr, auto, auto, auto, auto),
     inset: (left: 3.5mm, right: 3.5mm, y: 2.6mm),
-    fill: (x, y) => if y == data.groups.len() + 1 { accent.lighten(80%) },
+    fill: (x, y) => if y == data.groups.len() + 1 { accent-color.lighten(80%) },
     table.header(
       render-caption(strings.warehouse),
       ..(strings.missing, strings.damaged, strings.unvalued, strings.replacement_value).map(
         caption => align(right, render-caption(caption)),
       ),
     ),
-    table.hline(stroke: 0.8pt + ink),
+    table.hline(stroke: 0.8pt + text-color),
     ..data.groups.map(group => render-totals-row(wrap-text(group.name, max-word-length: 14), group.totals)).flatten(),
     ..render-totals-row(strings.total, data.totals, size: 12pt).map(cell => table.cell(
       stroke: none,

@@ -1,7 +1,7 @@
 #import "checklist.typ": *
 #show: apply-sheet
 
-#render-masthead(data.totals)
+#render-header(data.totals)
 
 #for (index, group) in data.groups.enumerate(start: 1) {
   render-checklist(

@@ -4,12 +4,12 @@
 // Each warehouse signs and keeps its own pages.
 #for group in data.groups {
   pagebreak(weak: true)
-  render-masthead(group.totals)
+  render-header(group.totals)
   render-checklist(
     group,
     ("returned", "missing", "damaged")
       .filter(status => group.totals.at(status) > 0)
-      .map(status => strings.at(status) + " " + text(weight: "semibold", fill: ink, str(group.totals.at(status))))
+      .map(status => strings.at(status) + " " + text(weight: "semibold", fill: text-color, str(group.totals.at(status))))
       .join(separator),
     strings.condition,
     prop => stack-lines(render-flags(prop), render-details((prop.returned,))),

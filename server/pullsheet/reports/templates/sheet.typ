@@ -2,14 +2,14 @@
 
 #import "theme.typ": *
 
-#let separator = text(fill: muted, "  ·  ")
+#let separator = text(fill: muted-color, "  ·  ")
 
 #let render-footer() = {
-  set text(size: 7.5pt, fill: muted)
+  set text(size: 7.5pt, fill: muted-color)
   grid(
     columns: (1fr, auto),
     column-gutter: 8mm,
-    [#text(weight: "bold", fill: ink)[Pullsheet]#separator#data.title#separator#wrap-text(data.production)],
+    [#text(weight: "bold", fill: text-color)[Pullsheet]#separator#data.title#separator#wrap-text(data.production)],
     context [#strings.page #counter(page).display() #strings.page_of #counter(page).final().first()],
   )
 }
@@ -22,14 +22,14 @@
     footer: render-footer(),
   )
   set table(
-    stroke: (x: none, top: none, bottom: hairline),
+    stroke: (x: none, top: none, bottom: divider-stroke),
     align: horizon,
     inset: (x, y) => (left: if x == 0 { 0mm } else { 3.5mm }, right: 0mm, y: 1.8mm),
   )
   body
 }
 
-#let render-masthead(totals) = block(below: 8mm, inset: (bottom: 5mm), stroke: (bottom: 3pt + accent), grid(
+#let render-header(totals) = block(below: 8mm, inset: (bottom: 5mm), stroke: (bottom: 3pt + accent-color), grid(
   columns: (1fr, auto),
   column-gutter: 8mm,
   align: bottom,
@@ -44,12 +44,12 @@
   align(right, stack(
     spacing: 2mm,
     text(size: 12pt, weight: "semibold", totals.props),
-    text(size: 8pt, fill: muted, data.created),
-    text(size: 8pt, fill: muted, data.time_zone),
+    text(size: 8pt, fill: muted-color, data.created),
+    text(size: 8pt, fill: muted-color, data.time_zone),
   )),
 ))
 
-#let render-caption(value) = text(size: 7pt, weight: "semibold", fill: muted, tracking: 0.04em, upper(value))
+#let render-caption(value) = text(size: 7pt, weight: "semibold", fill: muted-color, tracking: 0.04em, upper(value))
 
 #let render-pill(status) = {
   let color = status-colors.at(status)
@@ -66,20 +66,20 @@
 
 #let render-name(prop) = {
   if prop.name == "" {
-    text(size: 10pt, fill: muted, strings.unnamed)
+    text(size: 10pt, fill: muted-color, strings.unnamed)
   } else {
     text(size: 10pt, weight: "semibold", wrap-text(prop.name))
   }
 }
 
 #let render-details(values) = {
-  let present = values.filter(value => value not in (none, ""))
-  if present != () { text(size: 8pt, fill: muted, present.map(wrap-text).join(separator)) }
+  let non-empty-values = values.filter(value => value not in (none, ""))
+  if non-empty-values != () { text(size: 8pt, fill: muted-color, non-empty-values.map(wrap-text).join(separator)) }
 }
 
 #let stack-lines(..lines) = stack(spacing: 2.4mm, ..lines.pos().filter(line => line != none))
 
-// The header repeats on every page, so that a loose page still names its warehouse.
+// The header repeats on every page, so that each page names its warehouse.
 #let render-group-table(group, summary, columns, captions, rows, signatures) = {
   let title = grid(
     columns: (1fr, auto),
@@ -88,23 +88,23 @@
     stack-lines(text(size: 13pt, weight: "bold", wrap-text(group.name)), render-details(group.details)),
     pad(top: 1mm, summary),
   )
-  let full-width-cell = table.cell.with(colspan: columns.len(), stroke: (bottom: none))
+  let render-full-width-cell = table.cell.with(colspan: columns.len(), stroke: (bottom: none))
   // An unbreakable cell in an extra, empty column keeps the rows that it spans on one page.
-  // The signatures therefore never stand on a page without a prop.
-  let keep-together(row-count) = table.cell(rowspan: row-count, breakable: false, inset: 0mm, none)
+  // The signatures therefore always share their page with the last prop.
+  let render-unbreakable-cell(row-count) = table.cell(rowspan: row-count, breakable: false, inset: 0mm, none)
 
   block(below: 9mm, table(
     columns: (..columns, 0mm),
     table.header(
-      full-width-cell(inset: (top: 0mm, bottom: 3mm), title),
-      keep-together(2),
-      ..captions.map(caption => table.cell(stroke: (bottom: 0.8pt + ink), caption)),
+      render-full-width-cell(inset: (top: 0mm, bottom: 3mm), title),
+      render-unbreakable-cell(2),
+      ..captions.map(caption => table.cell(stroke: (bottom: 0.8pt + text-color), caption)),
     ),
-    ..rows.intersperse(keep-together(1)).flatten(),
+    ..rows.intersperse(render-unbreakable-cell(1)).flatten(),
     ..if signatures == none {
-      (keep-together(1),)
+      (render-unbreakable-cell(1),)
     } else {
-      (keep-together(2), full-width-cell(inset: (top: 8mm), signatures))
+      (render-unbreakable-cell(2), render-full-width-cell(inset: (top: 8mm), signatures))
     },
   ))
 }
@@ -112,14 +112,14 @@
 #let render-signatures(..roles) = {
   let render-field(label) = block(
     width: 100%,
-    stroke: (top: 0.5pt + ink),
+    stroke: (top: 0.5pt + text-color),
     inset: (top: 1.5mm),
-    text(size: 7pt, fill: muted, label),
+    text(size: 7pt, fill: muted-color, label),
   )
   block(breakable: false, grid(
     columns: (1fr, 1fr),
     column-gutter: 6mm,
-    ..roles.pos().map(role => block(stroke: hairline, radius: 2mm, inset: 4mm, grid(
+    ..roles.pos().map(role => block(stroke: divider-stroke, radius: 2mm, inset: 4mm, grid(
       columns: (2fr, 1fr),
       column-gutter: 4mm,
       row-gutter: 8.5mm,
