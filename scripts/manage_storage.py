@@ -13,12 +13,16 @@ import asyncpg
 import redis
 from sqlalchemy import make_url
 
+CONNECT_TIMEOUT_SECONDS = 10
 
-async def execute_on_database(statement_template: str, database_url: str) -> None:
-    """Run `statement_template`, with the database's quoted name for `{}`, from `postgres`."""
+
+async def execute_maintenance_statement(statement_template: str, database_url: str) -> None:
+    """Run `statement_template` on `postgres`, with the quoted name of `database_url` as `{}`."""
     name = make_url(database_url).database or ""
     quoted_name = '"' + name.replace('"', '""') + '"'
-    connection = await asyncpg.connect(database_url, database="postgres", timeout=10)
+    connection = await asyncpg.connect(
+        database_url, database="postgres", timeout=CONNECT_TIMEOUT_SECONDS
+    )
     try:
         await connection.execute(statement_template.format(quoted_name))
     finally:
@@ -27,9 +31,9 @@ async def execute_on_database(statement_template: str, database_url: str) -> Non
 
 async def create_database_if_absent(database_url: str) -> None:
     try:
-        connection = await asyncpg.connect(database_url, timeout=10)
+        connection = await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
     except asyncpg.InvalidCatalogNameError:
-        await execute_on_database("CREATE DATABASE {}", database_url)
+        await execute_maintenance_statement("CREATE DATABASE {}", database_url)
     else:
         await connection.close()
 
@@ -50,15 +54,20 @@ def prepare_storage(database_url: str, redis_client: redis.Redis) -> None:
 
 
 def remove_storage(database_url: str, redis_client: redis.Redis) -> None:
-    asyncio.run(execute_on_database("DROP DATABASE IF EXISTS {} WITH (FORCE)", database_url))
+    asyncio.run(
+        execute_maintenance_statement("DROP DATABASE IF EXISTS {} WITH (FORCE)", database_url)
+    )
     for key in redis_client.scan_iter(f"*{os.environ['REDIS_KEY_PREFIX']}*"):
         redis_client.delete(key)
 
 
-if __name__ == "__main__":
+def main() -> None:
     actions = {"prepare": prepare_storage, "remove": remove_storage}
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("action", choices=actions)
-    actions[parser.parse_args().action](
-        os.environ["DATABASE_URL"], redis.Redis.from_url(os.environ["REDIS_URL"])
-    )
+    run_action = actions[parser.parse_args().action]
+    run_action(os.environ["DATABASE_URL"], redis.Redis.from_url(os.environ["REDIS_URL"]))
+
+
+if __name__ == "__main__":
+    main()
