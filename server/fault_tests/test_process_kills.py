@@ -54,7 +54,7 @@ class UploadingPhone(Process):
 
 
 @pytest.fixture(scope="module")
-def upload(deployment, postgres, redis):
+def interrupted_upload(deployment, postgres, redis):
     api = deployment.start_api().wait_until_ready()
     worker = deployment.start_worker().wait_until_ready()
     production = create_account(api).create_production()
@@ -85,14 +85,14 @@ def upload(deployment, postgres, redis):
     return SimpleNamespace(phone=phone, production=production)
 
 
-def test_queue_drains_without_a_tap(upload):
-    [event] = upload.phone.list_events("finished")
+def test_queue_drains_without_user_action(interrupted_upload):
+    [event] = interrupted_upload.phone.list_events("finished")
 
     assert event["waitingChanges"] == []
 
 
-def test_every_capture_is_stored_exactly_once(deployment, upload):
-    captures = upload.phone.list_events("captured")
+def test_every_capture_is_stored_exactly_once(deployment, interrupted_upload):
+    captures = interrupted_upload.phone.list_events("captured")
 
     rows = deployment.execute_sql(
         "SELECT props.id::text, photos.id::text FROM props LEFT JOIN photos ON prop_id = props.id"
@@ -103,13 +103,13 @@ def test_every_capture_is_stored_exactly_once(deployment, upload):
     assert [tuple(row) for row in rows] == [(item["propId"], item["photoId"]) for item in captures]
 
 
-def test_no_history_event_is_duplicated(deployment, upload):
+def test_no_history_event_is_duplicated(deployment, interrupted_upload):
     rows = deployment.execute_sql("SELECT type::text, count(*) FROM prop_events GROUP BY type")
 
     assert dict(rows) == {"created": PHOTO_COUNT, "photo_added": PHOTO_COUNT}
 
 
-def test_every_photo_row_has_its_files(deployment, upload):
+def test_every_photo_row_has_its_files(deployment, interrupted_upload):
     rows = deployment.execute_sql("SELECT storage_key, thumbnail_key, byte_count FROM photos")
 
     assert len(rows) == PHOTO_COUNT
@@ -118,16 +118,17 @@ def test_every_photo_row_has_its_files(deployment, upload):
         assert (deployment.media_directory / thumbnail_key).stat().st_size > 0
 
 
-def test_replica_has_every_photo(upload):
-    [event] = upload.phone.list_events("finished")
-    captures = upload.phone.list_events("captured")
+def test_replica_has_every_photo(interrupted_upload):
+    [event] = interrupted_upload.phone.list_events("finished")
+    captures = interrupted_upload.phone.list_events("captured")
 
     assert sorted(event["photoIds"]) == sorted(capture["photoId"] for capture in captures)
 
 
-def test_worker_reconnects_to_the_restarted_redis(upload):
-    admin = upload.production.admin
+def test_worker_reconnects_to_the_restarted_redis(interrupted_upload):
+    production = interrupted_upload.production
+    admin = production.admin
 
-    job = read_json(admin.post(f"{upload.production.path}/documents", json={"kind": "pull_list"}))
+    job = read_json(admin.post(f"{production.path}/documents", json={"kind": "pull_list"}))
 
     assert wait_until(lambda: read_json(admin.get(f"/documents/{job['id']}"))["status"] == "done")

@@ -1,15 +1,12 @@
-"""One application and one throw-away database for the whole run.
+"""One application and one temporary database for the whole run.
 
 Requests commit for real. Tests stay independent by creating their own users and productions.
 """
 
-import asyncio
-import os
 import secrets
-from urllib.parse import urlsplit
+from functools import partial
 from uuid import uuid4
 
-import asyncpg
 import pytest
 from alembic import command
 from alembic.config import Config
@@ -23,34 +20,17 @@ from pullsheet.live.server import SELECT_ROOMS
 from pullsheet.main import create_app
 from pullsheet.productions.models import Membership, Role
 from pullsheet.settings import get_settings
-from tests.helpers import PASSWORD, ApiUser, TestProduction
+from tests.helpers import PASSWORD, ApiProduction, ApiUser
+from tests.storage import REDIS_URL, create_temporary_database, execute_statement
 
-SERVER_URL = os.environ.get("DATABASE_URL", "postgresql:///postgres")
-REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379")
 # The minimum cost: the default takes 0.3 s for each hash and each verification.
 PASSWORD_HASH = bcrypt_sha256.using(rounds=4).hash(PASSWORD)
 
 
-def build_database_url(database_name):
-    parts = urlsplit(SERVER_URL)
-    return f"{parts.scheme}://{parts.netloc}/{database_name}?{parts.query}".rstrip("?")
-
-
-async def run_statement(database_url, statement, *arguments):
-    connection = await asyncpg.connect(database_url)
-    try:
-        return await connection.fetch(statement, *arguments)
-    finally:
-        await connection.close()
-
-
 @pytest.fixture(scope="session")
 def database_url():
-    database_name = f"pullsheet_test_{secrets.token_hex(6)}"
-    maintenance_url = build_database_url("postgres")
-    asyncio.run(run_statement(maintenance_url, f"CREATE DATABASE {database_name}"))
-    yield build_database_url(database_name)
-    asyncio.run(run_statement(maintenance_url, f"DROP DATABASE {database_name} WITH (FORCE)"))
+    with create_temporary_database() as database_url:
+        yield database_url
 
 
 @pytest.fixture(scope="session")
@@ -92,15 +72,14 @@ def run_in_transaction(client):
 
 @pytest.fixture(scope="session")
 def execute_sql(settings):
-    """Run one statement with `$1`-style arguments, and return its rows."""
-    return lambda *arguments: asyncio.run(run_statement(settings.database_url, *arguments))
+    return partial(execute_statement, settings.database_url)
 
 
 @pytest.fixture(scope="session")
 def create_user(client, run_in_transaction):
     """Create a signed-in user, optionally as a member of `production`."""
 
-    def create(display_name="Dresser", production=None, role=Role.MEMBER):
+    def create_signed_in_user(display_name="Dresser", production=None, role=Role.MEMBER):
         user_id = uuid4()
         email = f"{user_id}@example.com"
 
@@ -117,7 +96,7 @@ def create_user(client, run_in_transaction):
 
         return ApiUser(client, str(user_id), email, run_in_transaction(insert_user))
 
-    return create
+    return create_signed_in_user
 
 
 @pytest.fixture
@@ -127,7 +106,7 @@ def admin(create_user):
 
 @pytest.fixture
 def production(admin):
-    return TestProduction(admin)
+    return ApiProduction(admin)
 
 
 @pytest.fixture
@@ -147,7 +126,12 @@ def outsider(create_user):
 
 @pytest.fixture
 def other_production(outsider):
-    return TestProduction(outsider, "Day Shift")
+    return ApiProduction(outsider, "Day Shift")
+
+
+@pytest.fixture
+def prop(production):
+    return production.create_prop()
 
 
 @pytest.fixture
@@ -162,15 +146,15 @@ def list_new_files(settings):
 
 
 @pytest.fixture
-def statements():
+def executed_statements():
     """The SQL statements that requests execute during the test."""
-    executed_statements = []
+    statements = []
 
     def record_statement(_connection, _cursor, statement, _parameters, context, _is_many):
         # Live updates are sent by a background task, at any time after a write.
         if context.invoked_statement is not SELECT_ROOMS:
-            executed_statements.append(statement)
+            statements.append(statement)
 
     event.listen(Engine, "before_cursor_execute", record_statement)
-    yield executed_statements
+    yield statements
     event.remove(Engine, "before_cursor_execute", record_statement)

@@ -19,7 +19,7 @@ def generate_id():
 
 
 def build_timestamp(minute):
-    """Return a past time, `minute` minutes after props are created by default."""
+    """Return the time `minute` minutes after START_TIME, the default creation time of a prop."""
     return format_timestamp(START_TIME + timedelta(minutes=minute))
 
 
@@ -52,9 +52,9 @@ def run_concurrently(*functions):
 class ApiUser:
     """Sends requests with the token of one user."""
 
-    def __init__(self, client, id, email, token):
+    def __init__(self, client, user_id, email, token):
         self.client = client
-        self.id = id
+        self.id = user_id
         self.email = email
         self.token = token
 
@@ -67,6 +67,18 @@ class ApiUser:
     patch = partialmethod(request, "PATCH")
     delete = partialmethod(request, "DELETE")
 
+    def join_production(self, invite_code):
+        return self.post("/productions/join", json={"code": invite_code})
+
+    def remove_member(self, production, user):
+        return self.delete(f"{production.path}/members/{user.id}")
+
+    def set_role(self, production, user, role):
+        return self.patch(f"{production.path}/members/{user.id}", json={"role": role})
+
+    def delete_account(self, password=PASSWORD):
+        return self.post("/me/delete", json={"password": password})
+
     def edit_prop(self, prop, minute=1, **fields):
         body = {"updatedAt": build_timestamp(minute), **fields}
         return self.patch(f"/props/{prop['id']}", json=body)
@@ -76,10 +88,8 @@ class ApiUser:
         return self.post(f"/props/{prop['id']}/photos", data=fields, files={"file": file})
 
 
-class TestProduction:
+class ApiProduction:
     """A new production. Requests are sent as its Admin unless `user` is given."""
-
-    __test__ = False
 
     def __init__(self, admin, name="Night Shift"):
         production = read_json(admin.post("/productions", json={"name": name}))
@@ -91,7 +101,7 @@ class TestProduction:
     def post(self, path, user=None, **fields):
         return (user or self.admin).post(path, json={"productionId": self.id, **fields})
 
-    def list(self, path, **parameters):
+    def read_list(self, path, **parameters):
         return read_json(self.admin.get(path, params={"productionId": self.id, **parameters}))
 
     def create_warehouse(self, **fields):
@@ -114,7 +124,7 @@ class TestProduction:
         return read_json(self.admin.get(f"/props/{prop['id']}"))
 
     def list_props(self):
-        return self.list("/props")["items"]
+        return self.read_list("/props")["items"]
 
     def list_events(self, prop):
         return read_json(self.admin.get(f"/props/{prop['id']}/events"))

@@ -92,13 +92,13 @@ def test_prop_of_another_production_is_refused(production, other_production):
     assert read_error(response) == (403, "foreign_id")
 
 
-def test_statement_count_does_not_grow_with_the_props(production, statements):
+def test_statement_count_does_not_grow_with_the_props(production, executed_statements):
     def count_statements(prop_count):
         statuses = ["pulled", "returned"] * (prop_count // 2)
         props = [production.create_prop(status=status) for status in statuses]
-        statements.clear()
+        executed_statements.clear()
         production.edit_props(build_group(props, status="returned"))
-        return len(statements)
+        return len(executed_statements)
 
     assert count_statements(10) == count_statements(2)
 

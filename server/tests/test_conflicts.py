@@ -1,12 +1,11 @@
 from datetime import timedelta
 
-import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from pullsheet.database import get_current_time
 from pullsheet.schemas import format_timestamp
-from tests.helpers import TestProduction, build_timestamp, generate_id, read_json
+from tests.helpers import ApiProduction, build_timestamp, generate_id, read_json
 
 TRANSITIONS = [
     {"previousStatus": old_status, "status": new_status}
@@ -26,11 +25,6 @@ EDITS = st.builds(
     ),
     st.sampled_from([{}, *TRANSITIONS]),
 )
-
-
-@pytest.fixture
-def prop(production):
-    return production.create_prop()
 
 
 def test_r7_older_edit_loses(admin, member, prop):
@@ -128,7 +122,7 @@ def test_repeated_edit_reports_the_same_superseded_fields(admin, member, prop):
 @given(edits=st.lists(EDITS, min_size=2, max_size=5), data=st.data())
 def test_r7_result_does_not_depend_on_arrival_order(create_user, edits, data):
     user = create_user()
-    production = TestProduction(user)
+    production = ApiProduction(user)
 
     def apply_edits(ordered_edits):
         prop = production.create_prop()
@@ -142,13 +136,12 @@ def test_r7_result_does_not_depend_on_arrival_order(create_user, edits, data):
 def test_updated_at_is_the_time_of_the_newest_edit(admin, member, prop):
     admin.edit_prop(prop, minute=2, note="Chipped")
 
-    assert read_json(member.edit_prop(prop, minute=1, name="Lamp"))["updatedAt"] == build_timestamp(
-        2
-    )
+    result = read_json(member.edit_prop(prop, minute=1, name="Lamp"))
+
+    assert result["updatedAt"] == build_timestamp(2)
 
 
-def test_r1_edit_that_repeats_the_seen_status_records_the_change_that_it_makes(admin, production):
-    prop = production.create_prop()
+def test_r1_edit_to_its_previous_status_records_the_stored_status(admin, production, prop):
     admin.edit_prop(prop, minute=1, status="returned")
 
     admin.edit_prop(prop, minute=2, status="pulled", previousStatus="pulled")

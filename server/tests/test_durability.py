@@ -13,11 +13,6 @@ def raise_disk_full(*_, **__):
 
 
 @pytest.fixture
-def prop(production):
-    return production.create_prop()
-
-
-@pytest.fixture
 def fail_commits(execute_sql):
     """Make PostgreSQL refuse the COMMIT of every transaction that takes a revision."""
 

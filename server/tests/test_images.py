@@ -18,7 +18,7 @@ from tests.helpers import create_jpeg, encode_image
 pytestmark = pytest.mark.usefixtures("settings")
 
 RED, GREEN, BLUE, WHITE = (255, 0, 0), (0, 255, 0), (0, 0, 255), (255, 255, 255)
-# How a camera stores an upright scene for each EXIF orientation.
+# How a camera stores an upright image for each EXIF orientation.
 STORED_TRANSPOSITIONS = {
     1: None,
     2: Transpose.FLIP_LEFT_RIGHT,
@@ -43,11 +43,12 @@ def decode_outputs(content):
     ]
 
 
-def create_scene():
-    scene = Image.new("RGB", (120, 80), BLUE)
-    scene.paste(RED, (0, 0, 60, 40))
-    scene.paste(GREEN, (60, 0, 120, 40))
-    return scene
+def create_asymmetric_image():
+    """Return a blue image with a red top-left and a green top-right quarter."""
+    image = Image.new("RGB", (120, 80), BLUE)
+    image.paste(RED, (0, 0, 60, 40))
+    image.paste(GREEN, (60, 0, 120, 40))
+    return image
 
 
 def create_exif(orientation):
@@ -60,8 +61,8 @@ def create_exif(orientation):
 def create_swapped_profile():
     """Return an RGB profile whose red and blue primaries are those of sRGB, exchanged."""
     profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
-    for old, new in [(b"rXYZ", b"tXYZ"), (b"bXYZ", b"rXYZ"), (b"tXYZ", b"bXYZ")]:
-        profile = profile.replace(old, new)
+    for old_tag, new_tag in [(b"rXYZ", b"tXYZ"), (b"bXYZ", b"rXYZ"), (b"tXYZ", b"bXYZ")]:
+        profile = profile.replace(old_tag, new_tag)
     return profile.replace("sRGB".encode("utf-16-be"), "Swap".encode("utf-16-be"))
 
 
@@ -69,9 +70,11 @@ def create_swapped_profile():
 @pytest.mark.parametrize("orientation", STORED_TRANSPOSITIONS)
 def test_photo_is_stored_upright(orientation, image_format):
     transposition = STORED_TRANSPOSITIONS[orientation]
-    stored = create_scene() if transposition is None else create_scene().transpose(transposition)
+    image = create_asymmetric_image()
+    if transposition is not None:
+        image = image.transpose(transposition)
 
-    outputs = decode_outputs(encode_image(stored, image_format, exif=create_exif(orientation)))
+    outputs = decode_outputs(encode_image(image, image_format, exif=create_exif(orientation)))
 
     for output in outputs:
         assert output.size == (120, 80)
@@ -109,13 +112,14 @@ def test_photo_is_stored_as_opaque_srgb(mode, color, image_format, options, expe
 @pytest.mark.parametrize("orientation", [1, 6])
 @pytest.mark.parametrize("image_format", ["JPEG", "MPO", "WEBP"])
 def test_location_metadata_is_removed(image_format, orientation):
+    mpo_options = {"save_all": True, "append_images": [create_asymmetric_image()]}
     content = encode_image(
-        create_scene(),
+        create_asymmetric_image(),
         image_format,
         exif=create_exif(orientation),
         xmp=SECRET_LOCATION.encode(),
         comment=SECRET_LOCATION,
-        **({"save_all": True, "append_images": [create_scene()]} if image_format == "MPO" else {}),
+        **(mpo_options if image_format == "MPO" else {}),
     )
 
     photo = process_content(content + SECRET_LOCATION.encode())
@@ -152,11 +156,11 @@ def test_reduced_image_is_complete_to_its_last_row():
     image = Image.new("RGBA", (4101, 4101), (0, 0, 0, 0))
     image.paste(RED, (0, 4001, 4101, 4101))
 
-    stored, _ = decode_outputs(encode_image(image, "PNG", compress_level=1))
+    output, _ = decode_outputs(encode_image(image, "PNG", compress_level=1))
 
-    assert stored.size == (2051, 2051)
-    assert stored.getpixel((2050, 1024)) == pytest.approx(WHITE, abs=4)
-    assert stored.getpixel((2050, 2050)) == pytest.approx(RED, abs=4)
+    assert output.size == (2051, 2051)
+    assert output.getpixel((2050, 1024)) == pytest.approx(WHITE, abs=4)
+    assert output.getpixel((2050, 2050)) == pytest.approx(RED, abs=4)
 
 
 def test_large_damaged_image_is_refused():
@@ -195,7 +199,9 @@ def test_thumbnail_keeps_the_aspect_ratio(size, expected_size):
 def test_damaged_file_is_refused_or_stored_as_a_valid_jpeg(
     image_format, orientation, changed_bytes
 ):
-    content = bytearray(encode_image(create_scene(), image_format, exif=create_exif(orientation)))
+    content = bytearray(
+        encode_image(create_asymmetric_image(), image_format, exif=create_exif(orientation))
+    )
     for offset, value in changed_bytes.items():
         content[offset] = value
 

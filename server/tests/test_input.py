@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from tests.helpers import generate_id, read_error, read_json
+from tests.helpers import read_error, read_json
 
 WAREHOUSE = {"name": "Stage B", "colorIndex": 0, "iconIndex": 0}
 INVALID_BODIES = [
@@ -35,7 +35,7 @@ INVALID_BODIES = [
     ("/props", {"replacementValue": 0.1}),
     ("/props", {"notes": "Misspelt field"}),
     ("/props", {"\ud83c": "Unprintable field"}),
-    ("/props/bulk-delete", {"propIds": [generate_id()] * 5001}),
+    ("/props/bulk-delete", {"propIds": ["00000000-0000-4000-8000-000000000000"] * 5001}),
 ]
 
 
@@ -59,8 +59,8 @@ def test_production_name_has_1_to_80_characters(admin, name):
 
 
 @pytest.mark.parametrize("field", ["name", "note", "status", "currentLocation", "isDamaged"])
-def test_required_field_cannot_be_edited_to_null(admin, production, field):
-    response = admin.edit_prop(production.create_prop(), **{field: None})
+def test_required_field_cannot_be_edited_to_null(admin, prop, field):
+    response = admin.edit_prop(prop, **{field: None})
 
     assert read_error(response) == (422, "invalid_input")
 
@@ -69,8 +69,8 @@ def test_malformed_json_is_refused(admin):
     assert read_error(post_text(admin, "/productions", '{"name": ')) == (422, "invalid_input")
 
 
-def test_error_names_the_field_and_the_limit(admin, production):
-    detail = admin.edit_prop(production.create_prop(), name="x" * 81).json()["detail"]
+def test_error_names_the_field_and_the_limit(admin, prop):
+    detail = admin.edit_prop(prop, name="x" * 81).json()["detail"]
 
     assert detail == "body.name: String should have at most 80 characters"
 

@@ -34,17 +34,17 @@ def build_scoped_body(**fields):
     return build_body(productionId="<production>", **fields)
 
 
-SCOPE = {"params": {"productionId": "<production>"}}
-NAME = build_body(name="Renamed")
-EDIT = {"updatedAt": build_timestamp(1), "operationId": generate_id()}
-EMAIL = "nobody@example.com"
+PRODUCTION_QUERY = {"params": {"productionId": "<production>"}}
+NAME_BODY = build_body(name="Renamed")
+EDIT_FIELDS = {"updatedAt": build_timestamp(1), "operationId": generate_id()}
+UNKNOWN_EMAIL = "nobody@example.com"
 RULES = [
     Rule("GET", "/health", "anonymous"),
     Rule("HEAD", "/health", "anonymous"),
     Rule("GET", "/ready", "anonymous"),
     Rule("GET", "/openapi.json", "anonymous"),
     Rule("GET", "/join/{code}", "anonymous", target="code"),
-    Rule("POST", "/auth/signup", "anonymous", 422, options=build_body(email=EMAIL)),
+    Rule("POST", "/auth/signup", "anonymous", 422, options=build_body(email=UNKNOWN_EMAIL)),
     Rule(
         "POST", "/auth/login", "anonymous", options=build_body(email="<email>", password=PASSWORD)
     ),
@@ -53,19 +53,25 @@ RULES = [
         "/auth/password-reset",
         "anonymous",
         202,
-        options=build_body(email=EMAIL, language="en"),
+        options=build_body(email=UNKNOWN_EMAIL, language="en"),
     ),
-    Rule("POST", "/auth/password-reset/confirm", "anonymous", 422, options=build_body(email=EMAIL)),
+    Rule(
+        "POST",
+        "/auth/password-reset/confirm",
+        "anonymous",
+        422,
+        options=build_body(email=UNKNOWN_EMAIL),
+    ),
     Rule("POST", "/auth/logout", "outsider", 204),
     Rule("GET", "/me", "outsider"),
     Rule("PATCH", "/me", "outsider", options=build_body(displayName="Buyer")),
     Rule("POST", "/me/password", "outsider", 422, options=build_body(currentPassword=PASSWORD)),
     Rule("POST", "/me/delete", "outsider", 422, options=build_body()),
     Rule("GET", "/productions", "outsider"),
-    Rule("POST", "/productions", "outsider", options=NAME),
+    Rule("POST", "/productions", "outsider", options=NAME_BODY),
     Rule("GET", "/invites/{code}", "outsider", target="code"),
     Rule("POST", "/productions/join", "outsider", options=build_body(code="<code>")),
-    Rule("PATCH", "/productions/{id}", "admin", options=NAME),
+    Rule("PATCH", "/productions/{id}", "admin", options=NAME_BODY),
     Rule("DELETE", "/productions/{id}", "admin", 204),
     Rule("POST", "/productions/{id}/invite/regenerate", "admin"),
     Rule(
@@ -73,34 +79,40 @@ RULES = [
     ),
     Rule("DELETE", "/productions/{id}/members/{userId}", "admin", 204),
     Rule("GET", "/productions/{id}/changes", "member"),
-    Rule("GET", "/warehouses", "member", options=SCOPE),
+    Rule("GET", "/warehouses", "member", options=PRODUCTION_QUERY),
     Rule(
         "POST",
         "/warehouses",
         "manager",
         options=build_scoped_body(name="Annex", colorIndex=0, iconIndex=0),
     ),
-    Rule("PATCH", "/warehouses/{id}", "manager", target="warehouse", options=NAME),
+    Rule("PATCH", "/warehouses/{id}", "manager", target="warehouse", options=NAME_BODY),
     Rule("DELETE", "/warehouses/{id}", "manager", 204, target="warehouse"),
-    Rule("GET", "/actors", "member", options=SCOPE),
+    Rule("GET", "/actors", "member", options=PRODUCTION_QUERY),
     Rule("POST", "/actors", "manager", options=build_scoped_body(name="Nurse")),
-    Rule("PATCH", "/actors/{id}", "manager", target="actor", options=NAME),
+    Rule("PATCH", "/actors/{id}", "manager", target="actor", options=NAME_BODY),
     Rule("DELETE", "/actors/{id}", "manager", 204, target="actor"),
-    Rule("GET", "/decors", "member", options=SCOPE),
+    Rule("GET", "/decors", "member", options=PRODUCTION_QUERY),
     Rule("POST", "/decors", "manager", options=build_scoped_body(name="Ward")),
-    Rule("PATCH", "/decors/{id}", "manager", target="decor", options=NAME),
+    Rule("PATCH", "/decors/{id}", "manager", target="decor", options=NAME_BODY),
     Rule("DELETE", "/decors/{id}", "manager", 204, target="decor"),
-    Rule("GET", "/props", "member", options=SCOPE),
+    Rule("GET", "/props", "member", options=PRODUCTION_QUERY),
     Rule("POST", "/props", "member", options=build_scoped_body()),
     Rule("GET", "/props/{id}", "member", target="prop"),
-    Rule("PATCH", "/props/{id}", "member", target="prop", options=build_body(**EDIT, note="Wet")),
+    Rule(
+        "PATCH",
+        "/props/{id}",
+        "member",
+        target="prop",
+        options=build_body(**EDIT_FIELDS, note="Wet"),
+    ),
     Rule("GET", "/props/{id}/events", "member", target="prop"),
     Rule(
         "POST",
         "/props/bulk-edit",
         "member",
         options=build_scoped_body(
-            **EDIT, edits=[{"propIds": ["<prop>"], "changes": {"note": "Wet"}}]
+            **EDIT_FIELDS, edits=[{"propIds": ["<prop>"], "changes": {"note": "Wet"}}]
         ),
     ),
     Rule(
@@ -130,8 +142,8 @@ RULES = [
 
 
 @pytest.fixture
-def targets(production, create_user, run_in_transaction):
-    """Rows that belong to a colleague, so that no caller owns them."""
+def target_ids(production, create_user, run_in_transaction):
+    """The ids of rows that belong to a colleague, so that no caller owns them."""
     colleague = create_user("Colleague", production)
     prop = production.create_prop(colleague)
     production.create_photo(prop, colleague)
@@ -162,13 +174,13 @@ def targets(production, create_user, run_in_transaction):
     }
 
 
-def fill_options(value, targets):
+def replace_placeholders(value, target_ids):
     if isinstance(value, dict):
-        return {key: fill_options(item, targets) for key, item in value.items()}
+        return {key: replace_placeholders(item, target_ids) for key, item in value.items()}
     if isinstance(value, list):
-        return [fill_options(item, targets) for item in value]
+        return [replace_placeholders(item, target_ids) for item in value]
     is_placeholder = isinstance(value, str) and value.startswith("<")
-    return targets[value.strip("<>")] if is_placeholder else value
+    return target_ids[value.strip("<>")] if is_placeholder else value
 
 
 def get_expected_status(rule, caller):
@@ -178,16 +190,16 @@ def get_expected_status(rule, caller):
 
 
 @pytest.mark.parametrize("rule", RULES, ids=lambda rule: f"{rule.method} {rule.route}")
-def test_r3_route_admits_exactly_its_callers(
-    rule, client, outsider, member, manager, admin, targets
+def test_r3_route_authorizes_exactly_its_callers(
+    rule, client, outsider, member, manager, admin, target_ids
 ):
     path = re.sub(
-        r"\{\w+\}", targets[rule.target], rule.route.replace("{userId}", targets["colleague"])
+        r"\{\w+\}", target_ids[rule.target], rule.route.replace("{userId}", target_ids["colleague"])
     )
-    options = fill_options(rule.options, targets)
+    options = replace_placeholders(rule.options, target_ids)
     callers = zip(CALLERS, [client, outsider, member, manager, admin], strict=True)
 
-    # The refused callers go first, and an admitted request can be repeated.
+    # The refused callers go first, and an authorized request is idempotent.
     statuses = {
         name: caller.request(rule.method, path, **options).status_code for name, caller in callers
     }

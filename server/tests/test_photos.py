@@ -17,11 +17,6 @@ NOISY_IMAGE = Image.effect_noise((320, 240), 64).convert("RGB")
 HEIC_HEADER = b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"
 
 
-@pytest.fixture
-def prop(production):
-    return production.create_prop()
-
-
 def test_stored_photo_is_served_as_described(production, member, prop):
     photo = production.create_photo(prop, member, create_jpeg((800, 600)))
 
@@ -53,9 +48,9 @@ def test_photos_are_ordered_by_capture_time(admin, production, prop):
 
 
 def test_concurrent_repeats_store_one_photo(admin, production, prop, list_new_files):
-    id = generate_id()
+    photo_id = generate_id()
 
-    photos = run_concurrently(*[lambda: read_json(admin.upload_photo(prop, id=id))] * 3)
+    photos = run_concurrently(*[lambda: read_json(admin.upload_photo(prop, id=photo_id))] * 3)
 
     assert photos == production.get_prop(prop)["photos"] * 3
     assert len(list_new_files()) == 2
@@ -85,13 +80,15 @@ def test_upload_for_a_deleted_prop_reports_the_deletion(admin, production, prop)
             encode_image(NOISY_IMAGE, "WEBP")[:-2000], "invalid_image", id="truncated WebP"
         ),
         pytest.param(HEIC_HEADER, "heic_not_supported", id="HEIC"),
-        # The pixel data is cut off, so this code shows that nothing was decoded.
+        # The pixel data is truncated, so this error code proves that nothing was decoded.
         pytest.param(
             encode_image(Image.new("1", (8000, 7000)), "PNG")[:100], "too_many_pixels", id="56 MP"
         ),
     ],
 )
-def test_bad_image_stores_nothing(admin, production, prop, list_new_files, content, expected_code):
+def test_invalid_image_stores_nothing(
+    admin, production, prop, list_new_files, content, expected_code
+):
     response = admin.upload_photo(prop, content)
 
     assert read_error(response) == (422, expected_code)
@@ -138,15 +135,23 @@ def test_unauthorized_upload_is_not_read(client, outsider, prop, is_signed_in, e
     assert (response.status_code, list(chunks)) == (expected_status, [b"--boundary--"])
 
 
-def test_r4_uploader_deletes_own_photo_and_its_files(production, member, prop, list_new_files):
+def test_r4_uploader_deletes_own_photo(production, member, prop):
     production.create_photo(prop)
-    kept_files = list_new_files()
     photo = production.create_photo(prop, member)
 
     member.delete(f"/photos/{photo['id']}")
 
     assert read_error(member.get(f"/photos/{photo['id']}")) == (404, "deleted")
-    assert list_new_files() == kept_files
+
+
+def test_deletion_removes_only_the_files_of_that_photo(production, member, prop, list_new_files):
+    production.create_photo(prop)
+    expected_files = list_new_files()
+    photo = production.create_photo(prop, member)
+
+    member.delete(f"/photos/{photo['id']}")
+
+    assert list_new_files() == expected_files
 
 
 def test_r4_member_cannot_delete_photo_of_another_user(production, member):

@@ -26,9 +26,9 @@ def test_creation_is_the_first_event(production, member):
 
 
 def test_concurrent_repeats_create_one_prop(production):
-    id = generate_id()
+    prop_id = generate_id()
 
-    props = run_concurrently(*[lambda: production.create_prop(id=id)] * 4)
+    props = run_concurrently(*[lambda: production.create_prop(id=prop_id)] * 4)
 
     assert props == production.list_props() * 4
 
@@ -70,7 +70,7 @@ def test_r1_allowed_transition_writes_an_event(production, member, old_status, n
     assert summarize_events(production, prop) == [("status", old_status, new_status)]
 
 
-def test_r1_returned_prop_cannot_go_missing(production, member):
+def test_r1_returned_prop_cannot_be_marked_missing(production, member):
     prop = production.create_prop(status="returned")
 
     response = member.edit_prop(prop, status="missing", note="Gone")
@@ -80,9 +80,9 @@ def test_r1_returned_prop_cannot_go_missing(production, member):
 
 
 def test_r1_return_records_when_the_user_acted(production, member):
-    returned = read_json(member.edit_prop(production.create_prop(), minute=7, status="returned"))
+    result = read_json(member.edit_prop(production.create_prop(), minute=7, status="returned"))
 
-    assert returned["returnedAt"] == build_timestamp(7)
+    assert result["returnedAt"] == build_timestamp(7)
 
 
 def test_r1_new_pull_clears_returned_at(production, member):
@@ -99,9 +99,7 @@ def test_r1_new_pull_clears_returned_at(production, member):
         ({"isDamaged": True}, ("damage", "false", "true")),
     ],
 )
-def test_edit_is_recorded_in_the_history(production, member, fields, expected_event):
-    prop = production.create_prop()
-
+def test_edit_is_recorded_in_the_history(production, member, prop, fields, expected_event):
     member.edit_prop(prop, **fields)
 
     assert summarize_events(production, prop) == [expected_event]
@@ -124,9 +122,7 @@ def test_edit_to_the_same_value_writes_no_event(production, member):
 
 
 @pytest.mark.parametrize("amount", ["1250.50", "0.1", "0", "12.345", "999999999999.99", "10000"])
-def test_replacement_value_is_exact(production, member, amount):
-    prop = production.create_prop()
-
+def test_replacement_value_is_exact(production, member, prop, amount):
     assert read_json(member.edit_prop(prop, replacementValue=amount))["replacementValue"] == amount
 
 
@@ -158,9 +154,9 @@ def test_null_clears_a_field(production, member):
 def test_edit_skips_an_unknown_reference_and_applies_the_rest(production, member):
     prop = production.create_prop(warehouseId=production.create_warehouse()["id"])
 
-    edited = read_json(member.edit_prop(prop, warehouseId=generate_id(), name="Lamp"))
+    result = read_json(member.edit_prop(prop, warehouseId=generate_id(), name="Lamp"))
 
-    assert (edited["warehouseId"], edited["name"]) == (prop["warehouseId"], "Lamp")
+    assert (result["warehouseId"], result["name"]) == (prop["warehouseId"], "Lamp")
 
 
 @pytest.mark.parametrize("kind", ["warehouse", "actor", "decor"])
@@ -176,8 +172,8 @@ def test_reference_to_another_production_is_refused(production, other_production
 def test_list_is_paged_by_serial_number(production):
     props = [production.create_prop() for _ in range(4)]
 
-    first_page = production.list("/props", limit=2)
-    last_page = production.list("/props", limit=2, cursor=first_page["nextCursor"])
+    first_page = production.read_list("/props", limit=2)
+    last_page = production.read_list("/props", limit=2, cursor=first_page["nextCursor"])
 
     assert first_page["items"] + last_page["items"] == props
     assert last_page["nextCursor"] is None
@@ -226,15 +222,13 @@ def test_prop_of_another_production_cannot_be_deleted(production, other_producti
     assert read_error(response) == (403, "foreign_id")
 
 
-def test_deleted_prop_is_not_recreated(production):
-    prop = production.create_prop()
+def test_deleted_prop_is_not_recreated(production, prop):
     production.delete_props(prop)
 
     assert read_error(production.post("/props", id=prop["id"])) == (404, "deleted")
 
 
-def test_edit_of_a_deleted_prop_reports_the_deletion(production, member):
-    prop = production.create_prop()
+def test_edit_of_a_deleted_prop_reports_the_deletion(production, member, prop):
     production.delete_props(prop)
 
     assert read_error(member.edit_prop(prop, note="Late")) == (404, "deleted")
@@ -244,8 +238,7 @@ def test_edit_of_an_unknown_prop_is_not_found(member):
     assert read_error(member.edit_prop({"id": generate_id()}, note="Late")) == (404, "not_found")
 
 
-def test_edit_responds_with_the_stored_prop_and_its_photos(admin, production):
-    prop = production.create_prop()
+def test_edit_responds_with_the_stored_prop_and_its_photos(admin, production, prop):
     production.create_photo(prop)
 
     response = admin.patch(

@@ -10,53 +10,56 @@ from pullsheet.sync.reader import Poll
 
 
 @pytest.fixture
-def poll_together(client):
-    """Answer `(session id, production, cursor)` polls that arrive in one turn of the event loop."""
+def run_poll_batch(client):
+    """Handle `(session id, production, cursor)` polls in one iteration of the event loop.
 
-    async def answer_polls(polls):
-        answer_poll = client.app.state.feed_reader.answer_poll
-        answers = (
-            answer_poll(Poll(session_id, UUID(production.id)), cursor, 1000)
+    The result for each poll is its response or the `ApiError` that it raised.
+    """
+
+    async def handle_polls(polls):
+        feed_reader = client.app.state.feed_reader
+        coroutines = (
+            feed_reader.handle_poll(Poll(session_id, UUID(production.id)), cursor, limit=1000)
             for session_id, production, cursor in polls
         )
-        return await asyncio.gather(*answers, return_exceptions=True)
+        return await asyncio.gather(*coroutines, return_exceptions=True)
 
-    return lambda *polls: client.portal.call(answer_polls, polls)
+    return lambda *polls: client.portal.call(handle_polls, polls)
 
 
 def get_session_id(user):
     return decode_session_id(user.token)
 
 
-def test_each_poll_of_a_batch_is_authorized_by_itself(
-    admin, outsider, production, other_production, poll_together
+def test_each_poll_of_a_batch_is_authorized_separately(
+    admin, outsider, production, other_production, run_poll_batch
 ):
     cursor = production.get_cursor()
 
-    answers = poll_together(
+    results = run_poll_batch(
         (uuid4(), production, cursor),
         (get_session_id(outsider), production, cursor),
         (get_session_id(admin), production, cursor),
         (get_session_id(admin), other_production, cursor),
     )
 
-    assert [answer.status_code for answer in answers] == [401, 403, 200, 403]
+    assert [result.status_code for result in results] == [401, 403, 200, 403]
 
 
-def test_crew_that_polls_after_a_write_shares_its_queries(
-    admin, member, production, poll_together, statements
+def test_concurrent_polls_after_a_write_share_their_queries(
+    admin, member, production, run_poll_batch, executed_statements
 ):
     cursor = production.get_cursor()
     prop = production.create_prop()
-    statements.clear()
+    executed_statements.clear()
 
-    answers = poll_together(
+    results = run_poll_batch(
         *[(get_session_id(user), production, cursor) for user in (admin, member)]
     )
 
-    assert [json.loads(answer.body)["props"] for answer in answers] == [[prop], [prop]]
-    assert len([statement for statement in statements if "productions" in statement]) == 1
-    assert len([statement for statement in statements if "tombstones" in statement]) == 1
+    assert [json.loads(result.body)["props"] for result in results] == [[prop], [prop]]
+    assert sum("productions" in statement for statement in executed_statements) == 1
+    assert sum("tombstones" in statement for statement in executed_statements) == 1
 
 
 def test_write_between_the_two_queries_of_a_poll_gives_a_consistent_page(production, monkeypatch):
@@ -89,13 +92,11 @@ def test_later_poll_from_the_same_cursor_receives_later_writes(production):
     assert page["props"] == [first_prop, second_prop]
 
 
-def test_page_that_a_member_has_just_read_is_refused_to_an_outsider(
-    admin, outsider, production, poll_together
-):
+def test_cached_page_is_refused_to_an_outsider(admin, outsider, production, run_poll_batch):
     cursor = production.get_cursor()
     production.create_prop()
-    poll_together((get_session_id(admin), production, cursor))
+    run_poll_batch((get_session_id(admin), production, cursor))
 
-    [answer] = poll_together((get_session_id(outsider), production, cursor))
+    [result] = run_poll_batch((get_session_id(outsider), production, cursor))
 
-    assert answer.status_code == 403
+    assert result.status_code == 403

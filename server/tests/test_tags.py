@@ -14,15 +14,15 @@ def tag(production, kind):
 
 
 def test_repeated_create_adds_nothing(production, kind, tag):
-    production.post(f"/{kind}s", id=tag["id"], name="Other")
+    read_json(production.post(f"/{kind}s", id=tag["id"], name="Other"))
 
-    assert production.list(f"/{kind}s") == [tag]
+    assert production.read_list(f"/{kind}s") == [tag]
 
 
 def test_rename_is_stored(admin, production, kind, tag):
     admin.patch(f"/{kind}s/{tag['id']}", json={"name": "Inspector"})
 
-    assert production.list(f"/{kind}s") == [tag | {"name": "Inspector"}]
+    assert production.read_list(f"/{kind}s") == [tag | {"name": "Inspector"}]
 
 
 def test_r9_removal_clears_the_link_and_keeps_the_prop(admin, production, kind, tag):

@@ -1,4 +1,4 @@
-"""A write is checked against the state that was committed while it waited for the production."""
+"""A write is checked against what was committed while it waited for the production's lock."""
 
 import asyncio
 
@@ -18,7 +18,7 @@ TIMEOUT_SECONDS = 10
 def send_during_write(production, run_in_transaction):
     """Run `statement` under the production's lock, and commit once `send_request` waits for it."""
 
-    def send(statement, send_request):
+    def send_blocked_request(statement, send_request):
         async def write_and_block_request(session):
             await increment_revision(session, production.id)
             await session.execute(text(statement))
@@ -31,7 +31,7 @@ def send_during_write(production, run_in_transaction):
 
         return run_in_transaction(write_and_block_request)
 
-    return send
+    return send_blocked_request
 
 
 def test_demoted_manager_cannot_rename_a_warehouse(production, manager, send_during_write):
@@ -45,9 +45,7 @@ def test_demoted_manager_cannot_rename_a_warehouse(production, manager, send_dur
     assert read_error(response) == (403, "forbidden")
 
 
-def test_removed_member_cannot_add_a_photo(production, member, send_during_write):
-    prop = production.create_prop()
-
+def test_removed_member_cannot_add_a_photo(production, member, prop, send_during_write):
     response = send_during_write(
         f"DELETE FROM memberships WHERE user_id = '{member.id}'",
         lambda: member.upload_photo(prop),
@@ -57,10 +55,8 @@ def test_removed_member_cannot_add_a_photo(production, member, send_during_write
 
 
 def test_photo_of_a_deleted_prop_leaves_no_file(
-    production, admin, send_during_write, list_new_files
+    production, admin, prop, send_during_write, list_new_files
 ):
-    prop = production.create_prop()
-
     response = send_during_write(
         f"DELETE FROM props WHERE id = '{prop['id']}'", lambda: admin.upload_photo(prop)
     )

@@ -36,7 +36,7 @@ async def get_photo(
 ) -> FileResponse:
     async with database.open_read_session() as session:
         path = get_file_path(await service.get_readable_key(session, id, size, user.id))
-    # An unreadable media volume raises OSError here, which is answered with 503.
+    # An unreadable media volume raises OSError here, which becomes a 503 response.
     stat_result = await aiofiles.os.stat(path)
     return FileResponse(
         path, media_type="image/jpeg", headers=CACHE_HEADERS, stat_result=stat_result

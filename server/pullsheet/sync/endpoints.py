@@ -56,4 +56,4 @@ async def list_changes(request: Request) -> Response:
     parameters = validate_request(PollParameters, {**request.query_params, **request.path_params})
     feed_reader: FeedReader = request.app.state.feed_reader
     poll = Poll(session_id, parameters.id)
-    return await feed_reader.answer_poll(poll, parameters.cursor, parameters.limit)
+    return await feed_reader.handle_poll(poll, parameters.cursor, parameters.limit)

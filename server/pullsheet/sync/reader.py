@@ -1,4 +1,4 @@
-"""Answers polls, and lets concurrent ones share their queries.
+"""Handles polls, and lets concurrent ones share their queries.
 
 Every phone polls every 3 seconds, and a whole crew polls at once after a write. The session, the
 membership and the revision are never cached: they are read after the poll has arrived.
@@ -76,7 +76,7 @@ class FeedReader:
         cache = alru_cache(CACHED_PAGE_COUNT, ttl=CACHED_PAGE_LIFETIME_SECONDS)
         self._share_changes = cache(self._read_changes)
 
-    async def answer_poll(self, poll: Poll, cursor_text: str, limit: int) -> Response:
+    async def handle_poll(self, poll: Poll, cursor_text: str, limit: int) -> Response:
         await self._batch_window.wait_for_end(poll.session_id)
         state = await self._state_loader.load(poll)
         await keep_session_alive(self._database, poll.session_id, state.expires_at)

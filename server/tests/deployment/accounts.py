@@ -2,7 +2,7 @@
 
 import secrets
 
-from tests.helpers import PASSWORD, ApiUser, TestProduction, read_json
+from tests.helpers import PASSWORD, ApiProduction, ApiUser, read_json
 
 
 class Account(ApiUser):
@@ -11,9 +11,9 @@ class Account(ApiUser):
         super().__init__(api.client, self.user["id"], self.user["email"], authentication["token"])
 
     def create_production(self, *members):
-        production = TestProduction(self)
+        production = ApiProduction(self)
         for member in members:
-            read_json(member.post("/productions/join", json={"code": production.invite_code}))
+            read_json(member.join_production(production.invite_code))
         return production
 
     def start_session(self, api):

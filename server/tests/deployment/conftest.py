@@ -1,36 +1,11 @@
 """Fixtures that run the server as separate processes, with PostgreSQL, Redis and SMTP."""
 
-import asyncio
-import secrets
-from contextlib import contextmanager
-
 import pytest
-import redis
 
-from tests.conftest import REDIS_URL, build_database_url, run_statement
 from tests.deployment.accounts import create_account
-from tests.deployment.deployment import Deployment
+from tests.deployment.deployment import open_deployment
 from tests.deployment.mailbox import Mailbox
-
-
-def execute_maintenance_sql(*arguments):
-    return asyncio.run(run_statement(build_database_url("postgres"), *arguments))
-
-
-@contextmanager
-def open_deployment(directory):
-    name = f"pullsheet_test_{secrets.token_hex(6)}"
-    execute_maintenance_sql(f"CREATE DATABASE {name}")
-    deployment = Deployment(directory, build_database_url(name), REDIS_URL)
-    try:
-        deployment.run_script("alembic upgrade head")
-        yield deployment
-    finally:
-        deployment.stop()
-        execute_maintenance_sql(f"DROP DATABASE {name} WITH (FORCE)")
-        with redis.Redis.from_url(REDIS_URL) as client:
-            for key in client.scan_iter(f"{deployment.redis_key_prefix}*"):
-                client.delete(key)
+from tests.helpers import create_jpeg
 
 
 @pytest.fixture(scope="package")
@@ -72,3 +47,10 @@ def mailbox(deployment, worker):
 @pytest.fixture
 def account(api):
     return create_account(api)
+
+
+@pytest.fixture
+def photo(account):
+    """A photo of `account` that is larger than the minimum size for gzip."""
+    production = account.create_production()
+    return production.create_photo(production.create_prop(), content=create_jpeg((800, 600)))

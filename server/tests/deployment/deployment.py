@@ -1,16 +1,17 @@
 """The server's processes, started with the commands in docs/operations.md."""
 
-import asyncio
 import os
 import secrets
 import subprocess
 import sys
+from contextlib import contextmanager
 from pathlib import Path
 
 import httpx
+import redis
 
-from tests.conftest import run_statement
 from tests.deployment.processes import SERVER_DIRECTORY, Process, find_free_port, is_port_open
+from tests.storage import REDIS_URL, create_temporary_database, execute_statement
 
 
 class Deployment:
@@ -35,8 +36,8 @@ class Deployment:
         }
         self._processes = []
 
-    def execute_sql(self, *arguments):
-        return asyncio.run(run_statement(self.database_url, *arguments))
+    def execute_sql(self, statement, *arguments):
+        return execute_statement(self.database_url, statement, *arguments)
 
     def run_script(self, script, **variables):
         result = subprocess.run(
@@ -49,26 +50,28 @@ class Deployment:
         assert result.returncode == 0, result.stdout + result.stderr
         return result.stdout
 
-    def run_task(self, name):
+    def enqueue_task(self, name):
         self.run_script(f"celery --app pullsheet.worker call {name}")
 
     def start_api(self, **variables):
         """Return the process, whose `client` attribute sends requests to it."""
         port = find_free_port()
         command = ["uvicorn", "pullsheet.main:create_app", "--factory", "--port", port]
-        api = self._start(command, lambda _: is_port_open(port), variables)
+        api = self._start_process(command, lambda _: is_port_open(port), variables)
         api.client = httpx.Client(base_url=f"http://127.0.0.1:{port}", timeout=60, trust_env=False)
         return api
 
     def start_worker(self, **variables):
         command = ["celery", "--app", "pullsheet.worker", "worker", "--concurrency", 1]
-        return self._start(command, lambda worker: " ready." in worker.read_log(), variables)
+        return self._start_process(
+            command, lambda worker: " ready." in worker.read_log(), variables
+        )
 
     def stop(self):
         for process in self._processes:
             process.kill()
 
-    def _start(self, command, is_ready, variables):
+    def _start_process(self, command, is_ready, variables):
         log_path = self.directory / f"{len(self._processes)}-{command[0]}.log"
         process = Process(command, log_path, is_ready, env=self._build_environment(variables))
         self._processes.append(process)
@@ -77,3 +80,18 @@ class Deployment:
     def _build_environment(self, variables):
         libpq_variables = {key: value for key, value in os.environ.items() if key.startswith("PG")}
         return {"HOME": str(Path.home()), **libpq_variables, **self.environment, **variables}
+
+
+@contextmanager
+def open_deployment(directory):
+    """Yield a migrated deployment with no processes, and delete its data on exit."""
+    with create_temporary_database() as database_url:
+        deployment = Deployment(directory, database_url, REDIS_URL)
+        try:
+            deployment.run_script("alembic upgrade head")
+            yield deployment
+        finally:
+            deployment.stop()
+            with redis.Redis.from_url(REDIS_URL) as client:
+                for key in client.scan_iter(f"{deployment.redis_key_prefix}*"):
+                    client.delete(key)

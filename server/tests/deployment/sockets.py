@@ -23,7 +23,7 @@ class Socket:
         return self._connection.recv(WAIT_TIMEOUT_SECONDS)
 
     def has_pending_packet(self):
-        """The server answers a ping after the packets that it has already sent."""
+        """The server's pong arrives after every packet that it has already sent."""
         assert self._connection.ping().wait(WAIT_TIMEOUT_SECONDS)
         try:
             self._connection.recv(timeout=0)
@@ -37,3 +37,7 @@ def open_socket(api, auth):
     url = f"ws://127.0.0.1:{api.client.base_url.port}/socket.io/?EIO=4&transport=websocket"
     with connect(url, proxy=None) as connection:
         yield Socket(connection, auth)
+
+
+def open_subscription(api, account, production):
+    return open_socket(api, {"token": account.token, "productionId": production.id})

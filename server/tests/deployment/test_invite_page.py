@@ -13,12 +13,15 @@ def test_page_does_not_reveal_the_production(api, account):
     assert page.replace(production.invite_code, "ABCDEFGH") == api.client.get("/join/ABCDEFGH").text
 
 
-def test_malformed_code_is_explained_and_not_echoed(api):
+def test_malformed_code_is_explained(api):
     response = api.client.get("/join/<script>")
 
     assert response.status_code == 404
     assert "This link is incomplete" in response.text
-    assert "<script" not in response.text
+
+
+def test_malformed_code_is_not_echoed(api):
+    assert "<script" not in api.client.get("/join/<script>").text
 
 
 @pytest.mark.parametrize(

@@ -5,9 +5,9 @@ from contextlib import contextmanager
 import pytest
 
 from tests.deployment.accounts import create_account, generate_email, log_in
-from tests.deployment.conftest import execute_maintenance_sql
-from tests.deployment.sockets import REVISION_CHANGED_PACKET, open_socket
+from tests.deployment.sockets import REVISION_CHANGED_PACKET, open_subscription
 from tests.helpers import read_error, read_json
+from tests.storage import execute_maintenance_sql
 
 UNAVAILABLE = (503, "service_unavailable")
 
@@ -23,17 +23,22 @@ def api_without_redis(request, deployment):
         api.kill()
 
 
+@pytest.fixture
+def private_api(private_deployment):
+    return private_deployment.start_api().wait_until_ready()
+
+
 @contextmanager
 def refuse_database_connections(deployment):
-    [[name]] = deployment.execute_sql("SELECT current_database()")
-    execute_maintenance_sql(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
+    [[database_name]] = deployment.execute_sql("SELECT current_database()")
+    execute_maintenance_sql(f"ALTER DATABASE {database_name} ALLOW_CONNECTIONS false")
     execute_maintenance_sql(
         "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity"
         " WHERE datname = $1 AND backend_type = 'client backend'",
-        name,
+        database_name,
     )
     yield
-    execute_maintenance_sql(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
+    execute_maintenance_sql(f"ALTER DATABASE {database_name} ALLOW_CONNECTIONS true")
 
 
 def test_api_is_ready_without_redis(api_without_redis):
@@ -60,9 +65,8 @@ def test_sign_in_is_limited_without_redis(api_without_redis):
 def test_events_reach_the_same_process_without_redis(api_without_redis):
     account = create_account(api_without_redis)
     production = account.create_production()
-    auth = {"token": account.token, "productionId": production.id}
 
-    with open_socket(api_without_redis, auth) as subscription:
+    with open_subscription(api_without_redis, account, production) as subscription:
         production.create_prop(account)
 
         assert subscription.receive_packet() == REVISION_CHANGED_PACKET
@@ -73,14 +77,13 @@ def test_reset_requested_without_redis_is_mailed_by_the_periodic_job(
 ):
     api_without_redis.client.post("/auth/password-reset", json={"email": account.email})
 
-    deployment.run_task("accounts.send_password_reset_mails")
+    deployment.enqueue_task("accounts.send_password_reset_mails")
 
     assert mailbox.wait_for_reset_code(account.email).isdigit()
 
 
-def test_database_outage_gives_503_until_it_ends(private_deployment):
-    api = private_deployment.start_api().wait_until_ready()
-    account = create_account(api)
+def test_database_outage_gives_503_until_it_ends(private_deployment, private_api):
+    account = create_account(private_api)
     production = account.create_production()
     prop = production.create_prop(account)
 
@@ -88,17 +91,16 @@ def test_database_outage_gives_503_until_it_ends(private_deployment):
         responses = [
             production.poll(account),
             account.upload_photo(prop),
-            log_in(api, account.email),
-            api.client.get("/ready"),
+            log_in(private_api, account.email),
+            private_api.client.get("/ready"),
         ]
 
     assert [read_error(response) for response in responses] == [UNAVAILABLE] * 4
     assert account.upload_photo(prop).is_success
 
 
-def test_unwritable_media_directory_gives_503_and_no_photo_row(private_deployment):
-    api = private_deployment.start_api().wait_until_ready()
-    account = create_account(api)
+def test_unwritable_media_directory_gives_503_and_no_photo_row(private_deployment, private_api):
+    account = create_account(private_api)
     prop = account.create_production().create_prop()
     (private_deployment.media_directory / "photos").write_text("not a directory")
 
@@ -106,9 +108,7 @@ def test_unwritable_media_directory_gives_503_and_no_photo_row(private_deploymen
     assert read_json(account.get(f"/props/{prop['id']}"))["photos"] == []
 
 
-def test_api_is_not_ready_without_its_media_directory(private_deployment):
-    api = private_deployment.start_api().wait_until_ready()
-
+def test_api_is_not_ready_without_its_media_directory(private_deployment, private_api):
     shutil.rmtree(private_deployment.media_directory)
 
-    assert read_error(api.client.get("/ready")) == UNAVAILABLE
+    assert read_error(private_api.client.get("/ready")) == UNAVAILABLE

@@ -38,11 +38,15 @@ def test_mailed_code_sets_a_new_password(api, account, code):
     assert log_in(api, account.email, NEW_PASSWORD).status_code == 200
 
 
-def test_reset_replaces_every_session_with_a_new_one(api, account, code):
-    authentication = confirm_reset(api, account.email, code).json()
+def test_reset_revokes_the_existing_sessions(api, account, code):
+    confirm_reset(api, account.email, code)
 
     assert account.get("/me").status_code == 401
-    account.token = authentication["token"]
+
+
+def test_reset_returns_a_new_session(api, account, code):
+    account.token = read_json(confirm_reset(api, account.email, code))["token"]
+
     assert read_json(account.get("/me")) == account.user
 
 
@@ -107,7 +111,9 @@ def test_mail_is_retried_after_a_temporary_smtp_failure(api, account, mailbox):
     assert confirm_reset(api, account.email, code).status_code == 200
 
 
-def test_mail_is_sent_after_the_worker_died_sending_it(deployment, api, worker, account, mailbox):
+def test_mail_is_sent_after_the_worker_was_killed_while_sending_it(
+    deployment, api, worker, account, mailbox
+):
     mailbox.stalled_recipients.add(account.email)
     request_reset(api, account.email)
     wait_until(lambda: account.email not in mailbox.stalled_recipients)
@@ -115,7 +121,7 @@ def test_mail_is_sent_after_the_worker_died_sending_it(deployment, api, worker, 
     worker.kill()
     worker.start().wait_until_ready()
     expire_mail_lease(deployment, account)
-    deployment.run_task("accounts.send_password_reset_mails")
+    deployment.enqueue_task("accounts.send_password_reset_mails")
 
     code = mailbox.wait_for_reset_code(account.email)
     assert confirm_reset(api, account.email, code).status_code == 200

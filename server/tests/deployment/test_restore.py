@@ -7,7 +7,7 @@ from types import SimpleNamespace
 import pytest
 
 from tests.deployment.accounts import create_account
-from tests.deployment.conftest import open_deployment
+from tests.deployment.deployment import open_deployment
 from tests.deployment.processes import SERVER_DIRECTORY
 from tests.helpers import read_error
 
@@ -19,8 +19,8 @@ def run_documented_script(deployment, heading):
 
 
 @pytest.fixture(scope="module")
-def restored(tmp_path_factory):
-    """A restored server whose later writes have passed the cursor of a phone that was ahead."""
+def restored_server(tmp_path_factory):
+    """A restored server whose revision has passed that of `old_cursor`, issued after the backup."""
     with open_deployment(tmp_path_factory.mktemp("restore")) as deployment:
         api = deployment.start_api().wait_until_ready()
         old_session = create_account(api)
@@ -28,7 +28,7 @@ def restored(tmp_path_factory):
         photo = old_session.upload_photo(production.create_prop(old_session, name="Kept")).json()
         run_documented_script(deployment, "Backup")
         production.create_prop(old_session, name="Lost")
-        old_cursor = production.poll(old_session).json()["cursor"]
+        old_cursor = production.get_cursor()
 
         api.kill()
         shutil.rmtree(deployment.media_directory / "photos")
@@ -47,23 +47,25 @@ def restored(tmp_path_factory):
         )
 
 
-def test_restore_revokes_sessions(restored):
-    assert read_error(restored.old_session.get("/me")) == (401, "invalid_token")
+def test_restore_revokes_sessions(restored_server):
+    assert read_error(restored_server.old_session.get("/me")) == (401, "invalid_token")
 
 
-def test_cursor_from_before_the_restore_is_refused(restored):
-    response = restored.production.poll(restored.account, cursor=restored.old_cursor)
+def test_cursor_from_before_the_restore_is_refused(restored_server):
+    response = restored_server.production.poll(
+        restored_server.account, cursor=restored_server.old_cursor
+    )
 
     assert read_error(response) == (410, "invalid_cursor")
 
 
-def test_rebuilt_replica_has_the_backup_and_the_later_writes(restored):
-    props = restored.production.poll(restored.account).json()["props"]
+def test_rebuilt_replica_has_the_backup_and_the_later_writes(restored_server):
+    props = restored_server.production.poll(restored_server.account).json()["props"]
 
     assert [prop["name"] for prop in props] == ["Kept", "New 1", "New 2"]
 
 
-def test_photo_files_are_restored(restored):
-    response = restored.account.get(f"/photos/{restored.photo['id']}")
+def test_photo_files_are_restored(restored_server):
+    response = restored_server.account.get(f"/photos/{restored_server.photo['id']}")
 
-    assert len(response.content) == restored.photo["bytes"]
+    assert len(response.content) == restored_server.photo["bytes"]

@@ -8,7 +8,7 @@ from tests.reports.pdf import count_images, decode_qr_codes, read_text
 
 
 @pytest.fixture(autouse=True)
-def accept_tasks(monkeypatch):
+def stub_task_queue(monkeypatch):
     monkeypatch.setattr(service, "enqueue_task", lambda *_: True)
 
 
@@ -17,7 +17,7 @@ def request_document(production, kind="pull_list", **options):
 
 
 def run_job(production, kind="pull_list", **options):
-    """Return the path of the job."""
+    """Request and render a document, and return the URL path of its job."""
     job_id = read_json(request_document(production, kind, **options))["id"]
     tasks.render_document(job_id)
     return f"/documents/{job_id}"
@@ -56,7 +56,7 @@ def test_label_holds_the_id_of_its_prop(production):
 
 
 @pytest.mark.parametrize(
-    ("kind", "expected"),
+    ("kind", "expected_names"),
     [
         ("pull_list", ["Anvil", "Clock"]),
         ("labels", ["Anvil", "Clock"]),
@@ -64,7 +64,7 @@ def test_label_holds_the_id_of_its_prop(production):
         ("loss_report", ["Clock", "Drum"]),
     ],
 )
-def test_kind_decides_which_props_are_listed(production, kind, expected):
+def test_kind_decides_which_props_are_listed(production, kind, expected_names):
     production.create_prop(name="Anvil")
     create_edited_prop(production, "Bench", status="returned")
     create_edited_prop(production, "Clock", status="missing")
@@ -72,7 +72,7 @@ def test_kind_decides_which_props_are_listed(production, kind, expected):
 
     text = read_text(download_document(production, kind))
 
-    assert [name for name in ["Anvil", "Bench", "Clock", "Drum"] if name in text] == expected
+    assert [name for name in ["Anvil", "Bench", "Clock", "Drum"] if name in text] == expected_names
 
 
 @pytest.mark.parametrize("entity", ["warehouse", "decor", "actor"])
@@ -166,7 +166,7 @@ def test_file_of_a_queued_job_is_not_ready(production):
     assert read_error(response) == (409, "document_not_ready")
 
 
-def test_job_fails_when_its_props_were_deleted_meanwhile(production):
+def test_job_fails_when_its_props_were_deleted_before_rendering(production):
     prop = production.create_prop()
     job = read_json(request_document(production))
     production.delete_props(prop)

@@ -96,15 +96,16 @@ def test_archive_holds_the_csv(production):
 def test_archive_holds_every_photo_in_full(production, other_production):
     other_production.create_photo(other_production.create_prop())
     prop = production.create_prop(name="Blue armchair")
-    photos = [production.create_photo(prop, content=create_jpeg(color=c)) for c in ["red", "blue"]]
+    photos = [
+        production.create_photo(prop, content=create_jpeg(color=color)) for color in ["red", "blue"]
+    ]
 
     archive = download_archive(production)
 
+    contents = [production.admin.get(f"/photos/{photo['id']}").content for photo in photos]
     assert {name: archive.read(name) for name in archive.namelist()[1:]} == {
-        f"photos/0001-Blue-armchair-{number}.jpg": production.admin.get(
-            f"/photos/{photo['id']}"
-        ).content
-        for number, photo in enumerate(photos, start=1)
+        "photos/0001-Blue-armchair-1.jpg": contents[0],
+        "photos/0001-Blue-armchair-2.jpg": contents[1],
     }
 
 
@@ -114,7 +115,7 @@ def test_prop_name_cannot_change_the_directory_of_its_photo(production):
     assert download_archive(production).namelist()[1] == "photos/0001-Étagère-椅子-1.jpg"
 
 
-def test_archive_names_a_photo_whose_file_is_gone(production, list_new_files):
+def test_archive_names_a_photo_whose_file_is_missing(production, list_new_files):
     production.create_photo(production.create_prop())
     for path in list_new_files():
         path.unlink()

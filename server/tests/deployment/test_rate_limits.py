@@ -1,14 +1,7 @@
-import http.client
-
 import pytest
 
-from tests.deployment.accounts import (
-    create_account,
-    generate_email,
-    log_in,
-    sign_up,
-)
-from tests.helpers import PASSWORD, read_error, read_json, run_concurrently
+from tests.deployment.accounts import create_account, generate_email, log_in, sign_up
+from tests.helpers import read_error, read_json, run_concurrently
 
 RATE_LIMITED = (429, "rate_limited")
 CREW_SIZE = 60
@@ -36,7 +29,7 @@ def test_eleventh_failed_sign_in_is_refused_across_processes(api, second_api):
     assert [response.status_code for response in responses] == [401] * 10 + [429]
 
 
-def test_right_password_is_refused_past_the_limit(strict_api, account):
+def test_correct_password_is_refused_past_the_limit(strict_api, account):
     for _ in range(2):
         log_in(strict_api, account.email, "wrong", "192.0.2.1")
 
@@ -87,9 +80,9 @@ def test_one_address_cannot_try_unlimited_emails(strict_api):
 def test_password_confirmation_counts_as_a_sign_in(strict_api, account):
     account.client = strict_api.client
     for _ in range(2):
-        account.post("/me/delete", json={"password": "wrong"})
+        account.delete_account("wrong")
 
-    assert read_error(account.post("/me/delete", json={"password": PASSWORD})) == RATE_LIMITED
+    assert read_error(account.delete_account()) == RATE_LIMITED
 
 
 def test_sign_ups_are_limited(strict_api):
@@ -101,12 +94,12 @@ def test_sign_ups_are_limited(strict_api):
 def test_crew_behind_one_address_can_sign_up_and_join_together(api, account):
     invite_code = account.create_production().invite_code
 
-    def join_production():
+    def sign_up_and_join():
         member = create_account(api)
         read_json(member.get(f"/invites/{invite_code}"))
-        return read_json(member.post("/productions/join", json={"code": invite_code}))["role"]
+        return read_json(member.join_production(invite_code))["role"]
 
-    assert run_concurrently(*[join_production] * CREW_SIZE) == ["member"] * CREW_SIZE
+    assert run_concurrently(*[sign_up_and_join] * CREW_SIZE) == ["member"] * CREW_SIZE
 
 
 def test_reset_requests_for_one_email_are_limited(api):
@@ -122,26 +115,6 @@ def test_invite_lookups_and_joins_share_a_limit(strict_api, account):
     for _ in range(2):
         account.get("/invites/ABCDEFGH")
 
-    response = account.post("/productions/join", json={"code": "ABCDEFGH"})
+    response = account.join_production("ABCDEFGH")
 
     assert read_error(response) == RATE_LIMITED
-
-
-@pytest.mark.parametrize("is_chunked", [False, True])
-def test_oversized_body_is_refused(api, is_chunked):
-    body = b" " * (1024 * 1024 + 1)
-
-    response = api.client.post("/auth/login", content=iter([body]) if is_chunked else body)
-
-    assert read_error(response) == (413, "request_too_large")
-
-
-def test_anonymous_upload_is_refused_before_its_body_is_sent(api, account):
-    prop = account.create_production().create_prop()
-    connection = http.client.HTTPConnection("127.0.0.1", api.client.base_url.port, timeout=60)
-    headers = {"Content-Type": "multipart/form-data; boundary=x", "Content-Length": "20000000"}
-
-    connection.request("POST", f"/props/{prop['id']}/photos", headers=headers)
-
-    assert connection.getresponse().status == 401
-    connection.close()
