@@ -1,6 +1,7 @@
 import { DEMO_PASSWORD } from "~/dev/seed/Account";
-import { getButton, getField, getVisibleText, signIn, signUp } from "~/e2e/support/accountSteps";
+import { signIn, signOut, signUp } from "~/e2e/support/accountSteps";
 import { createProp, expect, test } from "~/e2e/support/fixtures";
+import { getButton, getDialogButton, getField, getVisibleText } from "~/e2e/support/locators";
 
 const NEW_PASSWORD = "another long password";
 
@@ -121,14 +122,13 @@ test.describe("profile", () => {
     await getField(page, "Current password").fill(DEMO_PASSWORD);
     await getField(page, "New password").fill(NEW_PASSWORD);
     await getButton(page, "Save new password").click();
-    await getButton(page, "Sign out").click();
-    await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+    await signOut(page);
     await signIn(page, account.user.email, NEW_PASSWORD);
 
     await expect(page.getByRole("heading", { name: "No productions yet" })).toBeVisible();
   });
 
-  test("the chosen language outlasts a restart", async ({ server, openPhone }) => {
+  test("the chosen language persists across a restart", async ({ server, openPhone }) => {
     const phone = await openPhone({ account: await server.signUp() });
 
     await getButton(phone.page, "Profile").click();
@@ -141,7 +141,7 @@ test.describe("profile", () => {
 });
 
 test.describe("account deletion", () => {
-  test("ends the account and keeps its props", async ({ crew, production, openPhone }) => {
+  test("deletes the account and keeps its props", async ({ crew, production, openPhone }) => {
     const prop = await createProp(crew.member, production.id);
     const { page } = await openPhone({ account: crew.member });
 
@@ -155,7 +155,7 @@ test.describe("account deletion", () => {
     expect(await crew.admin.getProp(prop.id)).toMatchObject({ createdBy: null });
   });
 
-  test("leads a sole Admin to the production to hand over", async ({
+  test("leads a sole Admin to the production that needs another Admin", async ({
     crew,
     production,
     openPhone,
@@ -166,7 +166,7 @@ test.describe("account deletion", () => {
     await getButton(page, "Delete account").click();
     await getField(page, "Current password").fill(DEMO_PASSWORD);
     await getButton(page, "Delete my account").click();
-    await page.getByRole("dialog").getByRole("button", { name: production.name }).click();
+    await getDialogButton(page, production.name).click();
 
     await expect(getVisibleText(page, "Your role: Admin")).toBeVisible();
   });

@@ -1,16 +1,12 @@
 import sharp from "sharp";
 
-import { getButton, signIn } from "~/e2e/support/accountSteps";
-import {
-  downloadPhoto,
-  saveProps,
-  takePhotos,
-  test as base,
-  waitForProps,
-} from "~/e2e/support/captureSteps";
+import { signIn } from "~/e2e/support/accountSteps";
+import { test as base } from "~/e2e/support/captureFixtures";
+import { saveProps, takePhotos, waitForProps } from "~/e2e/support/captureSteps";
 import { createPhotos, createProp, expect, type Phone } from "~/e2e/support/fixtures";
-import { openWarehouse } from "~/e2e/support/lists";
+import { getButton } from "~/e2e/support/locators";
 import type { PhotoFile } from "~/e2e/support/photos";
+import { openWarehouse } from "~/e2e/support/productionSteps";
 
 const test = base.extend<{ storePhoto: (file: PhotoFile) => Promise<Buffer> }>({
   /** Pulls one prop from the library and returns its photo as the server stores it. */
@@ -19,7 +15,7 @@ const test = base.extend<{ storePhoto: (file: PhotoFile) => Promise<Buffer> }>({
       await pickPhotos(phone, [file]);
       await saveProps(phone.page);
       const [prop] = await waitForProps(crew.admin, production.id, 1);
-      return downloadPhoto(crew.admin, prop!.photos[0]!);
+      return crew.admin.downloadPhoto(prop!.photos[0]!.id);
     }),
 });
 
@@ -57,7 +53,7 @@ test("acceptance 4: five library photos become five pulled props, 800 px wide", 
   await expect(phone.page.getByRole("checkbox", { name: /^Return / })).toHaveCount(5);
   for (const prop of await waitForProps(crew.admin, production.id, 5)) {
     expect(prop).toMatchObject({ status: "pulled", warehouseId: warehouse.id });
-    const storedPhoto = await downloadPhoto(crew.admin, prop.photos[0]!);
+    const storedPhoto = await crew.admin.downloadPhoto(prop.photos[0]!.id);
     expect(await sharp(storedPhoto).metadata()).toMatchObject({ format: "jpeg", width: 800 });
   }
 });
@@ -87,7 +83,7 @@ test("a repeated tap on Save creates no duplicate", async ({
   await waitForProps(crew.admin, production.id, 2);
 });
 
-test("R11: the library works while camera access is denied", async ({
+test("R11 the library works while camera access is denied", async ({
   crew,
   production,
   openPhone,
@@ -117,7 +113,7 @@ test("a photo is added to an existing prop", async ({ phone, crew, production, w
 });
 
 test.describe("stored photos", () => {
-  test("R5: a single photo is capped at 4,000 px", async ({ storePhoto }) => {
+  test("R5 a single photo is capped at 4,000 px", async ({ storePhoto }) => {
     const [file] = await createPhotos(1, { width: 5000, height: 1000 });
 
     const storedPhoto = await storePhoto(file!);
@@ -175,10 +171,7 @@ test.describe("unsaved shots", () => {
     const otherProduction = await crew.member.createProduction("Pilot");
     await takePhotos(phone.page, 2);
 
-    await crew.admin.request(
-      "DELETE",
-      `/productions/${production.id}/members/${crew.member.user.id}`,
-    );
+    await crew.admin.removeMember(production.id, crew.member);
     await expect(phone.page.getByRole("radio", { name: "Pilot" })).toBeChecked();
     await expect(phone.page.getByRole("radio", { name: "Decide later" })).toBeChecked();
     await getButton(phone.page, "Save 2 props").click();

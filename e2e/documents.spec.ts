@@ -20,7 +20,7 @@ test.beforeEach(async ({ crew, production }) => {
   await createProp(crew.admin, production.id, { name: "Étagère" });
 });
 
-test("a document opens after a cold start with no signal", async ({ crew, openPhone }) => {
+test("a document opens after a cold start offline", async ({ crew, openPhone }) => {
   const phone = await openPhone({ account: crew.member });
   await openDocuments(phone);
   await createDocument(phone, "Return sheet");
@@ -72,7 +72,11 @@ test("an Admin exports the production with its photos", async ({ crew, openPhone
   expect(file.content.includes("photos/0001-Étagère-1.jpg")).toBe(true);
 });
 
-test("a removed member's documents leave the phone", async ({ crew, production, openPhone }) => {
+test("a removed member's documents are deleted from the phone", async ({
+  crew,
+  production,
+  openPhone,
+}) => {
   const phone = await openPhone({ account: crew.member });
   const countFiles = () =>
     phone.page.evaluate(async () => (await (await caches.open("pullsheet-files")).keys()).length);
@@ -80,10 +84,7 @@ test("a removed member's documents leave the phone", async ({ crew, production, 
   await createDocument(phone, "Pull list");
   expect(await countFiles()).toBe(1);
 
-  await crew.admin.request(
-    "DELETE",
-    `/productions/${production.id}/members/${crew.member.user.id}`,
-  );
+  await crew.admin.removeMember(production.id, crew.member);
 
   await expect.poll(countFiles).toBe(0);
 });

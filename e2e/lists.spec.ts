@@ -1,5 +1,5 @@
 import { test as base, createProp, expect } from "~/e2e/support/fixtures";
-import { openWarehouse, selectAllProps } from "~/e2e/support/lists";
+import { openWarehouse, selectAllProps } from "~/e2e/support/productionSteps";
 
 const test = base.extend<{
   warehouseId: string;

@@ -1,15 +1,9 @@
-import type { Page } from "@playwright/test";
-
-import { getButton, signIn } from "~/e2e/support/accountSteps";
-import { pullProps, saveProps, takePhotos, test, waitForProps } from "~/e2e/support/captureSteps";
+import { signIn, signOut } from "~/e2e/support/accountSteps";
+import { test } from "~/e2e/support/captureFixtures";
+import { pullProps, saveProps, takePhotos, waitForProps } from "~/e2e/support/captureSteps";
 import { createProp, expect } from "~/e2e/support/fixtures";
-import { openWarehouse } from "~/e2e/support/lists";
-
-async function signOut(page: Page) {
-  await getButton(page, "Profile").click();
-  await getButton(page, "Sign out").click();
-  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
-}
+import { getButton } from "~/e2e/support/locators";
+import { openWarehouse } from "~/e2e/support/productionSteps";
 
 test("acceptance 9: two offline photos wait, then upload", async ({ phone, crew, production }) => {
   await phone.setOffline(true);
@@ -85,6 +79,7 @@ test("another account neither sees nor sends waiting changes", async ({
   await phone.setOffline(true);
   await pullProps(page, 1);
   await phone.launch();
+  await getButton(page, "Profile").click();
   await signOut(page);
   await getButton(page, "Sign in").waitFor();
   await phone.setOffline(false);
@@ -107,10 +102,7 @@ test("a removed member saves an unsent photo to another production", async ({
   const otherProduction = await crew.member.createProduction("Pilot");
   await phone.setOffline(true);
   await pullProps(page, 1);
-  await crew.admin.request(
-    "DELETE",
-    `/productions/${production.id}/members/${crew.member.user.id}`,
-  );
+  await crew.admin.removeMember(production.id, crew.member);
   await phone.setOffline(false);
   await getButton(page, /^Pilot/).waitFor();
 

@@ -1,6 +1,28 @@
-import { createPhotos, createProp, expect, test as base } from "~/e2e/support/fixtures";
+import type { Locator, Page } from "@playwright/test";
 
-const test = base.extend({
+import type { Account } from "~/dev/seed/Account";
+import { createPhotos, createProp, expect, test as base, type Phone } from "~/e2e/support/fixtures";
+import { getDialogButton } from "~/e2e/support/locators";
+import type { ServerProp } from "~/types/entities";
+
+interface PhotoViewer {
+  phone: Phone;
+  page: Page;
+  photo: Locator;
+  screen: Locator;
+  getZoom: () => Promise<number>;
+}
+
+interface PropFixtures {
+  /** The Admin's "Record player", which has three photos. */
+  prop: ServerProp;
+  /** Opens the detail screen of `prop` on a new phone. */
+  openProp: (account: Account) => Promise<Phone>;
+  /** Opens the first photo of `prop` on a new phone. */
+  openViewer: (account: Account) => Promise<PhotoViewer>;
+}
+
+const test = base.extend<PropFixtures>({
   prop: async ({ crew, production }, provide) =>
     provide(await createProp(crew.admin, production.id, { name: "Record player", photoCount: 3 })),
 
@@ -18,7 +40,7 @@ const test = base.extend({
       const photo = phone.page.getByTestId("child-0").locator("> div");
       await photo.locator("img").first().waitFor();
       const getZoom = async () =>
-        (await photo.boundingBox()).width / phone.page.viewportSize().width;
+        (await photo.boundingBox())!.width / phone.page.viewportSize()!.width;
       return { phone, page: phone.page, photo, getZoom, screen: phone.page.locator("#root") };
     }),
 });
@@ -30,7 +52,7 @@ test("acceptance 7: a Member cannot delete another person's photo", async ({
 }) => {
   const { page } = await openViewer(crew.member);
 
-  const response = await crew.member.send("DELETE", `/photos/${prop.photos[0].id}`);
+  const response = await crew.member.send("DELETE", `/photos/${prop.photos[0]!.id}`);
 
   await expect(page.getByRole("button", { name: "Delete photo" })).toHaveCount(0);
   expect(response.status).toBe(403);
@@ -67,7 +89,7 @@ test("panning stops at the photo's edge", async ({ crew, openViewer }) => {
 
   await expect(async () => {
     await phone.swipe(screen, { x: 300 });
-    expect((await photo.boundingBox()).x).toBeCloseTo(0, 0);
+    expect((await photo.boundingBox())!.x).toBeCloseTo(0, 0);
   }).toPass();
 });
 
@@ -91,7 +113,7 @@ test("R4 a Manager deletes another person's photo", async ({ crew, prop, openVie
   const { page } = await openViewer(crew.manager);
 
   await page.getByRole("button", { name: "Delete photo" }).click();
-  await page.getByRole("dialog").getByRole("button", { name: "Delete photo" }).click();
+  await getDialogButton(page, "Delete photo").click();
 
   await expect
     .poll(async () => (await crew.admin.getProp(prop.id)).photos)
@@ -150,7 +172,7 @@ test("R7 a colleague's edit shows a toast and keeps the typed note", async ({
   await expect(page.getByLabel("Your note")).toHaveValue("Needle is loose");
 });
 
-test("a typed note survives a restart", async ({ crew, prop, openProp }) => {
+test("a typed note persists across a restart", async ({ crew, prop, openProp }) => {
   const phone = await openProp(crew.member);
   await phone.page.getByRole("button", { name: "Add a note" }).click();
   await phone.page.getByLabel("Your note").fill("Needle is loose");

@@ -30,9 +30,9 @@ test("a label of another of the user's productions leads to its prop", async ({
 
 test("a label reveals nothing to a non-member", async ({ server, production, crew, openPhone }) => {
   const prop = await createProp(crew.admin, production.id, { name: "Globe" });
-  const outsider = await server.signUp();
-  await outsider.createProduction("Night Shift");
-  const phone = await openPhone({ account: outsider });
+  const nonMember = await server.signUp();
+  await nonMember.createProduction("Night Shift");
+  const phone = await openPhone({ account: nonMember });
   await openScanner(phone);
 
   await phone.scan(`pullsheet://props/${prop.id}`);
@@ -42,9 +42,9 @@ test("a label reveals nothing to a non-member", async ({ server, production, cre
 });
 
 test("an invite code opens the join dialog", async ({ server, production, openPhone }) => {
-  const outsider = await server.signUp();
-  const ownProduction = await outsider.createProduction("Day Break");
-  const phone = await openPhone({ account: outsider });
+  const nonMember = await server.signUp();
+  const ownProduction = await nonMember.createProduction("Day Break");
+  const phone = await openPhone({ account: nonMember });
   await phone.page.getByRole("button", { name: ownProduction.name }).click();
   await phone.page.getByRole("button", { name: "Scan", exact: true }).click();
 

@@ -1,5 +1,6 @@
-import { getButton, getField, getVisibleText, openSettings } from "~/e2e/support/accountSteps";
 import { createProp, expect, test } from "~/e2e/support/fixtures";
+import { getButton, getDialogButton, getField, getVisibleText } from "~/e2e/support/locators";
+import { openSettings } from "~/e2e/support/productionSteps";
 
 test("Copy code puts the invite code on the clipboard", async ({ crew, production, openPhone }) => {
   const { page } = await openPhone({ account: crew.member });
@@ -12,21 +13,21 @@ test("Copy code puts the invite code on the clipboard", async ({ crew, productio
 });
 
 test.describe("crew", () => {
-  test("R3: a new role reaches the member's phone", async ({ crew, production, openPhone }) => {
-    const member = await openPhone({ account: crew.member });
-    await openSettings(member.page, production);
+  test("R3 a new role reaches the member's phone", async ({ crew, production, openPhone }) => {
+    const memberPhone = await openPhone({ account: crew.member });
+    await openSettings(memberPhone.page, production);
     const { page } = await openPhone({ account: crew.admin });
     await openSettings(page, production);
 
     await page.getByRole("button", { name: crew.member.user.displayName }).click();
     await page.getByRole("radio", { name: /^Manager/ }).click();
 
-    await expect(member.page.getByText("Your role: Manager")).toBeVisible();
+    await expect(memberPhone.page.getByText("Your role: Manager")).toBeVisible();
   });
 
   test("a removed member's phone returns to the list", async ({ crew, production, openPhone }) => {
-    const member = await openPhone({ account: crew.member });
-    await openSettings(member.page, production);
+    const memberPhone = await openPhone({ account: crew.member });
+    await openSettings(memberPhone.page, production);
     const { page } = await openPhone({ account: crew.admin });
     await openSettings(page, production);
 
@@ -34,10 +35,12 @@ test.describe("crew", () => {
     await getButton(page, "Remove from production").click();
     await getButton(page, "Remove").click();
 
-    await expect(member.page.getByRole("heading", { name: "No productions yet" })).toBeVisible();
+    await expect(
+      memberPhone.page.getByRole("heading", { name: "No productions yet" }),
+    ).toBeVisible();
   });
 
-  test("R10: regenerating after a removal keeps that member out", async ({
+  test("R10 regenerating after a removal stops that member from rejoining", async ({
     crew,
     production,
     openPhone,
@@ -48,7 +51,7 @@ test.describe("crew", () => {
     await page.getByRole("button", { name: crew.member.user.displayName }).click();
     await getButton(page, "Remove from production").click();
     await getButton(page, "Remove").click();
-    await page.getByRole("dialog").getByRole("button", { name: "Regenerate code" }).click();
+    await getDialogButton(page, "Regenerate code").click();
     await page.getByText("The new code is ready to share").waitFor();
 
     const code = production.inviteCode;
@@ -60,7 +63,7 @@ test.describe("crew", () => {
     await openSettings(page, production);
 
     await getButton(page, "Leave production").click();
-    await page.getByRole("dialog").getByRole("button", { name: "Leave production" }).click();
+    await getDialogButton(page, "Leave production").click();
 
     await expect(page.getByRole("heading", { name: "No productions yet" })).toBeVisible();
     expect(await crew.member.request("GET", "/productions")).toEqual([]);
@@ -69,7 +72,7 @@ test.describe("crew", () => {
 
 test.describe("decors and actors", () => {
   for (const kind of ["decor", "actor"] as const) {
-    test(`R9: removing the ${kind} keeps its props`, async ({ crew, production, openPhone }) => {
+    test(`R9 removing the ${kind} keeps its props`, async ({ crew, production, openPhone }) => {
       const createTag = kind === "decor" ? "createDecor" : "createActor";
       const tag = await crew.manager[createTag](production.id, "Night cook");
       const prop = await createProp(crew.member, production.id, { [`${kind}Id`]: tag.id });
@@ -140,7 +143,7 @@ test.describe("production", () => {
 
     await getButton(page, "Delete production").click();
     await getField(page, "Type DELETE to confirm").fill("delete");
-    await page.getByRole("dialog").getByRole("button", { name: "Delete production" }).click();
+    await getDialogButton(page, "Delete production").click();
 
     await expect(page.getByRole("heading", { name: "No productions yet" })).toBeVisible();
     expect(await crew.member.request("GET", "/productions")).toEqual([]);

@@ -1,8 +1,10 @@
 import type { Page } from "@playwright/test";
 
-import { getButton, signIn } from "~/e2e/support/accountSteps";
-import { saveProps, test, waitForProps } from "~/e2e/support/captureSteps";
+import { signIn } from "~/e2e/support/accountSteps";
+import { test } from "~/e2e/support/captureFixtures";
+import { saveProps, waitForProps } from "~/e2e/support/captureSteps";
 import { createPhotos, expect } from "~/e2e/support/fixtures";
+import { getButton } from "~/e2e/support/locators";
 
 async function saveToWarehouse(page: Page) {
   await page.getByRole("radio", { name: "Stage B" }).click();
@@ -68,11 +70,7 @@ test("the rest of a share with an unreadable file is saved", async ({
   await waitForProps(crew.admin, production.id, 2);
 });
 
-test("R5: a share of 32 photos is saved as two batches", async ({
-  crew,
-  production,
-  openPhone,
-}) => {
+test("R5 a share of 32 photos is saved as two batches", async ({ crew, production, openPhone }) => {
   test.slow();
   const share = await createPhotos(32, { width: 800, height: 200 });
   const { page } = await openPhone({ account: crew.member, share });

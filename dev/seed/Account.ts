@@ -14,7 +14,7 @@ export const DEMO_PASSWORD = "pullsheet-demo";
 async function readJson<Body>(response: Response): Promise<Body> {
   const text = await response.text();
   if (!response.ok) {
-    throw new Error(`${response.url} answered ${response.status}: ${text}`);
+    throw new Error(`${response.url} returned status ${response.status}: ${text}`);
   }
   return text ? JSON.parse(text) : (undefined as Body);
 }
@@ -66,6 +66,10 @@ export class Account {
     await this.request("PATCH", path, { role });
   }
 
+  removeMember(productionId: string, account: Account): Promise<void> {
+    return this.request("DELETE", `/productions/${productionId}/members/${account.user.id}`);
+  }
+
   createWarehouse(productionId: string, fields: WarehouseFields): Promise<Schemas["Warehouse"]> {
     const defaults = { id: randomUUID(), productionId, colorIndex: 0, iconIndex: 0 };
     return this.request("POST", "/warehouses", { ...defaults, ...fields });
@@ -97,6 +101,11 @@ export class Account {
     form.append("id", randomUUID());
     form.append("file", new Blob([new Uint8Array(jpeg)], { type: "image/jpeg" }), "photo.jpg");
     return this.request("POST", `/props/${propId}/photos`, form);
+  }
+
+  async downloadPhoto(photoId: string, query = ""): Promise<Buffer> {
+    const response = await this.send("GET", `/photos/${photoId}${query}`);
+    return Buffer.from(await response.arrayBuffer());
   }
 
   getProp(propId: string): Promise<Schemas["Prop"]> {

@@ -1,5 +1,5 @@
 import { DEMO_PASSWORD } from "~/dev/seed/Account";
-import { getButton, getField } from "~/e2e/support/accountSteps";
+import { getButton, getField } from "~/e2e/support/locators";
 import { createPhotos, test } from "~/e2e/support/screenshotFixtures";
 
 test("signed out", async ({ server, openPhone, capture, t }) => {

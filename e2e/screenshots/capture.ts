@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { getButton } from "~/e2e/support/accountSteps";
+import { getButton } from "~/e2e/support/locators";
 import { createPhotos, test } from "~/e2e/support/screenshotFixtures";
 import { getProductionListKey } from "~/sync/storageKeys";
 

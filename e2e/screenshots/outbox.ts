@@ -1,4 +1,4 @@
-import { getButton } from "~/e2e/support/accountSteps";
+import { getButton } from "~/e2e/support/locators";
 import { createPhotos, createProp, expect, test } from "~/e2e/support/screenshotFixtures";
 
 test("waiting changes", async ({ server, crew, production, openPhone, capture, formatName, t }) => {

@@ -1,5 +1,5 @@
 import { DEMO_PASSWORD } from "~/dev/seed/Account";
-import { getButton, getField } from "~/e2e/support/accountSteps";
+import { getButton, getField } from "~/e2e/support/locators";
 import { test } from "~/e2e/support/screenshotFixtures";
 
 test("productions", async ({ server, demo, openPhone, capture, formatName, t }) => {

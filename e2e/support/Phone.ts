@@ -2,7 +2,7 @@ import type { CDPSession, Locator, Page } from "@playwright/test";
 import { readFileSync } from "node:fs";
 
 import type { PreviewOptions } from "~/dev/browser/preview";
-import { pinch, swipe } from "~/e2e/support/gestures";
+import { dispatchPinch, dispatchSwipe } from "~/e2e/support/gestures";
 import type { PhotoFile } from "~/e2e/support/photos";
 import type { Server } from "~/e2e/support/Server";
 import type { PushMessage } from "~/services/types";
@@ -96,7 +96,7 @@ export class Phone {
     return this.page.evaluate(() => window.preview.sharedTexts);
   }
 
-  /** Taps `button` and returns the file that the app then hands to the share sheet. */
+  /** Taps `button` and returns the file that the app then passes to the share sheet. */
   async receiveSharedFile(button: Locator) {
     const [download] = await Promise.all([
       this.page.waitForEvent("download", { timeout: 60_000 }),
@@ -107,10 +107,10 @@ export class Phone {
   }
 
   swipe(target: Locator, distance: { x?: number; y?: number }) {
-    return swipe(this.session, target, distance);
+    return dispatchSwipe(this.session, target, distance);
   }
 
   pinch(target: Locator, scale: number) {
-    return pinch(this.session, target, scale);
+    return dispatchPinch(this.session, target, scale);
   }
 }

@@ -23,7 +23,7 @@ export function findOverflowingTexts(page: Page) {
     }
 
     // react-native-web sets `dir` on every outermost Text.
-    return [...document.querySelectorAll("[dir=auto]:not(input, textarea)")]
+    return Array.from(document.querySelectorAll("[dir=auto]:not(input, textarea)"))
       .filter((element) => {
         const hasEllipsis = getComputedStyle(element).textOverflow === "ellipsis";
         const exceedsBox = !hasEllipsis && element.scrollWidth > element.clientWidth + 1;

@@ -1,21 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import { DEMO_PASSWORD } from "~/dev/seed/Account";
+import { getButton, getDialogButton, getField } from "~/e2e/support/locators";
 import { createEmail } from "~/e2e/support/Server";
-
-/** Finds a button by its whole name. The screen behind an open sheet is hidden from this query. */
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
-
-export function getField(page: Page, name: string) {
-  return page.getByRole("textbox", { name, exact: true });
-}
-
-/** Finds text on the top screen; the screens below it stay in the document. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true });
-}
 
 export async function signIn(page: Page, email: string, password = DEMO_PASSWORD) {
   await getField(page, "Email").fill(email);
@@ -31,8 +18,8 @@ export async function signUp(page: Page, email = createEmail()) {
   await getButton(page, "Create account").click();
 }
 
-/** Goes from the list of productions to the settings of `production`. */
-export async function openSettings(page: Page, production: { name: string }) {
-  await page.getByRole("button", { name: production.name }).click();
-  await getButton(page, "Production settings").click();
+/** Signs out from the profile screen. */
+export async function signOut(page: Page) {
+  await getButton(page, "Sign out").click();
+  await getDialogButton(page, "Sign out").click();
 }

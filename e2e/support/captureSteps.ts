@@ -1,33 +1,10 @@
 import { expect, type Page } from "@playwright/test";
 
 import type { Account } from "~/dev/seed/Account";
-import { getButton } from "~/e2e/support/accountSteps";
-import { test as base, type Phone } from "~/e2e/support/fixtures";
-import { openWarehouse } from "~/e2e/support/lists";
-import type { Photo, Warehouse } from "~/types/entities";
+import { getButton } from "~/e2e/support/locators";
 
 /** Importing and saving each decode every photo of a batch, one after another. */
 const BATCH_TIMEOUT_MS = 90_000;
-
-interface CaptureFixtures {
-  /** "Stage B", which every test has in its production. */
-  warehouse: Warehouse;
-  /** The Member's phone, showing `warehouse`. */
-  phone: Phone;
-}
-
-export const test = base.extend<CaptureFixtures>({
-  warehouse: [
-    async ({ crew, production }, provide) =>
-      provide(await crew.admin.createWarehouse(production.id, { name: "Stage B" })),
-    { auto: true },
-  ],
-  phone: async ({ crew, warehouse, openPhone }, provide) => {
-    const phone = await openPhone({ account: crew.member });
-    await openWarehouse(phone.page, warehouse.name);
-    await provide(phone);
-  },
-});
 
 export async function takePhotos(page: Page, count: number) {
   await getButton(page, "Pull props").click();
@@ -55,8 +32,4 @@ export async function waitForProps(account: Account, productionId: string, count
     (await account.listProps(productionId)).map(({ photos }) => photos.length);
   await expect.poll(listPhotoCounts, { timeout: 45_000 }).toEqual(Array(count).fill(1));
   return (await account.listProps(productionId)).sort((a, b) => a.serialNumber - b.serialNumber);
-}
-
-export async function downloadPhoto(account: Account, { id }: Pick<Photo, "id">) {
-  return Buffer.from(await (await account.send("GET", `/photos/${id}`)).arrayBuffer());
 }

@@ -12,7 +12,7 @@ import { getSessionStorage } from "~/e2e/support/session";
 
 export { expect };
 export { createPhotos } from "~/e2e/support/photos";
-export { createProp } from "~/e2e/support/Server";
+export { createProp } from "~/e2e/support/props";
 export type { Phone };
 
 // A page that Phone.setOffline served has no address, so it needs permission to reach the API.

@@ -14,8 +14,8 @@ async function getCenter(target: Locator): Promise<Point> {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Puts fingers down, moves them and lifts them. `getPoints` receives the progress, 0 to 1. */
-async function moveFingers(session: CDPSession, getPoints: (progress: number) => Point[]) {
+/** Dispatches touchStart, touchMove and touchEnd. `getPoints` receives the progress, 0 to 1. */
+async function dispatchTouches(session: CDPSession, getPoints: (progress: number) => Point[]) {
   for (let step = 0; step <= STEP_COUNT; step++) {
     await session.send("Input.dispatchTouchEvent", {
       type: step === 0 ? "touchStart" : "touchMove",
@@ -38,20 +38,20 @@ function cancelNextPress() {
 }
 
 /** Drags one finger by `x` and `y` pixels along a path that is centred on `target`. */
-export async function swipe(session: CDPSession, target: Locator, { x = 0, y = 0 }) {
+export async function dispatchSwipe(session: CDPSession, target: Locator, { x = 0, y = 0 }) {
   const center = await getCenter(target);
   await target.page().evaluate(cancelNextPress);
-  await moveFingers(session, (progress) => [
+  await dispatchTouches(session, (progress) => [
     { x: center.x + x * (progress - 0.5), y: center.y + y * (progress - 0.5) },
   ]);
 }
 
 /** Changes the distance between two fingers on `target` by the factor `scale`. */
-export async function pinch(session: CDPSession, target: Locator, scale: number) {
+export async function dispatchPinch(session: CDPSession, target: Locator, scale: number) {
   const center = await getCenter(target);
   const maxRadius = 150;
   const startRadius = scale > 1 ? maxRadius / scale : maxRadius;
-  await moveFingers(session, (progress) => {
+  await dispatchTouches(session, (progress) => {
     const radius = startRadius * (1 + (scale - 1) * progress);
     return [-radius, radius].map((offset) => ({ x: center.x + offset, y: center.y }));
   });

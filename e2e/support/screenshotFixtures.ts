@@ -26,12 +26,16 @@ interface ScreenshotFixtures {
 const NAME_FILLER =
   " from the Weatherington-Woolworth estate, west wing, second mezzanine storeroom";
 
-/** Waits until two consecutive screenshots are equal, or about 3 seconds for endless animations. */
+const SCREENSHOT_INTERVAL_MS = 200;
+/** Ends the wait on a screen with an endless animation. */
+const STABILITY_TIMEOUT_MS = 3000;
+
+/** Repeats the screenshot until two consecutive ones are equal. */
 async function takeStableScreenshot(page: Page, imagePath: string) {
-  const deadline = Date.now() + 3000;
+  const deadline = Date.now() + STABILITY_TIMEOUT_MS;
   let previous: Buffer | undefined;
   for (;;) {
-    await page.waitForTimeout(200);
+    await page.waitForTimeout(SCREENSHOT_INTERVAL_MS);
     const current = await page.screenshot({ path: imagePath, animations: "disabled" });
     if (previous && (previous.equals(current) || Date.now() > deadline)) {
       return;
