@@ -31,13 +31,13 @@ import {
 const DATA_DIRECTORY = path.join(DEV_DIRECTORY, ".data");
 const API_PORT = Number(process.env.API_PORT ?? 8000);
 const METRO_PORT = Number(process.env.METRO_PORT ?? 8081);
-// Detached, so that Ctrl-C reaches each process once, through stopAll, and not from the terminal too.
+// Detached, so that each process gets one signal on Ctrl-C: from stopProcesses, not the terminal.
 const SPAWN_OPTIONS: SpawnOptions = { stdio: ["ignore", "inherit", "inherit"], detached: true };
 
 const children: ChildProcess[] = [];
 let isStopping = false;
 
-async function stopAll(errorMessage?: string): Promise<void> {
+async function stopProcesses(errorMessage?: string): Promise<void> {
   if (isStopping) {
     return;
   }
@@ -50,9 +50,12 @@ async function stopAll(errorMessage?: string): Promise<void> {
 }
 
 /** Registers `child`, so that everything stops when it exits. */
-function supervise(name: string, child: ChildProcess): ChildProcess {
+function superviseProcess(name: string, child: ChildProcess): ChildProcess {
   children.push(child);
-  child.on("exit", (code) => void stopAll(code ? `${name} exited with code ${code}.` : undefined));
+  child.on(
+    "exit",
+    (code) => void stopProcesses(code ? `${name} exited with code ${code}.` : undefined),
+  );
   return child;
 }
 
@@ -93,14 +96,14 @@ function startMailPrinter(smtpPort: number): void {
     ...SPAWN_OPTIONS,
     stdio: ["ignore", "pipe", "inherit"],
   });
-  const { stdout } = supervise("The SMTP server", smtpServer);
+  const { stdout } = superviseProcess("The SMTP server", smtpServer);
   createInterface(stdout as NodeJS.ReadableStream).on("line", (line) => {
     const { to, subject, text }: Mail = JSON.parse(line);
     console.log(`\nMail to ${to}: ${subject}\n${text}`);
   });
 }
 
-async function seedOnce(apiUrl: string, getPicture: PictureSource): Promise<void> {
+async function seedDemoIfAbsent(apiUrl: string, getPicture: PictureSource): Promise<void> {
   const crew = await signUpCrew(apiUrl).catch((error: Error) => {
     if (error.message.includes("email_taken")) {
       return null;
@@ -122,7 +125,7 @@ function printSummary(publicUrl: string | undefined): void {
   console.log();
 }
 
-async function startAll(): Promise<void> {
+async function startProcesses(): Promise<void> {
   const { values: options } = parseArgs({ options: { photos: { type: "string" } } });
   const getPicture = options.photos ? createDirectorySource(options.photos) : renderPicture;
   await requireFreePort(API_PORT, "API_PORT");
@@ -134,23 +137,32 @@ async function startAll(): Promise<void> {
 
   const address = { host: "0.0.0.0", port: API_PORT };
   const reloadArguments = ["--reload", "--reload-dir", "pullsheet"];
-  const api = supervise("The API", spawnApi(address, environment, SPAWN_OPTIONS, reloadArguments));
-  supervise("The worker", spawnCelery(["worker", "--pool", "solo"], environment, SPAWN_OPTIONS));
+  const api = superviseProcess(
+    "The API",
+    spawnApi(address, environment, SPAWN_OPTIONS, reloadArguments),
+  );
+  superviseProcess(
+    "The worker",
+    spawnCelery(["worker", "--pool", "solo"], environment, SPAWN_OPTIONS),
+  );
   const beatArguments = ["beat", "--schedule", path.join(DATA_DIRECTORY, "schedule")];
-  supervise("The scheduler", spawnCelery(beatArguments, environment, SPAWN_OPTIONS));
+  superviseProcess("The scheduler", spawnCelery(beatArguments, environment, SPAWN_OPTIONS));
   startMailPrinter(smtpPort);
 
   const apiUrl = `http://127.0.0.1:${API_PORT}`;
   await waitUntilHealthy(`${apiUrl}/health`, api);
-  await seedOnce(apiUrl, getPicture);
+  await seedDemoIfAbsent(apiUrl, getPicture);
   printSummary(environment.PUBLIC_URL);
 
   const env = { ...process.env, EXPO_PUBLIC_DEV_API_PORT: String(API_PORT) };
   const metroArguments = ["start", "--go", "--port", String(METRO_PORT)];
-  supervise("Metro", spawnExpo(metroArguments, { cwd: DEV_DIRECTORY, stdio: "inherit", env }));
+  superviseProcess(
+    "Metro",
+    spawnExpo(metroArguments, { cwd: DEV_DIRECTORY, stdio: "inherit", env }),
+  );
 }
 
 for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
-  process.on(signal, () => void stopAll());
+  process.on(signal, () => void stopProcesses());
 }
-startAll().catch((error: Error) => stopAll(error.message));
+startProcesses().catch((error: Error) => stopProcesses(error.message));

@@ -7,6 +7,8 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { ROOT_DIRECTORY } from "~/scripts/paths";
 
 const STOP_TIMEOUT_MS = 5000;
+const HEALTH_TIMEOUT_MS = 120_000;
+const HEALTH_CHECK_INTERVAL_MS = 100;
 
 function hasExited(child: ChildProcess): boolean {
   return child.exitCode !== null || child.signalCode !== null;
@@ -59,15 +61,15 @@ export async function getFreePort(): Promise<number> {
   return (await isPortFree(port)) ? port : getFreePort();
 }
 
-/** Resolves when `url` answers with 2xx. Rejects if `child`, which serves it, exits first. */
+/** Resolves when `url` returns 2xx. Rejects if `child`, which serves it, exits first. */
 export async function waitUntilHealthy(url: string, child: ChildProcess): Promise<void> {
-  const deadline = Date.now() + 120_000;
+  const deadline = Date.now() + HEALTH_TIMEOUT_MS;
   while (!hasExited(child) && Date.now() < deadline) {
     const response = await fetch(url).catch(() => null);
     if (response?.ok) {
       return;
     }
-    await sleep(100);
+    await sleep(HEALTH_CHECK_INTERVAL_MS);
   }
-  throw new Error(`${url} did not answer; exit code of its process: ${child.exitCode}`);
+  throw new Error(`${url} returned no 2xx status; exit code of its process: ${child.exitCode}`);
 }

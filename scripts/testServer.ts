@@ -60,7 +60,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   };
   const children: ChildProcess[] = [];
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     await Promise.all(children.map(stopProcess));
     rmSync(directory, { recursive: true, force: true });
     await removeStorage(environment);
@@ -81,10 +81,10 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       closeSync(mailLog);
     }
     await waitUntilHealthy(`${apiUrl}/health`, apiProcess);
-    return { apiUrl, apiProcess, environment, mailLogPath, stop };
+    return { apiUrl, apiProcess, environment, mailLogPath, stop: stopServer };
   } catch (error) {
     // The clean-up fails too when storage is unreachable, and must not hide the cause.
-    await stop().catch(() => {});
+    await stopServer().catch(() => {});
     throw error;
   }
 }

@@ -1,4 +1,11 @@
 import type { Schemas } from "~/api/types";
+import {
+  MAX_LOCATION_LENGTH,
+  MAX_PRODUCTION_NAME_LENGTH,
+  MAX_PROP_NAME_LENGTH,
+  MAX_TAG_NAME_LENGTH,
+  MAX_WAREHOUSE_NAME_LENGTH,
+} from "~/constants/limits";
 import { Account } from "~/dev/seed/Account";
 import {
   ACTOR_NAMES,
@@ -14,6 +21,7 @@ import { addDays, toCalendarDate } from "~/utils/calendarDate";
 const HOUR_MS = 3_600_000;
 const FIRST_CAPTURE_AGE_MS = 14 * 24 * HOUR_MS;
 const CAPTURE_INTERVAL_MS = 4.3 * HOUR_MS;
+const EDIT_DELAY_MS = 26 * HOUR_MS;
 
 export const DEMO_USERS = {
   admin: { email: "admin@example.com", displayName: "Set Decorator" },
@@ -76,12 +84,15 @@ export async function seedDemo(
   { getPicture = renderPicture, formatName = (name) => name }: SeedOptions = {},
 ): Promise<Demo> {
   const { admin, manager, member } = crew;
-  const production = await createCrewProduction(crew, formatName(PRODUCTION_NAME, 80));
+  const production = await createCrewProduction(
+    crew,
+    formatName(PRODUCTION_NAME, MAX_PRODUCTION_NAME_LENGTH),
+  );
   const decorIds = await createIdsByName(DECOR_NAMES, (name) =>
-    manager.createDecor(production.id, formatName(name, 80)),
+    manager.createDecor(production.id, formatName(name, MAX_TAG_NAME_LENGTH)),
   );
   const actorIds = await createIdsByName(ACTOR_NAMES, (name) =>
-    manager.createActor(production.id, formatName(name, 80)),
+    manager.createActor(production.id, formatName(name, MAX_TAG_NAME_LENGTH)),
   );
   const warehouses: Schemas["Warehouse"][] = [];
   const props: Schemas["Prop"][] = [];
@@ -92,7 +103,7 @@ export async function seedDemo(
     const [author, editor] = index % 3 === 0 ? [manager, admin] : [member, manager];
     const captureTime = Date.now() - FIRST_CAPTURE_AGE_MS + index * CAPTURE_INTERVAL_MS;
     const fields = {
-      name: name && formatName(name, 80),
+      name: name && formatName(name, MAX_PROP_NAME_LENGTH),
       warehouseId,
       decorId: decorIds.get(decor),
       actorId: actorIds.get(actor),
@@ -101,15 +112,16 @@ export async function seedDemo(
     for (let photoIndex = 0; photoIndex < photoCount; photoIndex++) {
       await author.uploadPhoto(id, await getPicture(artwork, index + photoIndex * 4));
     }
-    const currentLocation = changes.currentLocation && formatName(changes.currentLocation, 80);
+    const currentLocation =
+      changes.currentLocation && formatName(changes.currentLocation, MAX_LOCATION_LENGTH);
     const edit = { ...changes, currentLocation, dueDate: getDueDate(dueInDays) };
-    props.push(await editor.editProp(id, edit, new Date(captureTime + 26 * HOUR_MS)));
+    props.push(await editor.editProp(id, edit, new Date(captureTime + EDIT_DELAY_MS)));
   }
 
   for (const { props: demoProps, name, dueInDays, ...fields } of WAREHOUSES) {
     const warehouse = await manager.createWarehouse(production.id, {
       ...fields,
-      name: formatName(name, 40),
+      name: formatName(name, MAX_WAREHOUSE_NAME_LENGTH),
       dueDate: getDueDate(dueInDays),
     });
     warehouses.push(warehouse);

@@ -148,17 +148,17 @@ export class Phone {
     };
   }
 
-  private createFileStore(run: RunOperation, transport: Transport): FileStore {
+  private createFileStore(runOperation: RunOperation, transport: Transport): FileStore {
     return {
-      persist: (source, name) => run(() => fs.cpSync(source, this.getFilePath(name))),
+      persist: (source, name) => runOperation(() => fs.cpSync(source, this.getFilePath(name))),
       getUri: (name) => this.getFilePath(name),
-      exists: (name) => run(() => fs.existsSync(this.getFilePath(name))),
-      delete: (name) => run(() => fs.rmSync(this.getFilePath(name), { force: true })),
+      exists: (name) => runOperation(() => fs.existsSync(this.getFilePath(name))),
+      delete: (name) => runOperation(() => fs.rmSync(this.getFilePath(name), { force: true })),
       download: () => Promise.reject(new Error("The sync engine downloads no files")),
       upload: async ({ name, url, headers, fields, signal }) => {
         const body = new FormData();
         Object.entries(fields).forEach(([field, value]) => body.append(field, value));
-        const bytes = await run(() => fs.readFileSync(this.getFilePath(name)));
+        const bytes = await runOperation(() => fs.readFileSync(this.getFilePath(name)));
         body.append("file", new Blob([bytes], { type: "image/jpeg" }), "photo.jpg");
         return transport({ method: "POST", url: new URL(url), headers, body, signal });
       },
@@ -166,7 +166,7 @@ export class Phone {
   }
 
   private createServices(signal: AbortSignal): SyncServices {
-    const run: RunOperation = async (operation) => {
+    const runOperation: RunOperation = async (operation) => {
       if (!signal.aborted && this.operationsUntilCrash-- <= 0) {
         this.kill();
       }
@@ -174,10 +174,10 @@ export class Phone {
     };
     return {
       apiUrl: this.options.apiUrl,
-      secureStore: createDiskKeyValueStore(path.join(this.directory, "secure"), run),
-      keyValueStore: createDiskKeyValueStore(path.join(this.directory, "values"), run),
-      databases: createDiskDatabaseStore(this.directory, run, signal),
-      files: this.createFileStore(run, this.createTransport(signal)),
+      secureStore: createDiskKeyValueStore(path.join(this.directory, "secure"), runOperation),
+      keyValueStore: createDiskKeyValueStore(path.join(this.directory, "values"), runOperation),
+      databases: createDiskDatabaseStore(this.directory, runOperation, signal),
+      files: this.createFileStore(runOperation, this.createTransport(signal)),
       network: { subscribe: subscribeToNothing },
       appState: { isForeground: () => true, subscribe: subscribeToNothing },
       generateId: randomUUID,

@@ -3,8 +3,9 @@ import type { Account } from "~/dev/seed/Account";
 import type { PhoneEvent, Step, UserAction } from "~/tests/sync/faultSteps";
 import { FaultyPhone } from "~/tests/sync/FaultyPhone";
 import type { HttpRequest } from "~/tests/sync/httpAdapter";
+import { Model } from "~/tests/sync/Model";
 import { signInAgain } from "~/tests/sync/serverSupport";
-import { Model, runUserAction } from "~/tests/sync/userActions";
+import { runUserAction } from "~/tests/sync/userActions";
 import type { Production } from "~/types/entities";
 
 const MAX_RECOVERY_ROUND_COUNT = 10;
@@ -49,11 +50,11 @@ export class Simulation {
   }
 
   async runStep(step: Step): Promise<void> {
-    const { phoneIndex, faults, crashAfter, waitsUntilIdle } = step;
+    const { phoneIndex, faults, operationsUntilCrash, waitsUntilIdle } = step;
     const phone = this.phones[phoneIndex]!;
     await phone.recover();
     phone.faults = [...faults];
-    phone.operationsUntilCrash = crashAfter ?? Infinity;
+    phone.operationsUntilCrash = operationsUntilCrash ?? Infinity;
     await ("action" in step
       ? this.runUserAction(phone, step.action)
       : this.runEvent(phone, step.event));
@@ -106,10 +107,6 @@ export class Simulation {
       method === "DELETE" && url.pathname.startsWith("/warehouses/");
   }
 
-  private getMemberPath(phone: FaultyPhone): string {
-    return `/productions/${this.production.id}/members/${phone.account.user.id}`;
-  }
-
   private async toggleMembership(phone: FaultyPhone): Promise<void> {
     if (this.nonMembers.delete(phone)) {
       await phone.account.request("POST", "/productions/join", {
@@ -118,7 +115,7 @@ export class Simulation {
     } else {
       this.nonMembers.add(phone);
       this.model.removedPhones.add(phone);
-      await this.admin.request("DELETE", this.getMemberPath(phone));
+      await this.admin.removeMember(this.production.id, phone.account);
     }
   }
 
@@ -127,7 +124,8 @@ export class Simulation {
     switch (event.type) {
       case "changeRole":
         if (!isAdmin && !this.nonMembers.has(phone)) {
-          await this.admin.request("PATCH", this.getMemberPath(phone), { role: event.role });
+          const path = `/productions/${this.production.id}/members/${phone.account.user.id}`;
+          await this.admin.request("PATCH", path, { role: event.role });
         }
         return;
       case "toggleMembership":

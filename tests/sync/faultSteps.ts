@@ -56,7 +56,7 @@ const stepFields = {
   /** What happens to the phone's next requests. */
   faults: fc.array(fault, { maxLength: 3 }),
   /** Kills the app after this many storage operations. */
-  crashAfter: fc.oneof({ weight: 5, arbitrary: fc.constant(null) }, fc.nat(12)),
+  operationsUntilCrash: fc.oneof({ weight: 5, arbitrary: fc.constant(null) }, fc.nat(12)),
   /** Otherwise the next step overlaps with this one's requests. */
   waitsUntilIdle: fc.boolean(),
 };

@@ -8,7 +8,10 @@ import type { Prop, PropEvent } from "~/types/entities";
 async function checkPhotos({ model, admin }: Simulation, props: Prop[]): Promise<void> {
   const storedPhotos = props.flatMap(({ photos }) => photos);
   for (const { id } of storedPhotos) {
-    assert.ok(model.attemptedPhotoIds.has(id), `Photo ${id} is a duplicate: no user took it`);
+    assert.ok(
+      model.attemptedPhotoIds.has(id),
+      `Photo ${id} is on the server, but no phone captured it`,
+    );
   }
 
   for (const { propId, photo, phone } of model.photos.values()) {
@@ -18,13 +21,13 @@ async function checkPhotos({ model, admin }: Simulation, props: Prop[]): Promise
     const rejection = phone.state.waitingChanges.find((change) => change.photo?.id === photo.id);
     if (rejection) {
       const isPropAbsent = props.every(({ id }) => id !== propId);
-      const isJustified =
+      const isRejectionExpected =
         model.removedPhones.has(phone) ||
         (isPropAbsent && ["deleted", "not_found"].includes(rejection.errorCode!));
-      assert.ok(isJustified, `Photo ${photo.id} was rejected with ${rejection.errorCode}`);
+      assert.ok(isRejectionExpected, `Photo ${photo.id} was rejected with ${rejection.errorCode}`);
       assert.ok(
         fs.existsSync(phone.getFilePath(photo.fileName)),
-        `Rejected photo ${photo.id} lost its file`,
+        `Rejected photo ${photo.id} has no local file`,
       );
     } else if (!isStored) {
       const { code } = await (await admin.send("GET", `/props/${propId}`)).json();
@@ -64,7 +67,7 @@ export async function checkInvariants(simulation: Simulation): Promise<void> {
     assert.deepEqual(normalizeContent(phone.state.openProduction!), serverContent);
   }
   for (const { id } of serverContent.props) {
-    assert.ok(!model.deletedPropIds.has(id), `Deleted prop ${id} has returned`);
+    assert.ok(!model.deletedPropIds.has(id), `Deleted prop ${id} exists on the server`);
   }
   await checkPhotos(simulation, serverContent.props);
   await Promise.all(serverContent.props.map(({ id }) => checkHistory(simulation, id)));

@@ -65,4 +65,4 @@ async function uploadPhotos(options: Options): Promise<void> {
   phone.destroy();
 }
 
-void uploadPhotos(JSON.parse(process.argv[2]));
+void uploadPhotos(JSON.parse(process.argv[2]!));

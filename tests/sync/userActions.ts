@@ -2,8 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { NO_CAPTURE_DETAILS } from "~/tests/factories";
 import type { UserAction } from "~/tests/sync/faultSteps";
+import type { Model } from "~/tests/sync/Model";
 import type { Phone } from "~/tests/sync/Phone";
-import type { Capture, WaitingChange } from "~/types/sync";
+import type { Capture } from "~/types/sync";
 import { canDeleteProp, canManageProduction } from "~/utils/permissions";
 
 const WAREHOUSE_FIELDS = {
@@ -15,30 +16,8 @@ const WAREHOUSE_FIELDS = {
   address: "",
 };
 
-/** What the users did and what the app confirmed, against which the outcome is checked. */
-export class Model {
-  /** Confirmed photos that their user has not discarded, by file name. */
-  readonly photos = new Map<string, Capture & { phone: Phone }>();
-  readonly notes: { propId: string; text: string; phone: Phone }[] = [];
-  /** Includes those whose confirmation a crash interrupted. */
-  readonly attemptedPhotoIds = new Set<string>();
-  /** Props that a user asked to delete, or whose capture was discarded or saved elsewhere. */
-  readonly abandonedPropIds = new Set<string>();
-  /** Props whose deletion the server committed. */
-  readonly deletedPropIds = new Set<string>();
-  readonly removedPhones = new Set<Phone>();
-  hasDeletedWarehouse = false;
-
-  forgetPhoto({ photo, kind }: WaitingChange): void {
-    this.photos.delete(photo!.localFileName!);
-    if (kind === "capture") {
-      this.abandonedPropIds.add(photo!.propId);
-    }
-  }
-}
-
-/** Returns one item, or none from an empty list. */
-function pickItem<Item>(items: Item[], index: number): Item[] {
+/** Returns the item at `index` modulo the length, as a list that is empty if `items` is. */
+function selectItem<Item>(items: Item[], index: number): Item[] {
   return items.slice(index % items.length).slice(0, 1);
 }
 
@@ -57,16 +36,16 @@ export async function runUserAction(
   const membership = { userId: phone.session.user!.id, role: view.production.role };
   const index = "index" in action ? action.index : 0;
   const props = ("indexes" in action ? action.indexes : [index]).flatMap((item) =>
-    pickItem(view.props, item),
+    selectItem(view.props, item),
   );
   const propIds = props.map(({ id }) => id);
   const [propId] = propIds;
-  const warehouseId = pickItem(view.warehouses, index)[0]?.id ?? null;
+  const warehouseId = selectItem(view.warehouses, index)[0]?.id ?? null;
   const details = { ...NO_CAPTURE_DETAILS, warehouseId, actorId: view.actors[0]?.id ?? null };
 
-  async function savePhotos(captures: Capture[], save: () => Promise<void>): Promise<void> {
+  async function savePhotos(captures: Capture[], queuePhotos: () => Promise<void>): Promise<void> {
     captures.forEach(({ photo }) => model.attemptedPhotoIds.add(photo.id));
-    await save();
+    await queuePhotos();
     captures.forEach((capture) => model.photos.set(capture.photo.fileName, { ...capture, phone }));
   }
 
@@ -100,11 +79,11 @@ export async function runUserAction(
       return engine.deleteProps(view.id, ownIds);
     }
     case "discardPhoto":
-      for (const change of pickItem(
+      for (const change of selectItem(
         waitingChanges.filter(({ photo }) => photo),
         index,
       )) {
-        model.forgetPhoto(change);
+        model.removePhoto(change);
         await engine.discardChange(change.id);
       }
       return;
@@ -112,7 +91,7 @@ export async function runUserAction(
       for (const change of waitingChanges.filter(
         ({ state, photo }) => photo && state === "rejected",
       )) {
-        model.forgetPhoto(change);
+        model.removePhoto(change);
         await engine.saveRejectedPhoto(change.id, view.id, details);
         const { id, propId, localFileName, width, height } = phone.state.waitingChanges.find(
           (other) => other.id === change.id,
