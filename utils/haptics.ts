@@ -1,4 +1,5 @@
 import * as Haptics from "expo-haptics";
+import { Platform } from "react-native";
 
 const FEEDBACK = {
   selection: () => Haptics.selectionAsync(),
@@ -7,7 +8,22 @@ const FEEDBACK = {
   warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
 };
 
-export function playHaptic(kind: keyof typeof FEEDBACK): void {
+type HapticKind = keyof typeof FEEDBACK;
+
+const ANDROID_EFFECTS: Record<HapticKind, Haptics.AndroidHaptics> = {
+  selection: Haptics.AndroidHaptics.Clock_Tick,
+  impact: Haptics.AndroidHaptics.Virtual_Key,
+  success: Haptics.AndroidHaptics.Confirm,
+  warning: Haptics.AndroidHaptics.Reject,
+};
+
+function playFeedback(kind: HapticKind): Promise<void> {
+  if (Platform.OS !== "android") return FEEDBACK[kind]();
+  // `Confirm` and `Reject` are unavailable before Android 11, where `FEEDBACK` uses the vibrator.
+  return Haptics.performAndroidHapticsAsync(ANDROID_EFFECTS[kind]).catch(FEEDBACK[kind]);
+}
+
+export function playHaptic(kind: HapticKind): void {
   // A phone without a vibration motor rejects; the action that asked for feedback still counts.
-  FEEDBACK[kind]().catch(() => undefined);
+  playFeedback(kind).catch(() => undefined);
 }
