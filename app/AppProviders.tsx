@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
-import { StyleSheet, useColorScheme } from "react-native";
+import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { PaperProvider, Portal } from "react-native-paper";
@@ -10,9 +10,9 @@ import { ErrorBoundary } from "~/components/common/ErrorBoundary";
 import { Icon } from "~/components/common/Icon";
 import { SheetHost } from "~/components/popups/SheetHost";
 import { ToastHost } from "~/components/popups/ToastHost";
-import { darkTheme, fixedColors, lightTheme } from "~/constants/theme";
-import { usePreferencesStore } from "~/hooks/usePreferencesStore";
+import { fixedColors } from "~/constants/theme";
 import { ServicesProvider } from "~/hooks/useServices";
+import { useThemePreference } from "~/hooks/useThemePreference";
 import type { Services } from "~/services/types";
 import type { IconName } from "~/types/icons";
 import { i18n } from "~/utils/i18n";
@@ -30,9 +30,7 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
 };
 
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
-  const systemScheme = useColorScheme();
-  const themePreference = usePreferencesStore((state) => state.theme);
-  const scheme = themePreference === "system" ? systemScheme : themePreference;
+  const theme = useThemePreference(services);
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -40,10 +38,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
         <I18nextProvider i18n={i18n}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <PaperProvider
-                theme={scheme === "light" ? lightTheme : darkTheme}
-                settings={PAPER_SETTINGS}
-              >
+              <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
                 <ErrorBoundary>
                   {/* The camera overlay renders into this host, below sheets and toasts. */}
                   <Portal.Host>{children}</Portal.Host>

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import { Appearance } from "react-native";
 
 import { appState } from "~/services/appState";
 import { files } from "~/services/files";
@@ -31,5 +32,6 @@ export function createPhoneServices(apiUrl: string): Services {
     links,
     QrScanner,
     push,
+    setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
   };
 }

@@ -165,4 +165,6 @@ export interface Services {
   /** The camera preview. Render it only after the camera permission was granted. */
   QrScanner: ComponentType<QrScannerProps>;
   push: PushService;
+  /** Sets the theme of native views, such as pickers. "auto" follows the phone. */
+  setColorScheme(scheme: "light" | "dark" | "auto"): void;
 }
