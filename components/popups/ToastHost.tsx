@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "~/components/common/Text";
 import { MAX_CONTENT_WIDTH, radius, spacing } from "~/constants/theme";
+import { useAccessibleTimeout } from "~/hooks/useAccessibleTimeout";
 import { useAnnouncement } from "~/hooks/useAnnouncement";
 import { useBottomBarStore } from "~/hooks/useBottomBarStore";
 import { useBottomClearance } from "~/hooks/useBottomClearance";
@@ -30,12 +31,13 @@ const ToastBar = memo(function ToastBar({ toast }: { toast: Toast }): ReactEleme
   const { top } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const hasOpenSheet = useSheetStore((state) => state.openCount > 0);
+  useAccessibleTimeout(hideToast, DURATION_MS);
 
   return (
     <Snackbar
       visible
       role="status"
-      duration={DURATION_MS}
+      duration={Infinity}
       action={toast.action}
       onDismiss={hideToast}
       wrapperStyle={[
