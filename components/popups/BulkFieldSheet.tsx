@@ -5,7 +5,9 @@ import { LocationSheet } from "~/components/popups/LocationSheet";
 import type { SelectionProps } from "~/components/popups/OptionSheet";
 import { TagSheet } from "~/components/popups/TagSheet";
 import { WarehouseSheet } from "~/components/popups/WarehouseSheet";
+import { useWarehouses } from "~/hooks/useOpenProduction";
 import type { Prop, PropChanges } from "~/types/entities";
+import { getEffectiveDueDate } from "~/utils/dueDates";
 
 export type BulkField = "currentLocation" | "warehouseId" | "decorId" | "actorId" | "dueDate";
 
@@ -16,6 +18,10 @@ interface BulkFieldSheetProps {
   onClose: () => void;
 }
 
+function findCommonValue<Value>(values: readonly Value[]): Value | undefined {
+  return values.every((value) => value === values[0]) ? values[0] : undefined;
+}
+
 /** Picks one value of `field` for all `props`, marking the current one if they share it. */
 export function BulkFieldSheet({
   field,
@@ -23,10 +29,18 @@ export function BulkFieldSheet({
   onEdit,
   onClose,
 }: BulkFieldSheetProps): ReactElement {
+  const warehouses = useWarehouses();
+
+  function getDueDate(prop: Prop): string | null {
+    return getEffectiveDueDate(
+      prop,
+      warehouses.find(({ id }) => id === prop.warehouseId),
+    );
+  }
+
   function bindField<Field extends BulkField>(name: Field): SelectionProps<Prop[Field]> {
-    const firstValue = props[0]?.[name];
     return {
-      selectedValue: props.every((prop) => prop[name] === firstValue) ? firstValue : undefined,
+      selectedValue: findCommonValue(props.map((prop) => prop[name])),
       onSelect: (value) => onEdit({ [name]: value }),
       onClose,
     };
@@ -42,6 +56,11 @@ export function BulkFieldSheet({
     case "actorId":
       return <TagSheet kind="actor" {...bindField(field)} />;
     case "dueDate":
-      return <DueDateSheet {...bindField(field)} />;
+      return (
+        <DueDateSheet
+          {...bindField(field)}
+          effectiveDate={findCommonValue(props.map(getDueDate))}
+        />
+      );
   }
 }

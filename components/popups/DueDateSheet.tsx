@@ -21,18 +21,24 @@ const SELECTABLE_YEAR_SPAN = 5;
 /** Seven day cells, whose width the calendar fixes, and a margin. */
 const MIN_CALENDAR_WIDTH = 338;
 
+interface DueDateSheetProps extends SelectionProps<string | null> {
+  /** The date to open on and mark, which may be a warehouse's. `selectedValue` by default. */
+  effectiveDate?: string | null;
+}
+
 export function DueDateSheet({
   selectedValue,
+  effectiveDate = selectedValue,
   onSelect,
   onClose,
-}: SelectionProps<string | null>): ReactElement {
+}: DueDateSheetProps): ReactElement {
   const { t } = useTranslation();
   const theme = useAppTheme();
   // The calendar draws the month's name in this colour at 70% opacity, which is below AA contrast.
   const calendarColors = { ...theme.colors, onSurfaceVariant: theme.colors.onSurface };
   const today = useToday();
   const scale = Math.min(1, useWindowDimensions().width / MIN_CALENDAR_WIDTH);
-  const year = toLocalDate(selectedValue ?? today).getFullYear();
+  const year = toLocalDate(effectiveDate ?? today).getFullYear();
 
   function selectDate(dueDate: string | null): void {
     onClose();
@@ -56,7 +62,7 @@ export function DueDateSheet({
             startWeekOnMonday={isMondayFirstWeekday()}
             startYear={year - SELECTABLE_YEAR_SPAN}
             endYear={year + SELECTABLE_YEAR_SPAN}
-            date={selectedValue ? toLocalDate(selectedValue) : undefined}
+            date={effectiveDate ? toLocalDate(effectiveDate) : undefined}
             onChange={({ date }) => date && selectDate(toCalendarDate(date))}
           />
         </ThemeProvider>
