@@ -6,7 +6,7 @@ import { WaitingChangesScreen } from "~/app/authenticated/WaitingChangesScreen";
 import { openOutbox } from "~/tests/capture/openOutbox";
 import { pressButton } from "~/tests/formSteps";
 import { renderScreen } from "~/tests/renderScreen";
-import { UPLOAD_ROUTE } from "~/tests/sync/StubApi";
+import { replyWithError, UPLOAD_ROUTE } from "~/tests/sync/StubApi";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
@@ -101,8 +101,8 @@ it("discards a photo", async () => {
 });
 
 it("saves rejected photos to another warehouse", async () => {
-  await outbox.queueRejectedPhoto("Clock");
-  await outbox.queueRejectedPhoto("Chair");
+  await outbox.queueRejectedPhoto("Clock", replyWithError(404, "deleted"));
+  await outbox.queueRejectedPhoto("Chair", replyWithError(404, "deleted"));
   await renderWaitingChanges();
 
   await pressButton("Save 2 photos elsewhere");

@@ -21,6 +21,7 @@ import { showErrorToast } from "~/hooks/useToastStore";
 import { useIsOnline, useWaitingChanges } from "~/hooks/useWaitingChanges";
 import type { WaitingChange } from "~/types/sync";
 import { getSubjectTitle, isPhotoKind } from "~/utils/changeText";
+import { canSaveElsewhere } from "~/utils/rejectedPhotos";
 
 const HELP_ICONS = {
   failed: "cellphone-check",
@@ -58,11 +59,8 @@ export function WaitingChangesScreen(): ReactElement {
   const activeChanges = changes.filter((change) => !needsDecision(change));
   const isUploading = isOnline && activeChanges.length > 0;
   const canRetry = changes.some(({ state }) => state !== "rejected");
-  const rejectedPhotos = changes.filter(
-    ({ state, photo, errorCode }) =>
-      state === "rejected" && photo !== null && errorCode !== "file_missing",
-  );
-  const hasFooter = canRetry || rejectedPhotos.length > 1;
+  const savablePhotos = changes.filter(canSaveElsewhere);
+  const hasFooter = canRetry || savablePhotos.length > 1;
   const spansProductions = new Set(changes.map((change) => change.productionId)).size > 1;
   const help = activeChanges.length === 0 ? "failed" : isOnline ? "uploading" : "offline";
   const discardKind = changeToDiscard && isPhotoKind(changeToDiscard.kind) ? "photo" : "change";
@@ -100,11 +98,11 @@ export function WaitingChangesScreen(): ReactElement {
               onPress={() => getSyncEngine().retryAllChanges().catch(showErrorToast)}
             />
           )}
-          {rejectedPhotos.length > 1 && (
+          {savablePhotos.length > 1 && (
             <Button
               variant={canRetry ? "secondary" : "primary"}
-              label={t("outbox.saveElsewhere.all", { total: rejectedPhotos.length })}
-              onPress={() => setChangesToSave(rejectedPhotos)}
+              label={t("outbox.saveElsewhere.all", { total: savablePhotos.length })}
+              onPress={() => setChangesToSave(savablePhotos)}
             />
           )}
         </BottomBar>

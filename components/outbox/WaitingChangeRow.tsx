@@ -21,6 +21,7 @@ import type { IconName } from "~/types/icons";
 import type { ChangeKind, WaitingChange } from "~/types/sync";
 import { getChangeSummary, getFailureReason, getSubjectTitle } from "~/utils/changeText";
 import { formatDayAndTime } from "~/utils/dateFormat";
+import { canSaveElsewhere } from "~/utils/rejectedPhotos";
 
 interface WaitingChangeRowProps {
   change: WaitingChange;
@@ -140,7 +141,7 @@ export const WaitingChangeRow = memo(function WaitingChangeRow({
             style={styles.action}
           />
         )}
-        {state === "rejected" && change.photo && hasFile && (
+        {canSaveElsewhere(change) && (
           <Button
             variant="text"
             icon="folder-move-outline"

@@ -21,19 +21,19 @@ test("waiting changes", async ({ server, crew, production, openPhone, capture, f
   await tap(t("common.back"));
   await page.getByRole("checkbox", { name: prop.name }).click();
   await tap(t("props.pull"));
-  await phone.pickPhotos(getButton(page, t("capture.library")), await createPhotos(4));
-  await tap(t("capture.saveTo", { count: 4, warehouse }));
+  await phone.pickPhotos(getButton(page, t("capture.library")), await createPhotos(5));
+  await tap(t("capture.saveTo", { count: 5, warehouse }));
   await getButton(page, t("common.done")).waitFor();
   await capture("saved-offline");
   await tap(t("common.done"));
   await capture("banner-offline");
-  await tap(t("outbox.banner.offlineWaiting", { count: 5 }));
+  await tap(t("outbox.banner.offlineWaiting", { count: 6 }));
   await capture("offline");
   await tap(t("outbox.discardNamed", { title: prop.name }));
   await capture("discard");
   await tap(t("common.cancel"));
 
-  // The first photo fails, the next two are refused, and the last one keeps uploading.
+  // One photo fails, one is damaged, two have lost their prop, and the last one keeps uploading.
   const photoUrls: string[] = [];
   await page.route(`${server.apiUrl}/props/*/photos`, async (route) => {
     const url = route.request().url();
@@ -41,8 +41,9 @@ test("waiting changes", async ({ server, crew, production, openPhone, capture, f
     const index = photoUrls.indexOf(url);
     if (index === 0)
       await route.fulfill({ status: 503, json: { code: "service_unavailable", detail: "" } });
-    else if (index < 3)
+    else if (index === 1)
       await route.fulfill({ status: 422, json: { code: "invalid_image", detail: "" } });
+    else if (index < 4) await route.fulfill({ status: 404, json: { code: "deleted", detail: "" } });
   });
   await phone.setOffline(false);
   await getButton(page, t("outbox.saveElsewhere.all", { total: 2 })).waitFor();

@@ -36,8 +36,8 @@ export async function openOutbox() {
     return capture;
   }
 
-  async function queueRejectedPhoto(name?: string) {
-    const removeErrorHandler = api.respond(UPLOAD_ROUTE, replyWithError(422, "invalid_image"));
+  async function queueRejectedPhoto(name?: string, reply = replyWithError(422, "invalid_image")) {
+    const removeErrorHandler = api.respond(UPLOAD_ROUTE, reply);
     await queuePhoto(name);
     removeErrorHandler();
   }
