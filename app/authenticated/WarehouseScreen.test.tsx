@@ -4,12 +4,14 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { WarehouseScreen } from "~/app/authenticated/WarehouseScreen";
 import { setPreferences } from "~/hooks/usePreferencesStore";
+import { hideToast } from "~/hooks/useToastStore";
 import { buildActor, buildDecor, buildProp, buildWarehouse } from "~/tests/factories";
 import { pressButton, pressByRole } from "~/tests/formSteps";
 import {
   renderProductionScreen,
   type ProductionScreenOptions,
 } from "~/tests/renderProductionScreen";
+import { flushPromises } from "~/tests/sync/ManualTimers";
 import { replyWithError } from "~/tests/sync/StubApi";
 import type { ServerProp } from "~/types/entities";
 import { getMapUrl } from "~/utils/contactLinks";
@@ -199,11 +201,24 @@ it.each([
 
 it("shows the number when the device has no dialler", async () => {
   jest.spyOn(Linking, "openURL").mockRejectedValue(new Error("No activity found"));
+  jest.spyOn(Linking, "canOpenURL").mockResolvedValue(false);
   await renderWarehouse([]);
 
   await pressButton(/^Call/);
 
   expect(await screen.findByText(/can open \(818\) 555-0142/)).toBeOnTheScreen();
+});
+
+it("shows no error when the user cancels a call", async () => {
+  jest.spyOn(Linking, "openURL").mockRejectedValue(new Error("Unable to open URL"));
+  jest.spyOn(Linking, "canOpenURL").mockResolvedValue(true);
+  hideToast();
+  await renderWarehouse([]);
+
+  await pressButton(/^Call/);
+  await act(flushPromises);
+
+  expect(screen.queryByText(/can open/)).toBeNull();
 });
 
 it("preselects the warehouse for a capture", async () => {

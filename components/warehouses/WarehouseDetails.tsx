@@ -29,10 +29,14 @@ export const WarehouseDetails = memo(function WarehouseDetails({
   const phoneUrl = getPhoneUrl(contactPhone);
   if (!dueDate && !phoneUrl && !address) return null;
 
-  function openLink(url: string, value: string): void {
-    Linking.openURL(url).catch(() =>
-      showToast({ message: t("warehouses.contact.cannotOpen", { value }) }),
-    );
+  async function openLink(url: string, value: string): Promise<void> {
+    try {
+      await Linking.openURL(url);
+    } catch {
+      // iOS also rejects when the user cancels its prompt to call.
+      const hasHandler = await Linking.canOpenURL(url).catch(() => false);
+      if (!hasHandler) showToast({ message: t("warehouses.contact.cannotOpen", { value }) });
+    }
   }
 
   return (
