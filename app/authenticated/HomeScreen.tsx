@@ -7,30 +7,24 @@ import { FloatingButton } from "~/components/common/FloatingButton";
 import { IconButton } from "~/components/common/IconButton";
 import { ListRow } from "~/components/common/ListRow";
 import { Screen } from "~/components/common/Screen";
-import type { SkeletonRow } from "~/components/common/Skeleton";
 import { SyncBanner } from "~/components/outbox/SyncBanner";
 import { SearchButton } from "~/components/search/SearchButton";
 import { ProductionContent } from "~/components/warehouses/ProductionContent";
 import { ProductionRefreshControl } from "~/components/warehouses/ProductionRefreshControl";
 import { StatusCounters } from "~/components/warehouses/StatusCounters";
+import { useHomeSkeletonRows } from "~/components/warehouses/useHomeSkeletonRows";
 import { WarehouseSection } from "~/components/warehouses/WarehouseSection";
 import { spacing } from "~/constants/theme";
 import { useBottomClearance } from "~/hooks/useBottomClearance";
 import { useProduction, useProductionLoadState } from "~/hooks/useOpenProduction";
 import { useProductionId } from "~/hooks/useProductionId";
 import { useProductions } from "~/hooks/useProductions";
-import { useWarehouseColumnCount } from "~/hooks/useWarehouseColumnCount";
 import type { ScreenProps } from "~/types/navigation";
-
-function getSkeletonRows(warehouseColumnCount: number): SkeletonRow[] {
-  const warehouseRow = { height: 142, columnCount: warehouseColumnCount };
-  return [{ height: 72, columnCount: 3 }, { height: 52 }, warehouseRow, warehouseRow];
-}
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const { t } = useTranslation();
   const bottomClearance = useBottomClearance();
-  const warehouseColumnCount = useWarehouseColumnCount();
+  const skeletonRows = useHomeSkeletonRows();
   const productionId = useProductionId();
   const listedProduction = useProductions()?.find(({ id }) => id === productionId);
   const production = useProduction() ?? listedProduction;
@@ -60,7 +54,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
       actions={actions}
     >
       <SyncBanner />
-      <ProductionContent isFullWidth skeletonRows={getSkeletonRows(warehouseColumnCount)}>
+      <ProductionContent isFullWidth skeletonRows={skeletonRows}>
         <ScrollView
           refreshControl={<ProductionRefreshControl />}
           contentContainerStyle={[styles.content, { paddingBottom: bottomClearance }]}

@@ -10,12 +10,10 @@ interface ScrollBodyProps {
   children: ReactNode;
   /** Buttons that stay at the bottom edge, or above the keyboard while it is open. */
   footer?: ReactNode;
-  /** Removes the `MAX_CONTENT_WIDTH` limit. */
-  isFullWidth?: boolean;
 }
 
 /** A screen's padded, scrolling content, which keeps the focused field above the keyboard. */
-export function ScrollBody({ children, footer, isFullWidth }: ScrollBodyProps): ReactElement {
+export function ScrollBody({ children, footer }: ScrollBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -26,13 +24,7 @@ export function ScrollBody({ children, footer, isFullWidth }: ScrollBodyProps): 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
       >
-        <View
-          style={[
-            styles.content,
-            !isFullWidth && styles.limitedWidth,
-            !footer && { paddingBottom: insets.bottom + spacing.xl },
-          ]}
-        >
+        <View style={[styles.content, !footer && { paddingBottom: insets.bottom + spacing.xl }]}>
           {children}
         </View>
       </KeyboardAwareScrollView>
@@ -53,8 +45,8 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
     padding: spacing.lg,
     gap: spacing.lg,
   },
-  limitedWidth: { maxWidth: MAX_CONTENT_WIDTH },
 });

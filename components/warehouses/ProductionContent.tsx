@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "~/components/common/Button";
 import { EmptyState } from "~/components/common/EmptyState";
 import { ScrollBody } from "~/components/common/ScrollBody";
 import { Skeleton, type SkeletonRow } from "~/components/common/Skeleton";
+import { MAX_CONTENT_WIDTH, spacing } from "~/constants/theme";
 import { useAsyncAction } from "~/hooks/useAsyncAction";
 import { useProductionLoadState } from "~/hooks/useOpenProduction";
 import { useProductionId } from "~/hooks/useProductionId";
@@ -29,9 +31,9 @@ export function ProductionContent({
   const retry = useAsyncAction(() => getSyncEngine().pollProduction(productionId));
 
   if (loadState === "ready" || loadState === "syncing") return <>{children}</>;
-  return (
-    <ScrollBody isFullWidth={isFullWidth && loadState === "loading"}>
-      {loadState === "unavailable" ? (
+  if (loadState === "unavailable") {
+    return (
+      <ScrollBody>
         <EmptyState
           icon="cloud-off-outline"
           title={t("common.productionUnavailable.title")}
@@ -39,9 +41,23 @@ export function ProductionContent({
         >
           <Button label={t("common.retry")} isLoading={retry.isPending} onPress={retry.run} />
         </EmptyState>
-      ) : (
-        <Skeleton rows={skeletonRows} />
-      )}
-    </ScrollBody>
+      </ScrollBody>
+    );
+  }
+  return (
+    <View style={[styles.skeleton, !isFullWidth && styles.limitedWidth]}>
+      <Skeleton rows={skeletonRows} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: {
+    flex: 1,
+    width: "100%",
+    alignSelf: "center",
+    overflow: "hidden",
+    padding: spacing.lg,
+  },
+  limitedWidth: { maxWidth: MAX_CONTENT_WIDTH },
+});

@@ -10,7 +10,7 @@ import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useStatusCounts } from "~/hooks/useOpenProduction";
 import type { PropStatus } from "~/types/entities";
 
-const MIN_COUNTER_WIDTH = 84;
+export const MIN_COUNTER_WIDTH = 84;
 
 interface StatusCountersProps {
   onPress: (status: PropStatus) => void;
