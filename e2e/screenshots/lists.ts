@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { createProp, test } from "~/e2e/support/screenshotFixtures";
+import { createPhotos, createProp, test } from "~/e2e/support/screenshotFixtures";
 
 function pressButton(page: Page, name: string) {
   return page.getByRole("button", { name }).last().click();
@@ -143,4 +143,32 @@ test("a Member's loading, error and offline states", async ({
   await page.getByText(t("outbox.badge.notSent")).waitFor();
   await phone.setOffline(true);
   await capture("30-offline-retry-badge");
+});
+
+test("a prop list before its production has loaded", async ({
+  crew,
+  production,
+  openPhone,
+  capture,
+  t,
+}) => {
+  const phone = await openPhone({ account: crew.member });
+  const { page } = phone;
+  await page.getByRole("button", { name: production.name }).waitFor();
+
+  // Only the scanner leads to a list while loading, and only if a prop waits in the outbox.
+  await phone.setOffline(true);
+  await phone.sharePhotos(await createPhotos(1));
+  await page.getByRole("radio", { name: t("capture.decideLater") }).click();
+  await pressButton(page, t("capture.save", { count: 1 }));
+  await pressButton(page, t("common.done"));
+  await page.route(/\/(changes|props)(\?|$)/, () => undefined);
+  await phone.setOffline(false);
+  await phone.launch();
+  await pressButton(page, production.name);
+  await pressButton(page, t("warehouses.home.scan"));
+  await page.getByRole("radio", { name: t("scanner.modes.return") }).click();
+  await pressButton(page, t("scanner.seeStillOut", { count: 1 }));
+  await page.getByRole("heading", { name: t("search.title") }).waitFor();
+  await capture("31-list-loading");
 });

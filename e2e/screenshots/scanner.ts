@@ -49,6 +49,10 @@ test("scanner", async ({ demo, openPhone, capture, formatName, t }) => {
 
   await scanLabel(randomUUID());
   await capture("unknown-label");
+
+  await page.evaluate(() => window.preview.emitScannerFailure());
+  await page.getByText(t("capture.unavailable.title")).waitFor();
+  await capture("camera-unavailable");
 });
 
 test("scanner without camera access", async ({ crew, production, openPhone, capture, t }) => {
