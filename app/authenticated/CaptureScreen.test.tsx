@@ -332,3 +332,9 @@ describe("saving", () => {
     expect(hasGoneBack()).toBe(true);
   });
 });
+
+it("gives the preview the photo's ratio, so that Android does not crop it", async () => {
+  await renderCapture();
+
+  expect(await screen.findByTestId("camera")).toHaveProp("ratio", "4:3");
+});

@@ -33,7 +33,7 @@ export function InviteScannerScreen({ navigation }: ScreenProps<"InviteScanner">
 
   return (
     <ScannerLayout onScan={handleScan}>
-      <View role="status" aria-live="polite">
+      <View role="status" aria-live="polite" collapsable={false}>
         <ScanNotice
           isWarning={hasUnknownCode}
           icon={hasUnknownCode ? "qrcode-remove" : "qrcode-scan"}

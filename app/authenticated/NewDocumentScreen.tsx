@@ -66,7 +66,12 @@ export function NewDocumentScreen({ navigation, route }: ScreenProps<"NewDocumen
   const footer = (
     <>
       <ConnectionNotice />
-      <Text aria-live="polite" variant="bodySmall" color="onSurfaceVariant" style={styles.summary}>
+      <Text
+        accessibilityLiveRegion="polite"
+        variant="bodySmall"
+        color="onSurfaceVariant"
+        style={styles.summary}
+      >
         {getSummary()}
       </Text>
       <Button

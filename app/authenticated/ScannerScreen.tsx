@@ -18,7 +18,7 @@ export function ScannerScreen({ route }: ScreenProps<"Scanner">): ReactElement {
   const scanner = useScanner(warehouseId === undefined ? "lookUp" : "return", warehouseId);
 
   const feedback = (
-    <View role="status" aria-live="polite">
+    <View role="status" aria-live="polite" collapsable={false}>
       <ScanFeedback mode={scanner.mode} result={scanner.result} onReturn={scanner.returnProp} />
     </View>
   );

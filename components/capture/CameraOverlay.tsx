@@ -15,6 +15,7 @@ export function CameraOverlay({ children }: { children: ReactNode }): ReactEleme
       <View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label={t("capture.camera")}
         style={StyleSheet.absoluteFill}
       >

@@ -142,7 +142,7 @@ export function CaptureFlow({
         draft={draft}
         hint={cameraHint ?? t("capture.noPhotos")}
         reviewLabel={t("capture.viewfinder.details")}
-        submitLabel={formError ? t("capture.viewfinder.next") : saveLabel}
+        submitLabel={formError ? t("common.next") : saveLabel}
         onShot={actions.addShot}
         onOpenLibrary={openLibrary}
         onReview={() => setIsCameraOpen(false)}

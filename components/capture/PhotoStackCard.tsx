@@ -54,7 +54,12 @@ export function PhotoStackCard({
           </Animated.View>
         )}
       </View>
-      <Text role="heading" aria-live="polite" variant="headlineMedium" style={styles.title}>
+      <Text
+        role="heading"
+        accessibilityLiveRegion="polite"
+        variant="headlineMedium"
+        style={styles.title}
+      >
         {title}
       </Text>
       {children}

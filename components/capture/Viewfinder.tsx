@@ -87,6 +87,8 @@ export function Viewfinder({
           <CameraView
             ref={cameraRef}
             facing="back"
+            // Makes Android show the whole photo. iOS crops the photo to the preview instead.
+            ratio="4:3"
             enableTorch={isTorchOn}
             responsiveOrientationWhenOrientationLocked
             onCameraReady={() => setIsReady(true)}
@@ -102,7 +104,7 @@ export function Viewfinder({
             />
             <View style={styles.caption}>
               <Text
-                aria-live="polite"
+                accessibilityLiveRegion="polite"
                 variant="labelMedium"
                 color="onMedia"
                 style={styles.centered}

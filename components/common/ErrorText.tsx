@@ -11,7 +11,7 @@ export function ErrorText({
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="bodySmall" color="error">
+    <Text role="alert" accessibilityLiveRegion="polite" variant="bodySmall" color="error">
       {message}
     </Text>
   );

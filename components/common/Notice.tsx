@@ -22,7 +22,12 @@ export function Notice({ message, icon, isError = false }: NoticeProps): ReactEl
   useAnnouncement(message);
 
   return (
-    <View role="alert" aria-live="polite" style={[styles.notice, isError && styles.error]}>
+    <View
+      role="alert"
+      aria-live="polite"
+      collapsable={false}
+      style={[styles.notice, isError && styles.error]}
+    >
       <Icon
         name={icon ?? (isError ? "alert-circle-outline" : "information-outline")}
         size={20}

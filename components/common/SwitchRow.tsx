@@ -24,11 +24,13 @@ export function SwitchRow({ icon, label, isOn, onChange }: SwitchRowProps): Reac
         {label}
       </Text>
       <Switch
-        aria-label={label}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={label}
         color={colors.link}
         hitSlop={spacing.md}
         value={isOn}
         onValueChange={onChange}
+        style={styles.switch}
       />
     </View>
   );
@@ -43,4 +45,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   label: { flex: 1 },
+  // On iOS the switch defaults to "flex-start", which overrides the row's alignment.
+  switch: { alignSelf: "center" },
 });

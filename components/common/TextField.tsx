@@ -68,6 +68,10 @@ export function TextField({
           placeholder={isPlaceholderHidden ? undefined : placeholder}
           {...getTextInputColors(theme)}
           maxFontSizeMultiplier={2}
+          // The button that iOS shows above a number pad is otherwise always in English.
+          inputAccessoryViewButtonLabel={t(
+            inputProps.returnKeyType === "next" ? "common.next" : "common.done",
+          )}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={(event) => {
             setIsFocused(true);

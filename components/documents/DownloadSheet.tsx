@@ -29,7 +29,7 @@ export function DownloadSheet({ state, onClose }: DownloadSheetProps): ReactElem
 
   return (
     <Sheet title={title} ignoresBackdropPress={state.status === "running"} onClose={onClose}>
-      <View aria-live="polite" style={styles.summary}>
+      <View aria-live="polite" collapsable={false} style={styles.summary}>
         <DocumentIcon kind={state.kind} />
         <View style={styles.texts}>
           <Text variant="titleMedium">{kindTitle}</Text>

@@ -92,6 +92,8 @@ export const SheetPanel = memo(function SheetPanel({
     <View
       role="dialog"
       aria-modal={!isClosing}
+      // A native `View` ignores `aria-modal`, and would be flattened along with its escape handler.
+      accessibilityViewIsModal={!isClosing}
       aria-hidden={isClosing}
       aria-label={title}
       onAccessibilityEscape={onClose}
