@@ -6,7 +6,7 @@ from email import message_from_bytes, policy
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
 
-class PrintMail:
+class MailPrinter:
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
         body = message.get_body(preferencelist=("plain", "html"))

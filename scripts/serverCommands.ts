@@ -85,6 +85,6 @@ export function spawnCelery(
 /** Starts an SMTP server that writes each `Mail` to its standard output. */
 export function spawnSmtpServer(port: number, options: SpawnOptions): ChildProcess {
   const address = ["--listen", `127.0.0.1:${port}`];
-  const command = ["aiosmtpd", "--nosetuid", "--class", "print_mail.PrintMail"];
+  const command = ["aiosmtpd", "--nosetuid", "--class", "print_mail.MailPrinter"];
   return spawnModule([...command, ...address], {}, options);
 }
