@@ -172,7 +172,7 @@ describe("Return", () => {
   });
 });
 
-it("R11 offers Settings when the camera is denied", async () => {
+it("offers Settings when the camera is denied", async () => {
   mockCameraPermission({ granted: false });
 
   await renderScanner();

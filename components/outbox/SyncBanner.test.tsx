@@ -19,7 +19,7 @@ async function renderBanner() {
 
 afterEach(() => jest.useRealTimers());
 
-it("R6 counts the changes that wait offline", async () => {
+it("counts the changes that wait offline", async () => {
   const { disconnectNetwork, queuePhoto } = await renderBanner();
   await disconnectNetwork();
 
@@ -62,7 +62,7 @@ describe("online", () => {
   });
 });
 
-it("R12 reports a failed change", async () => {
+it("reports a failed change", async () => {
   const { queueFailedPhoto } = await renderBanner();
 
   await queueFailedPhoto();
