@@ -83,7 +83,11 @@ test("a repeated tap on Save creates no duplicate", async ({
   await waitForProps(crew.admin, production.id, 2);
 });
 
-test("the library works while camera access is denied", async ({ crew, production, openPhone }) => {
+test("R11 the library works while camera access is denied", async ({
+  crew,
+  production,
+  openPhone,
+}) => {
   const phone = await openPhone({ account: crew.member, isCameraDenied: true });
   await openWarehouse(phone.page, "Stage B");
   await getButton(phone.page, "Pull props").click();
@@ -109,7 +113,7 @@ test("a photo is added to an existing prop", async ({ phone, crew, production, w
 });
 
 test.describe("stored photos", () => {
-  test("a single photo is capped at 4,000 px", async ({ storePhoto }) => {
+  test("R5 a single photo is capped at 4,000 px", async ({ storePhoto }) => {
     const [file] = await createPhotos(1, { width: 5000, height: 1000 });
 
     const storedPhoto = await storePhoto(file!);

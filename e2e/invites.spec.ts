@@ -76,7 +76,7 @@ test.describe("invite link", () => {
 });
 
 test.describe("invite code", () => {
-  test("a typed code ignores case, spaces and dashes", async ({
+  test("R10 a typed code ignores case, spaces and dashes", async ({
     server,
     production,
     openPhone,
@@ -120,7 +120,7 @@ test.describe("invite code", () => {
     await expect(page.getByRole("dialog")).toContainText(production.name);
   });
 
-  test("regenerating makes the old code invalid", async ({
+  test("R10 regenerating makes the old code invalid", async ({
     server,
     crew,
     production,

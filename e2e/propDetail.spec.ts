@@ -109,7 +109,7 @@ test("a swipe down closes the viewer", async ({ crew, openViewer }) => {
   await expect(page.getByRole("heading", { name: "Record player" })).toBeVisible();
 });
 
-test("a Manager deletes another person's photo", async ({ crew, prop, openViewer }) => {
+test("R4 a Manager deletes another person's photo", async ({ crew, prop, openViewer }) => {
   const { page } = await openViewer(crew.manager);
 
   await page.getByRole("button", { name: "Delete photo" }).click();
@@ -120,7 +120,7 @@ test("a Manager deletes another person's photo", async ({ crew, prop, openViewer
     .toEqual(prop.photos.slice(1));
 });
 
-test("Delete prop instead deletes the prop and leaves its screens", async ({
+test("R4 Delete prop instead deletes the prop and leaves its screens", async ({
   crew,
   production,
   openPhone,
@@ -157,7 +157,7 @@ test("the history names who moved a prop", async ({ crew, prop, openProp }) => {
   await expect(entry).toContainText(crew.member.user.displayName);
 });
 
-test("a colleague's edit shows a toast and keeps the typed note", async ({
+test("R7 a colleague's edit shows a toast and keeps the typed note", async ({
   crew,
   prop,
   openProp,

@@ -13,7 +13,7 @@ test("Copy code puts the invite code on the clipboard", async ({ crew, productio
 });
 
 test.describe("crew", () => {
-  test("a new role reaches the member's phone", async ({ crew, production, openPhone }) => {
+  test("R3 a new role reaches the member's phone", async ({ crew, production, openPhone }) => {
     const memberPhone = await openPhone({ account: crew.member });
     await openSettings(memberPhone.page, production);
     const { page } = await openPhone({ account: crew.admin });
@@ -40,7 +40,7 @@ test.describe("crew", () => {
     ).toBeVisible();
   });
 
-  test("regenerating after a removal stops that member from rejoining", async ({
+  test("R10 regenerating after a removal stops that member from rejoining", async ({
     crew,
     production,
     openPhone,
@@ -72,7 +72,7 @@ test.describe("crew", () => {
 
 test.describe("decors and actors", () => {
   for (const kind of ["decor", "actor"] as const) {
-    test(`removing the ${kind} keeps its props`, async ({ crew, production, openPhone }) => {
+    test(`R9 removing the ${kind} keeps its props`, async ({ crew, production, openPhone }) => {
       const createTag = kind === "decor" ? "createDecor" : "createActor";
       const tag = await crew.manager[createTag](production.id, "Night cook");
       const prop = await createProp(crew.member, production.id, { [`${kind}Id`]: tag.id });

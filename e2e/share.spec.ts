@@ -70,7 +70,7 @@ test("the rest of a share with an unreadable file is saved", async ({
   await waitForProps(crew.admin, production.id, 2);
 });
 
-test("a share of 32 photos is saved as two batches", async ({ crew, production, openPhone }) => {
+test("R5 a share of 32 photos is saved as two batches", async ({ crew, production, openPhone }) => {
   test.slow();
   const share = await createPhotos(32, { width: 800, height: 200 });
   const { page } = await openPhone({ account: crew.member, share });

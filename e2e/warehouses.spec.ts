@@ -82,7 +82,7 @@ test("acceptance 8: deleting a warehouse deletes its 4 props and their files", a
   await expect.poll(() => filePaths.filter(existsSync)).toEqual([]);
 });
 
-test("a prop added during the confirmation stops the deletion", async ({
+test("R8 a prop added during the confirmation stops the deletion", async ({
   crew,
   production,
   openPhone,

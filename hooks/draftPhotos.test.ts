@@ -79,7 +79,7 @@ describe("adding photos", () => {
 });
 
 describe("saving", () => {
-  it("compresses one photo after another", async () => {
+  it("R5 compresses one photo after another", async () => {
     const { services, queueCapture } = await createDraft(3);
     const liveCounts: number[] = [];
     fakeManipulator.save.mockImplementation(() => liveCounts.push(fakeManipulator.liveCount));
@@ -89,7 +89,7 @@ describe("saving", () => {
     expect(liveCounts).toEqual([1, 1, 1]);
   });
 
-  it("saves at most 30 photos as one batch", async () => {
+  it("R5 saves at most 30 photos as one batch", async () => {
     const { services, photos, queueCapture } = await createDraft(32);
 
     await saveDraftPhotos(services, key, queueCapture);

@@ -28,7 +28,7 @@ function delayNextPoll(api: StubApi) {
   return () => release.resolve();
 }
 
-it("polls the open production every 3 seconds", async () => {
+it("R2 polls the open production every 3 seconds", async () => {
   const { api } = await createEngineFixture();
   const countPolls = watchPolls(api);
 

@@ -12,7 +12,7 @@ describe("parseInviteCode", () => {
     ["the server's link", "https://example.com/props/join/abcd2345/?source=chat"],
     ["a link at the end of a sentence", "Use https://example.com/join/ABCD2345."],
     ["a message whose name looks like a link", "“A/join/B”: https://example.com/join/ABCD2345 (x)"],
-  ])("reads %s", (_description, text) => {
+  ])("R10 reads %s", (_description, text) => {
     expect(parseInviteCode(text)).toBe("ABCD2345");
   });
 

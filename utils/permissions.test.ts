@@ -12,27 +12,27 @@ describe.each([
 ] as const)("role $role", ({ role, canManage }) => {
   const membership = { userId: "me", role };
 
-  it(`manages warehouses, actors and decors: ${canManage}`, () => {
+  it(`R3 manages warehouses, actors and decors: ${canManage}`, () => {
     expect(canManageProduction(membership)).toBe(canManage);
   });
 
-  it("changes roles only as an Admin", () => {
+  it("R3 changes roles only as an Admin", () => {
     expect(canAdministerProduction(membership)).toBe(role === "admin");
   });
 
-  it("deletes its own prop", () => {
+  it("R3 deletes its own prop", () => {
     expect(canDeleteProp(membership, { createdBy: "me" })).toBe(true);
   });
 
-  it(`deletes a colleague's prop: ${canManage}`, () => {
+  it(`R3 deletes a colleague's prop: ${canManage}`, () => {
     expect(canDeleteProp(membership, { createdBy: "colleague" })).toBe(canManage);
   });
 
-  it("deletes its own photo", () => {
+  it("R4 deletes its own photo", () => {
     expect(canDeletePhoto(membership, { uploadedBy: "me" })).toBe(true);
   });
 
-  it(`deletes a former member's photo: ${canManage}`, () => {
+  it(`R4 deletes a former member's photo: ${canManage}`, () => {
     expect(canDeletePhoto(membership, { uploadedBy: null })).toBe(canManage);
   });
 });

@@ -10,15 +10,15 @@ async function getCompressedSize(width: number, height: number, isBatch: boolean
 }
 
 describe("compressPhoto", () => {
-  it("caps the long edge of a single landscape photo at 4,000 px", async () => {
+  it("R5 caps the long edge of a single landscape photo at 4,000 px", async () => {
     expect(await getCompressedSize(8000, 6000, false)).toEqual([4000, 3000]);
   });
 
-  it("caps the long edge of a single portrait photo at 4,000 px", async () => {
+  it("R5 caps the long edge of a single portrait photo at 4,000 px", async () => {
     expect(await getCompressedSize(6000, 8000, false)).toEqual([3000, 4000]);
   });
 
-  it("does not upscale a single photo", async () => {
+  it("R5 does not upscale a single photo", async () => {
     expect(await getCompressedSize(640, 480, false)).toEqual([640, 480]);
   });
 
@@ -26,7 +26,7 @@ describe("compressPhoto", () => {
     [4000, 3000, [800, 600]],
     [3000, 4000, [800, 1067]],
     [400, 300, [800, 600]],
-  ])("scales a %i x %i photo of a batch to 800 px wide", async (width, height, expected) => {
+  ])("R5 scales a %i x %i photo of a batch to 800 px wide", async (width, height, expected) => {
     expect(await getCompressedSize(width, height, true)).toEqual(expected);
   });
 
@@ -37,7 +37,7 @@ describe("compressPhoto", () => {
   it.each([
     [false, 0.85],
     [true, 0.5],
-  ])("with isBatch=%s saves at quality %d", async (isBatch, compress) => {
+  ])("R5 with isBatch=%s saves at quality %d", async (isBatch, compress) => {
     await compressPhoto(JPEG_FILE, { isBatch });
 
     expect(fakeManipulator.save).toHaveBeenCalledWith(expect.objectContaining({ compress }));

@@ -18,13 +18,13 @@ function buildResult(file: { uri: string; mimeType?: string }): ImagePicker.Imag
 describe("pickLibraryPhotos", () => {
   beforeEach(() => picker.launchImageLibraryAsync.mockResolvedValue(buildResult(PICKED_FILE)));
 
-  it("asks for no library permission, so limited access changes nothing", async () => {
+  it("R11 asks for no library permission, so limited access changes nothing", async () => {
     await pickLibraryPhotos(30);
 
     expect(picker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
   });
 
-  it("returns only the photos that the system picker returns", async () => {
+  it("R11 returns only the photos that the system picker returns", async () => {
     expect(await pickLibraryPhotos(30)).toEqual([PICKED_FILE]);
   });
 

@@ -8,6 +8,6 @@ it.each([
   ["returned", "pulled", true],
   ["returned", "missing", false],
   ["pulled", "pulled", false],
-] as const)("allows %s to %s: %s", (from, to, expected) => {
+] as const)("R1 allows %s to %s: %s", (from, to, expected) => {
   expect(canChangeStatus(from, to)).toBe(expected);
 });

@@ -135,7 +135,7 @@ describe("camera", () => {
     expect(await screen.findByText("Pull 1 prop")).toBeOnTheScreen();
   });
 
-  it("saves a full batch and reopens", async () => {
+  it("R5 saves a full batch and reopens", async () => {
     const { getProps } = await renderCapture();
     await pickPhotos(buildFiles(29));
     await pressButton("Camera");
@@ -173,7 +173,7 @@ describe("a production without decors", () => {
   });
 });
 
-describe("camera access", () => {
+describe("R11 camera access", () => {
   it("returns from the permission notice to the form on Android's back button", async () => {
     fakeCamera.isGranted = false;
     const pressBackButton = mockBackButton();
@@ -294,7 +294,7 @@ describe("details", () => {
 });
 
 describe("saving", () => {
-  it("shows the progress of compression", async () => {
+  it("R5 shows the progress of compression", async () => {
     await renderCapture();
     await pickPhotos(buildFiles(3));
     fakeManipulator.save.mockResolvedValueOnce(null).mockReturnValue(new Promise(() => {}));

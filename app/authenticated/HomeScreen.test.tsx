@@ -29,7 +29,7 @@ async function renderUnloadedHome(reply: StubHandler) {
   return { restoreFeed };
 }
 
-it("counts each status across the production", async () => {
+it("R2 counts each status across the production", async () => {
   const statuses = ["pulled", "pulled", "pulled", "returned", "returned"] as const;
   const props = statuses.map((status) => buildProp({ status, warehouseId }));
 
@@ -40,7 +40,7 @@ it("counts each status across the production", async () => {
   }
 });
 
-it("updates the counters within 5 seconds of a colleague's change", async () => {
+it("R2 updates the counters within 5 seconds of a colleague's change", async () => {
   const prop = buildProp();
   const { api } = await renderHome({ props: [prop] });
   api.addPage({ props: [{ ...prop, status: "missing" }] });
@@ -89,14 +89,14 @@ it("does not mark an overdue warehouse whose props are all back", async () => {
   expect(screen.queryByText("Overdue")).toBeNull();
 });
 
-it("lists a prop without a warehouse as unassigned", async () => {
+it("R8 lists a prop without a warehouse as unassigned", async () => {
   await renderHome({ props: [buildProp({ warehouseId: null })] });
 
   const name = /Unassigned \/ Deleted Warehouses.*1 prop/;
   expect(screen.getByRole("button", { name })).toBeOnTheScreen();
 });
 
-it("hides the Unassigned card while it has no props", async () => {
+it("R8 hides the Unassigned card while it has no props", async () => {
   await renderHome({ props: [buildProp({ warehouseId })] });
 
   expect(screen.queryByText(/Unassigned/)).toBeNull();

@@ -30,7 +30,7 @@ it("saves the note without surrounding spaces", async () => {
   await waitFor(() => expect(getNote()).toBe("Needle is loose"));
 });
 
-it("shows a toast when another member changes the note", async () => {
+it("R7 shows a toast when another member changes the note", async () => {
   const { receiveNote } = await renderNoteEditor();
   await fireEvent.changeText(getField(), "Mine");
 
@@ -39,7 +39,7 @@ it("shows a toast when another member changes the note", async () => {
   expect(await screen.findByText("Note changed by another member")).toBeOnTheScreen();
 });
 
-it("keeps the typed text when another member changes the note", async () => {
+it("R7 keeps the typed text when another member changes the note", async () => {
   const { receiveNote } = await renderNoteEditor();
   await fireEvent.changeText(getField(), "Mine");
 

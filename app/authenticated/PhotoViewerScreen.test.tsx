@@ -13,7 +13,7 @@ function renderPhotoViewer(role: Role, prop: ServerProp) {
   return renderProductionScreen(PhotoViewerScreen, { role, props: [prop], params });
 }
 
-it("offers a Member no deletion of another user's photo", async () => {
+it("R4 offers a Member no deletion of another user's photo", async () => {
   await renderPhotoViewer(
     "member",
     buildProp({ photos: [buildPhoto({ uploadedBy: OTHER_USER_ID })] }),
@@ -22,7 +22,7 @@ it("offers a Member no deletion of another user's photo", async () => {
   expect(screen.queryByRole("button", { name: "Delete photo" })).toBeNull();
 });
 
-it("offers a Manager the deletion of another user's photo", async () => {
+it("R4 offers a Manager the deletion of another user's photo", async () => {
   await renderPhotoViewer(
     "manager",
     buildProp({ photos: [buildPhoto({ uploadedBy: OTHER_USER_ID })] }),
@@ -31,7 +31,7 @@ it("offers a Manager the deletion of another user's photo", async () => {
   expect(screen.getByRole("button", { name: "Delete photo" })).toBeOnTheScreen();
 });
 
-it("offers to delete the prop instead of its last photo", async () => {
+it("R4 offers to delete the prop instead of its last photo", async () => {
   await renderPhotoViewer("member", buildProp());
 
   await pressButton("Delete photo");
@@ -39,7 +39,7 @@ it("offers to delete the prop instead of its last photo", async () => {
   expect(await screen.findByRole("button", { name: "Delete prop instead" })).toBeOnTheScreen();
 });
 
-it("does not offer to delete a prop that belongs to another user", async () => {
+it("R4 does not offer to delete a prop that belongs to another user", async () => {
   await renderPhotoViewer("member", buildProp({ createdBy: OTHER_USER_ID }));
 
   await pressButton("Delete photo");

@@ -21,7 +21,7 @@ function renderSettings(options: ProductionScreenOptions = {}) {
   });
 }
 
-describe("controls by role", () => {
+describe("R3 controls by role", () => {
   const MANAGER_CONTROLS = ["Add decor", "Add actor", "Remove Diner"];
   const ADMIN_CONTROLS = ["Regenerate code", /^Set Dresser/, /^Currency/, "Delete production"];
 
@@ -94,7 +94,7 @@ describe("crew", () => {
     expect(await screen.findByText("Can't reach server")).toBeOnTheScreen();
   });
 
-  it("offers the sole Admin no other role", async () => {
+  it("R3 offers the sole Admin no other role", async () => {
     await renderSettings();
 
     await pressButton(/^Prop Master/);
@@ -145,7 +145,7 @@ describe("decors and actors", () => {
     expect(await screen.findByText("That name is already in the list")).toBeOnTheScreen();
   });
 
-  it("says how many props lose their decor", async () => {
+  it("R9 says how many props lose their decor", async () => {
     const props = [buildProp({ decorId: diner.id }), buildProp({ decorId: diner.id }), buildProp()];
     await renderSettings({ props });
 
@@ -156,7 +156,7 @@ describe("decors and actors", () => {
 });
 
 describe("leaving and deleting", () => {
-  it("tells the sole Admin to appoint another Admin before leaving", async () => {
+  it("R3 tells the sole Admin to appoint another Admin before leaving", async () => {
     await renderSettings();
 
     await pressButton("Leave production");

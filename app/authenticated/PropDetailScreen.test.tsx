@@ -36,7 +36,7 @@ it("titles an unnamed prop by its number", async () => {
   expect(screen.getByRole("heading", { name: "Prop 142" })).toBeOnTheScreen();
 });
 
-it("disables Missing for a returned prop", async () => {
+it("R1 disables Missing for a returned prop", async () => {
   await renderPropDetail(buildProp({ status: "returned" }));
 
   expect(screen.getByRole("radio", { name: "Missing" })).toBeDisabled();
@@ -74,7 +74,7 @@ it("reuses a location that is typed in another case", async () => {
   expect(await screen.findByRole("button", { name: /Now at.*Prop truck/ })).toBeOnTheScreen();
 });
 
-it("does not let a Member add a decor", async () => {
+it("R3 does not let a Member add a decor", async () => {
   await renderPropDetail(buildProp(), { role: "member", decors: [buildDecor()] });
 
   await pressButton(/Decor/);
@@ -83,7 +83,7 @@ it("does not let a Member add a decor", async () => {
   expect(screen.queryByLabelText("Find or add a decor")).toBeNull();
 });
 
-it("does not let a Member delete the prop of another user", async () => {
+it("R3 does not let a Member delete the prop of another user", async () => {
   await renderPropDetail(buildProp({ createdBy: "another-user" }), { role: "member" });
 
   await pressButton("More options");

@@ -172,7 +172,7 @@ describe("Return", () => {
   });
 });
 
-it("offers Settings when the camera is denied", async () => {
+it("R11 offers Settings when the camera is denied", async () => {
   mockCameraPermission({ granted: false });
 
   await renderScanner();

@@ -52,7 +52,7 @@ it("lets the screen sleep when only failed changes are left", async () => {
   expect(useKeepAwake).not.toHaveBeenCalled();
 });
 
-it("gives the reason for a failed upload", async () => {
+it("R12 gives the reason for a failed upload", async () => {
   await outbox.queueFailedPhoto();
 
   await renderWaitingChanges();
@@ -60,7 +60,7 @@ it("gives the reason for a failed upload", async () => {
   expect(screen.getByText(/The server is having trouble/)).toBeOnTheScreen();
 });
 
-it("retries one failed upload", async () => {
+it("R12 retries one failed upload", async () => {
   await outbox.queueFailedPhoto("Clock");
   await outbox.queueFailedPhoto("Chair");
   await renderWaitingChanges();
@@ -70,7 +70,7 @@ it("retries one failed upload", async () => {
   expect(await screen.findAllByText("Uploading")).toHaveLength(1);
 });
 
-it("retries every failed upload", async () => {
+it("R12 retries every failed upload", async () => {
   await outbox.queueFailedPhoto("Clock");
   await outbox.queueFailedPhoto("Chair");
   await renderWaitingChanges();

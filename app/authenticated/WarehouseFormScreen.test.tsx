@@ -100,7 +100,7 @@ it("shows a Member no form", async () => {
   expect(screen.getByRole("heading", { name: "For Managers and Admins" })).toBeOnTheScreen();
 });
 
-it("counts props of every status in the confirmation", async () => {
+it("R8 counts props of every status in the confirmation", async () => {
   const statuses = ["pulled", "missing", "returned"] as const;
   await renderEditForm({ props: statuses.map((status) => buildProp({ warehouseId, status })) });
 
@@ -109,7 +109,7 @@ it("counts props of every status in the confirmation", async () => {
   expect(await screen.findByText(/its 3 props/)).toBeOnTheScreen();
 });
 
-it("sends the count that the confirmation first showed", async () => {
+it("R8 sends the count that the confirmation first showed", async () => {
   const { api, receiveChanges } = await renderEditForm({ props: [buildProp({ warehouseId })] });
   api.respond(DELETE_ROUTE, replyWithError(409, "prop_count_changed"));
   await pressButton(/Delete warehouse/);
@@ -122,7 +122,7 @@ it("sends the count that the confirmation first showed", async () => {
   );
 });
 
-it("shows the new count after a 409", async () => {
+it("R8 shows the new count after a 409", async () => {
   const { api } = await renderEditForm({ props: [buildProp({ warehouseId })] });
   api.respond(DELETE_ROUTE, () => {
     api.addPage({ props: [buildProp({ warehouseId })] });

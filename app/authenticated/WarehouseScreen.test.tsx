@@ -83,14 +83,17 @@ it.each([
   ["pulled", /Pulled/, "Archive 1"],
   ["missing", /Missing/, "Archive 1"],
   ["returned", /Archive/, "Pulled 1"],
-] as const)("moves a %s prop to another tab on its checkbox", async (status, tab, expectedTab) => {
-  await renderWarehouse([{ ...lamp, status }]);
-  await pressByRole("tab", tab);
+] as const)(
+  "R1 moves a %s prop to another tab on its checkbox",
+  async (status, tab, expectedTab) => {
+    await renderWarehouse([{ ...lamp, status }]);
+    await pressByRole("tab", tab);
 
-  await pressByRole("checkbox", "Return Lamp");
+    await pressByRole("checkbox", "Return Lamp");
 
-  expect(await screen.findByRole("tab", { name: expectedTab })).toBeOnTheScreen();
-});
+    expect(await screen.findByRole("tab", { name: expectedTab })).toBeOnTheScreen();
+  },
+);
 
 it("brings a returned prop back on Undo", async () => {
   await renderWarehouse([lamp]);
@@ -101,7 +104,7 @@ it("brings a returned prop back on Undo", async () => {
   expect(await screen.findByRole("checkbox", { name: "Return Lamp" })).not.toBeChecked();
 });
 
-it("marks a swiped prop missing", async () => {
+it("R1 marks a swiped prop missing", async () => {
   await renderWarehouse([lamp]);
   await swipeLeft(lamp);
 
@@ -131,7 +134,7 @@ it("closes a swiped row when another is swiped", async () => {
   expect(await screen.findAllByRole("button", { name: "Mark missing" })).toHaveLength(1);
 });
 
-it("marks a prop missing through its accessibility action", async () => {
+it("R1 marks a prop missing through its accessibility action", async () => {
   await renderWarehouse([lamp]);
 
   await fireEvent(screen.getByRole("button", { name: /Lamp/ }), "accessibilityAction", {
@@ -141,7 +144,7 @@ it("marks a prop missing through its accessibility action", async () => {
   expect(await screen.findByRole("tab", { name: "Missing 1" })).toBeOnTheScreen();
 });
 
-it("does not offer to mark a returned prop missing", async () => {
+it("R1 does not offer to mark a returned prop missing", async () => {
   await renderWarehouse([{ ...lamp, status: "returned" }]);
 
   await pressByRole("tab", /Archive/);
@@ -161,7 +164,7 @@ it("returns a prop from the photo grid", async () => {
   expect(await screen.findByRole("tab", { name: "Archive 1" })).toBeOnTheScreen();
 });
 
-it("sends a failed change again from the row", async () => {
+it("R12 sends a failed change again from the row", async () => {
   const { api } = await renderWarehouse([{ ...lamp, status: "returned" }]);
   const editRoute = /^(PATCH|POST) \/props/;
   api.respond(editRoute, replyWithError(503, "service_unavailable"));
@@ -235,7 +238,7 @@ it("does not offer a Member to edit the warehouse", async () => {
   expect(screen.queryByText("Edit warehouse")).toBeNull();
 });
 
-it("reports that a colleague deleted the warehouse", async () => {
+it("R8 reports that a colleague deleted the warehouse", async () => {
   const { collections, receiveChanges } = await renderWarehouse([lamp]);
 
   await receiveChanges({ ...collections, warehouses: [], deletedPropIds: [lamp.id] });

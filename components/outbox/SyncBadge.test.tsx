@@ -19,7 +19,7 @@ it("marks a prop whose photo waits", async () => {
   expect(screen.getByText("Waiting to upload")).toBeOnTheScreen();
 });
 
-it("retries a failed upload on a tap", async () => {
+it("R12 retries a failed upload on a tap", async () => {
   const { services, queueFailedPhoto } = await openOutbox();
   const { propId } = await queueFailedPhoto();
   await renderComponent(<PropBadge propId={propId} />, { services });

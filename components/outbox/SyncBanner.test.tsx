@@ -19,7 +19,7 @@ async function renderBanner() {
 
 afterEach(() => jest.useRealTimers());
 
-it("counts the changes that wait offline", async () => {
+it("R6 counts the changes that wait offline", async () => {
   const { disconnectNetwork, queuePhoto } = await renderBanner();
   await disconnectNetwork();
 
@@ -62,7 +62,7 @@ describe("online", () => {
   });
 });
 
-it("reports a failed change", async () => {
+it("R12 reports a failed change", async () => {
   const { queueFailedPhoto } = await renderBanner();
 
   await queueFailedPhoto();

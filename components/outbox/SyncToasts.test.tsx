@@ -6,7 +6,7 @@ import { pressButton } from "~/tests/formSteps";
 import { renderComponent } from "~/tests/renderScreen";
 import { replyWithJson } from "~/tests/sync/StubApi";
 
-it("says that another member's note won", async () => {
+it("R7 says that another member's note won", async () => {
   const { api, engine, services, productionId, prop } = await openOutbox();
   await renderComponent(<SyncToasts />, { services });
   api.respond(/^PATCH \/props/, replyWithJson({ ...prop, supersededFields: ["note"] }));

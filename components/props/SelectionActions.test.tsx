@@ -47,7 +47,7 @@ async function pressMenuAction(name: RegExp) {
   await pressButton(name);
 }
 
-it("returns the selected props", async () => {
+it("R1 returns the selected props", async () => {
   const { expectProps } = await renderSelection();
 
   await pressButton("Return selected");
@@ -55,7 +55,7 @@ it("returns the selected props", async () => {
   await expectProps([{ status: "returned" }, { status: "returned" }]);
 });
 
-it("marks the selected props missing", async () => {
+it("R1 marks the selected props missing", async () => {
   const { expectProps } = await renderSelection();
 
   await pressMenuAction(/Mark missing/);
@@ -63,7 +63,7 @@ it("marks the selected props missing", async () => {
   await expectProps([{ status: "missing" }, { status: "missing" }]);
 });
 
-it("pulls returned props again", async () => {
+it("R1 pulls returned props again", async () => {
   const { expectProps } = await renderSelection({
     tab: /Archive/,
     props: [{ ...lamp, status: "returned" }],
@@ -74,7 +74,7 @@ it("pulls returned props again", async () => {
   await expectProps([{ status: "pulled", returnedAt: null }]);
 });
 
-it("does not offer to mark returned props missing", async () => {
+it("R1 does not offer to mark returned props missing", async () => {
   await renderSelection({ tab: /Archive/, props: [{ ...lamp, status: "returned" }] });
 
   await pressButton("More actions");
@@ -152,7 +152,7 @@ it("does not delete a prop that arrives during the confirmation", async () => {
   await expectProps([{ name: "Radio" }]);
 });
 
-it("tells a Member which props are not theirs", async () => {
+it("R3 tells a Member which props are not theirs", async () => {
   await renderSelection({ role: "member" });
 
   await pressButton("Delete selected");
@@ -160,7 +160,7 @@ it("tells a Member which props are not theirs", async () => {
   expect(await screen.findByText(/someone else pulled it: “Clock”/)).toBeOnTheScreen();
 });
 
-it("deletes only a Member's own props", async () => {
+it("R3 deletes only a Member's own props", async () => {
   const { expectProps } = await renderSelection({ role: "member" });
   await pressButton("Delete selected");
 
@@ -169,7 +169,7 @@ it("deletes only a Member's own props", async () => {
   await expectProps([{ name: "Clock" }]);
 });
 
-it("offers a Member no deletion when no selected prop is theirs", async () => {
+it("R3 offers a Member no deletion when no selected prop is theirs", async () => {
   await renderSelection({ role: "member", props: [clock] });
 
   await pressButton("Delete selected");

@@ -12,7 +12,7 @@ import { replyWithJson } from "~/tests/sync/StubApi";
 const HOUR_MS = 3_600_000;
 
 describe("status", () => {
-  it("sets returnedAt on a returned prop", async () => {
+  it("R1 sets returnedAt on a returned prop", async () => {
     const { api, lamp, editProp, getProp } = await createEngineFixture();
 
     await editProp(lamp.id, { status: "returned" });
@@ -20,7 +20,7 @@ describe("status", () => {
     expect(getProp(lamp.id)?.returnedAt).toBe(new Date(api.getServerTime()).toISOString());
   });
 
-  it("clears returnedAt on a new pull", async () => {
+  it("R1 clears returnedAt on a new pull", async () => {
     const { lamp, editProp, getProp } = await createEngineFixture();
     await editProp(lamp.id, { status: "returned" });
 
@@ -29,7 +29,7 @@ describe("status", () => {
     expect(getProp(lamp.id)?.returnedAt).toBeNull();
   });
 
-  it("does not mark a returned prop missing", async () => {
+  it("R1 does not mark a returned prop missing", async () => {
     const prop = buildProp({ status: "returned" });
     const { editProp } = await createEngineFixture({ props: [prop] });
 
@@ -108,7 +108,7 @@ describe("bulk edit", () => {
 });
 
 describe("conflicts", () => {
-  it("sends only the changed field and the status that the user saw", async () => {
+  it("R7 sends only the changed field and the status that the user saw", async () => {
     const { api, lamp, editProp } = await createEngineFixture();
 
     await editProp(lamp.id, { status: "missing", name: lamp.name });
@@ -121,7 +121,7 @@ describe("conflicts", () => {
     });
   });
 
-  it("corrects a wrong clock by the server's time", async () => {
+  it("R7 corrects a wrong clock by the server's time", async () => {
     const { api, lamp, editProp, pollProduction } = await createEngineFixture();
     api.clockErrorMs = 5 * HOUR_MS;
     await pollProduction();
@@ -133,7 +133,7 @@ describe("conflicts", () => {
     );
   });
 
-  it("keeps the clock correction over an offline restart", async () => {
+  it("R7 keeps the clock correction over an offline restart", async () => {
     const { api, lamp, editProp, pollProduction, restartApp, getWaitingChanges } =
       await createEngineFixture();
     api.clockErrorMs = -5 * HOUR_MS;
@@ -146,7 +146,7 @@ describe("conflicts", () => {
     expect(getWaitingChanges()[0]?.createdAt).toBe(new Date(api.getServerTime()).toISOString());
   });
 
-  it("issues increasing timestamps when the clock is set back", async () => {
+  it("R7 issues increasing timestamps when the clock is set back", async () => {
     const { api, lamp, clock, editProp, getWaitingChanges } = await createEngineFixture();
     await editProp(lamp.id, { note: "First" });
     api.clockErrorMs = -HOUR_MS;
@@ -159,7 +159,7 @@ describe("conflicts", () => {
     expect(secondTime).toBeGreaterThan(firstTime!);
   });
 
-  it("stamps an edit later than the version that the user saw", async () => {
+  it("R7 stamps an edit later than the version that the user saw", async () => {
     const prop = buildProp({ updatedAt: new Date(Date.now() + HOUR_MS).toISOString() });
     const { editProp, getWaitingChanges } = await createEngineFixture({ props: [prop] });
 
@@ -168,7 +168,7 @@ describe("conflicts", () => {
     expect(Date.parse(getWaitingChanges()[0]!.createdAt)).toBe(Date.parse(prop.updatedAt) + 1);
   });
 
-  it("tells the author of a superseded note", async () => {
+  it("R7 tells the author of a superseded note", async () => {
     const { api, lamp, editProp, notices } = await createEngineFixture();
     api.addPage({ props: [{ ...lamp, note: "A colleague's note" }] });
     api.respond(EDIT_ROUTE, replyWithJson({ supersededFields: ["note"] }));
@@ -180,7 +180,7 @@ describe("conflicts", () => {
     ]);
   });
 
-  it("gives no notice when the newer edit set the same value", async () => {
+  it("R7 gives no notice when the newer edit set the same value", async () => {
     const { api, lamp, editProp, notices } = await createEngineFixture();
     api.addPage({ props: [{ ...lamp, status: "returned" }] });
     api.respond(EDIT_ROUTE, replyWithJson({ supersededFields: ["status"] }));
@@ -190,7 +190,7 @@ describe("conflicts", () => {
     expect(notices).toEqual([]);
   });
 
-  it("shows a colleague's return under a pending note", async () => {
+  it("R7 shows a colleague's return under a pending note", async () => {
     const { api, lamp, editProp, pollProduction, getProp } = await createEngineFixture();
     await editProp(lamp.id, { note: "Chipped" });
 

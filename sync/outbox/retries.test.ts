@@ -14,7 +14,7 @@ const SERVER_ERROR = replyWithError(503, "service_unavailable");
 const FIVE_ATTEMPTS_MS = 2000 + 4000 + 8000 + 60_000;
 
 describe("without a connection", () => {
-  it("retries after 2, 4 and 8 seconds and then every 60 seconds", async () => {
+  it("R6 retries after 2, 4 and 8 seconds and then every 60 seconds", async () => {
     const { api, captureProp } = await createEngineFixture();
     api.isReachable = false;
 
@@ -25,7 +25,7 @@ describe("without a connection", () => {
     expect(attemptTimes).toEqual([0, 2000, 6000, 14_000, 74_000, 134_000]);
   });
 
-  it("counts no attempts", async () => {
+  it("R6 counts no attempts", async () => {
     const { api, captureProp, getWaitingChanges } = await createEngineFixture();
     api.isReachable = false;
 
@@ -35,7 +35,7 @@ describe("without a connection", () => {
     expect(getWaitingChanges()).toMatchObject([{ state: "queued", attemptCount: 0 }]);
   });
 
-  it("lists one waiting change per captured photo", async () => {
+  it("R6 lists one waiting change per captured photo", async () => {
     const { api, captureProp, getState } = await createEngineFixture();
     api.isReachable = false;
 
@@ -48,7 +48,7 @@ describe("without a connection", () => {
     });
   });
 
-  it("sends at once on reconnecting", async () => {
+  it("R6 sends at once on reconnecting", async () => {
     const { api, services, captureProp, acceptCaptures, getWaitingChanges } =
       await createEngineFixture();
     api.isReachable = false;
@@ -62,7 +62,7 @@ describe("without a connection", () => {
     expect(getWaitingChanges()).toEqual([]);
   });
 
-  it("replays status changes and notes in order", async () => {
+  it("R6 replays status changes and notes in order", async () => {
     const { api, lamp, clock, editProp, pollProduction } = await createEngineFixture();
     api.isReachable = false;
     await editProp(lamp.id, { status: "missing" });
@@ -178,13 +178,13 @@ describe("a failing upload", () => {
     return { ...fixture, ...(await fixture.captureProp()), removeErrorHandler };
   }
 
-  it("puts the retry badge on its prop", async () => {
+  it("R12 puts the retry badge on its prop", async () => {
     const { propId, getProp } = await captureWithFailingUpload();
 
     expect(getProp(propId)?.syncState).toBe("retrying");
   });
 
-  it("stops after 5 attempts on the backoff schedule", async () => {
+  it("R12 stops after 5 attempts on the R6 schedule", async () => {
     const { api } = await captureWithFailingUpload();
 
     await api.timers.advance(600_000);
@@ -193,7 +193,7 @@ describe("a failing upload", () => {
     expect(attemptTimes).toEqual([0, 2000, 6000, 14_000, 74_000]);
   });
 
-  it("is listed as failed with its reason", async () => {
+  it("R12 is listed as failed with its reason", async () => {
     const { api, getWaitingChanges } = await captureWithFailingUpload();
 
     await api.timers.advance(FIVE_ATTEMPTS_MS);
@@ -203,7 +203,7 @@ describe("a failing upload", () => {
     ]);
   });
 
-  it("still waits for a tap after a restart", async () => {
+  it("R12 still waits for a tap after a restart", async () => {
     const { api, propId, removeErrorHandler, restartApp, getProp } =
       await captureWithFailingUpload();
     await api.timers.advance(FIVE_ATTEMPTS_MS);
@@ -214,7 +214,7 @@ describe("a failing upload", () => {
     expect(getProp(propId)?.syncState).toBe("failed");
   });
 
-  it("is sent again on a tap", async () => {
+  it("R12 is sent again on a tap", async () => {
     const { api, propId, removeErrorHandler, getWaitingChanges } = await captureWithFailingUpload();
     await api.timers.advance(FIVE_ATTEMPTS_MS);
     removeErrorHandler();

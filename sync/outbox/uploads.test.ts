@@ -15,7 +15,7 @@ async function startUpload() {
   return { ...fixture, ...capture, upload: fixture.api.findRequests(UPLOAD_ROUTE)[0]! };
 }
 
-it("uploads 4 photos at a time", async () => {
+it("R5 uploads 4 photos at a time", async () => {
   const { api, captureProp } = await startUpload();
 
   for (let count = 1; count < 7; count++) {
@@ -200,7 +200,7 @@ describe("discarding a capture", () => {
     expect(await services.files.exists(photo.fileName)).toBe(true);
   });
 
-  it("deletes its prop when the prop's second photo is discarded too", async () => {
+  it("R4 deletes its prop when the prop's second photo is discarded too", async () => {
     const { api, productionId, propId, takePhoto } = await startUpload();
     await getSyncEngine().addPhotos(productionId, propId, [(await takePhoto()).photo]);
     api.respond(GET_PROP_ROUTE, replyWithJson(buildProp({ id: propId, photos: [] })));

@@ -17,7 +17,7 @@ it("lists props newest first, whatever their order of arrival", async () => {
   expect(getView().props.map(({ id }) => id)).toEqual([propId, newest!.id, middle!.id, oldest!.id]);
 });
 
-it("counts pending changes by status and by warehouse", async () => {
+it("R2 counts pending changes by status and by warehouse", async () => {
   const warehouse = buildWarehouse();
   const { lamp, captureProp, editProp, getView } = await createEngineFixture({
     warehouses: [warehouse],
@@ -34,7 +34,7 @@ it("counts pending changes by status and by warehouse", async () => {
   });
 });
 
-it("moves a pending capture to Unassigned when its warehouse is deleted", async () => {
+it("R8 moves a pending capture to Unassigned when its warehouse is deleted", async () => {
   const warehouse = buildWarehouse();
   const { api, collections, captureProp, pollProduction, getProp } = await createEngineFixture({
     warehouses: [warehouse],
