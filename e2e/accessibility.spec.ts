@@ -17,12 +17,12 @@ const BUTTON_NAMES_BY_SCREEN = {
   home: ["Night Shift"],
   warehouse: ["Night Shift", "Stage B"],
   "prop detail": ["Night Shift", "Stage B", "Lamp"],
-  search: ["Night Shift", "Find a prop"],
+  search: ["Night Shift", /^(Find a prop|Search$)/],
   "production settings": ["Night Shift", "Production settings"],
   profile: ["Profile"],
 };
 
-async function pressButtons(page: Page, buttonNames: string[]) {
+async function pressButtons(page: Page, buttonNames: (string | RegExp)[]) {
   for (const name of buttonNames) {
     await page.getByRole("button", { name }).click();
   }

@@ -15,20 +15,20 @@ export function SearchButton({ onPress }: { onPress: () => void }): ReactElement
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const label = t(useIsLargeText() ? "common.search" : "search.placeholder");
 
   return (
     <TouchableRipple
       borderless
       role="button"
-      aria-label={t("search.placeholder")}
+      aria-label={label}
       onPress={() => onPress()}
       style={styles.button}
     >
       <View style={styles.content}>
         <Icon name="magnify" color={colors.onSurfaceVariant} />
         <Text color="onSurfaceVariant" numberOfLines={1} style={styles.label}>
-          {t(isLargeText ? "common.search" : "search.placeholder")}
+          {label}
         </Text>
       </View>
     </TouchableRipple>

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { createPhotos, createProp, test } from "~/e2e/support/screenshotFixtures";
 
-function pressButton(page: Page, name: string) {
+function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name }).last().click();
 }
 
@@ -46,7 +46,8 @@ test("home, warehouse and form", async ({ demo, openPhone, capture, t }) => {
 test("search and select mode", async ({ demo, openPhone, capture, t }) => {
   const { page } = await openPhone({ account: demo.member });
   await pressButton(page, demo.production.name);
-  await pressButton(page, t("search.placeholder"));
+  // Large text shortens the button's label.
+  await pressButton(page, new RegExp(`^(${t("search.placeholder")}|${t("common.search")})$`));
   await capture("11-search");
   await pressButton(page, t("props.showGrid"));
   await capture("12-search-grid");
