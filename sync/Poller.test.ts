@@ -202,6 +202,48 @@ it("shows the first page before the first sync ends", async () => {
   expect(getView()).toMatchObject({ loadState: "syncing", statusCounts: { pulled: 2 } });
 });
 
+describe("a poll with two pages", () => {
+  async function addTwoPages() {
+    const fixture = await createEngineFixture();
+    fixture.api.addPage({ props: [buildProp()] });
+    fixture.api.addPage({ props: [buildProp()] });
+    const database = await fixture.getReplicaDatabase();
+    return { ...fixture, transaction: jest.spyOn(database, "withTransactionAsync") };
+  }
+
+  it("requests the second page before the first is stored", async () => {
+    const { api, productionId, transaction } = await addTwoPages();
+    const countPolls = watchPolls(api);
+    const pendingWrite = Promise.withResolvers<void>();
+    transaction.mockReturnValueOnce(pendingWrite.promise);
+
+    void getSyncEngine().pollProduction(productionId);
+    await flushPromises();
+
+    expect(countPolls()).toBe(2);
+    pendingWrite.resolve();
+  });
+
+  it("requests each page once", async () => {
+    const { api, pollProduction } = await addTwoPages();
+    const countPolls = watchPolls(api);
+
+    await pollProduction();
+
+    expect(countPolls()).toBe(2);
+  });
+
+  it("skips no page after the first could not be stored", async () => {
+    const { transaction, pollProduction, getView } = await addTwoPages();
+    transaction.mockRejectedValueOnce(new Error("database or disk is full"));
+    await pollProduction();
+
+    await pollProduction();
+
+    expect(getView().props).toHaveLength(4);
+  });
+});
+
 it("reports a production without a stored copy as unavailable offline", async () => {
   const { api } = await createEngineFixture();
   api.isReachable = false;

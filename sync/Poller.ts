@@ -2,6 +2,7 @@ import { ApiError, isRefusal } from "~/api/errors";
 import { getChanges } from "~/api/productions";
 import type { SyncContext } from "~/sync/context";
 import type { OutboxEntry } from "~/sync/outbox/entries";
+import type { ChangePage } from "~/types/entities";
 
 interface PollListeners {
   /** A complete poll is stored, so the replica contains the results of `settledEntries`. */
@@ -9,6 +10,11 @@ interface PollListeners {
   onFailure(productionId: string): void;
   onCursorExpired(productionId: string): Promise<void>;
   onAccessLost(productionId: string, isDeleted: boolean): Promise<void>;
+}
+
+interface PageRequest {
+  cursor: string | null;
+  page: Promise<ChangePage>;
 }
 
 /** Reads the change feed into the replica, one request at a time per production. */
@@ -63,13 +69,28 @@ export class Poller {
     }
   }
 
+  private requestPage(productionId: string, cursor: string | null): PageRequest {
+    const { client, clock } = this.context;
+    const page = getChanges(client, productionId, cursor).then(async (response) => {
+      await clock.correct(response.serverTime);
+      return response;
+    });
+    // A request is never awaited if the page before it could not be stored.
+    page.catch(() => undefined);
+    return { cursor, page };
+  }
+
+  /** Downloads each page while the one before it is being stored. */
   private async readPages(productionId: string): Promise<void> {
-    const { client, clock, replicas, productions } = this.context;
+    const { replicas, productions } = this.context;
+    let nextRequest: PageRequest | undefined;
     for (;;) {
       const { cursor } = await replicas.load(productionId);
+      const request: PageRequest =
+        nextRequest?.cursor === cursor ? nextRequest : this.requestPage(productionId, cursor);
       try {
-        const page = await getChanges(client, productionId, cursor);
-        await clock.correct(page.serverTime);
+        const page = await request.page;
+        nextRequest = page.hasMore ? this.requestPage(productionId, page.cursor) : undefined;
         const isStored = await replicas.storePage(productionId, cursor, page);
         if (isStored && page.production) {
           await productions.upsert(page.production);
