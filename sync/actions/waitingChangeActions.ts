@@ -49,7 +49,7 @@ export function createWaitingChangeActions(
   }
 
   /** Follows the removal of `capture`, and leaves no prop without a photo. */
-  async function cleanUpProp(capture: EntryOf<"capture">): Promise<void> {
+  async function reassignOrDeleteProp(capture: EntryOf<"capture">): Promise<void> {
     const { details, isPropCreated } = capture;
     const otherPhoto = findOtherPhoto(capture);
     if (!otherPhoto) {
@@ -70,7 +70,7 @@ export function createWaitingChangeActions(
       await services.files.delete(capture.photo.fileName);
     } else {
       await outbox.remove([capture]);
-      await cleanUpProp(capture);
+      await reassignOrDeleteProp(capture);
     }
   }
 
@@ -103,7 +103,7 @@ export function createWaitingChangeActions(
           : [],
       );
       if (entry.kind === "capture") {
-        await cleanUpProp(entry);
+        await reassignOrDeleteProp(entry);
       }
     },
   };
