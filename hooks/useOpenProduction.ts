@@ -78,6 +78,10 @@ export function useProp(propId: string): Prop | undefined {
   return useProductionView((view) => view.propsById.get(propId));
 }
 
+export function useIsPropReturned(propId: string): boolean {
+  return useProductionView((view) => view.propsById.get(propId)?.status === "returned");
+}
+
 export function useStatusCounts(): StatusCounts {
   return useProductionView((view) => view.statusCounts);
 }

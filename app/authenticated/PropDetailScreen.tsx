@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -21,6 +21,7 @@ import { MAX_CONTENT_WIDTH, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useBottomBarRegistration } from "~/hooks/useBottomBarStore";
 import { useBottomClearance } from "~/hooks/useBottomClearance";
+import { useNextFrameValue } from "~/hooks/useNextFrameValue";
 import { useMembership, useProduction, useProp } from "~/hooks/useOpenProduction";
 import { usePropEditor } from "~/hooks/usePropEditor";
 import type { PropChanges } from "~/types/entities";
@@ -46,8 +47,8 @@ export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail"
   const editProps = usePropEditor();
   const [popup, setPopup] = useState<Popup | null>(null);
   const [isPhotoVisible, setIsPhotoVisible] = useState(true);
-  // The title and status start the screen's transition, and the rest renders during it.
-  const isComplete = useDeferredValue(true, false);
+  // The title starts the screen's transition, and the rest renders during it.
+  const isComplete = useNextFrameValue(true, false);
 
   if (!prop || !production) return <UnavailableProp />;
 
@@ -56,11 +57,13 @@ export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail"
 
   return (
     <View style={styles.screen}>
-      <PropDetailBar
-        title={getPropTitle(prop)}
-        isOverPhoto={isPhotoVisible}
-        onOpenMenu={() => setPopup("menu")}
-      />
+      {isComplete && (
+        <PropDetailBar
+          title={getPropTitle(prop)}
+          isOverPhoto={isPhotoVisible}
+          onOpenMenu={() => setPopup("menu")}
+        />
+      )}
       <ScrollView
         contentContainerStyle={{ paddingBottom }}
         scrollEventThrottle={32}
@@ -82,9 +85,9 @@ export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail"
         </View>
         <View style={styles.content}>
           <PropHeading prop={prop} onRename={() => setPopup("rename")} />
-          <StatusSelector status={prop.status} onChange={(status) => editProp({ status })} />
           {isComplete && (
             <>
+              <StatusSelector status={prop.status} onChange={(status) => editProp({ status })} />
               <PropFields prop={prop} onEdit={editProp} />
               <PropNote prop={prop} onEdit={() => navigation.navigate("NoteEditor", { propId })} />
               <LossAndDamage prop={prop} currency={production.currency} onEdit={editProp} />

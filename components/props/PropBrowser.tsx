@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { NextFrame } from "~/components/common/NextFrame";
 import { Screen } from "~/components/common/Screen";
 import { SyncBanner } from "~/components/outbox/SyncBanner";
 import { ActionSheet, type SheetAction } from "~/components/popups/ActionSheet";
@@ -9,8 +10,9 @@ import { PropListActions } from "~/components/props/PropListActions";
 import { SelectAllButton } from "~/components/props/SelectAllButton";
 import { SelectionActions } from "~/components/props/SelectionActions";
 import { ProductionContent } from "~/components/warehouses/ProductionContent";
+import { usePreferencesStore } from "~/hooks/usePreferencesStore";
 
-interface PropBrowserProps extends PropListProps {
+interface PropBrowserProps extends Omit<PropListProps, "isGrid"> {
   title: string;
   subtitle: string | undefined;
   /** Listed after "Select props". */
@@ -32,6 +34,7 @@ export function PropBrowser({
   ...listProps
 }: PropBrowserProps): ReactElement {
   const { t } = useTranslation();
+  const isGrid = usePreferencesStore((state) => state.propLayout === "grid");
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const listActions = useMemo(() => <PropListActions onOpenMenu={() => setIsMenuOpen(true)} />, []);
   const { props, selection } = listProps;
@@ -51,7 +54,9 @@ export function PropBrowser({
       <SyncBanner />
       <ProductionContent isFullWidth skeletonRows={SKELETON_ROWS}>
         {children}
-        <PropList {...listProps} />
+        <NextFrame>
+          <PropList {...listProps} isGrid={isGrid} />
+        </NextFrame>
         {isSelecting ? <SelectionActions selection={selection} /> : mainButton}
       </ProductionContent>
       {isMenuOpen && (

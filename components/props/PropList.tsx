@@ -19,7 +19,6 @@ import { QueryKeyContext, SlidingCell } from "~/components/props/SlidingCell";
 import type { PropItemActions, PropItemProps } from "~/components/props/types";
 import { ProductionRefreshControl } from "~/components/warehouses/ProductionRefreshControl";
 import { useBottomClearance } from "~/hooks/useBottomClearance";
-import { usePreferencesStore } from "~/hooks/usePreferencesStore";
 import { usePropEditor } from "~/hooks/usePropEditor";
 import type { PropSelection } from "~/hooks/usePropSelection";
 import { usePropSummaries } from "~/hooks/usePropSummaries";
@@ -32,6 +31,7 @@ export interface PropListProps extends Pick<PropItemProps, "scope"> {
   queryKey: string;
   selection: PropSelection;
   emptyState: ReactElement;
+  isGrid: boolean;
 }
 
 const MIN_ROW_HEIGHT = 100;
@@ -45,20 +45,20 @@ function getPropId(prop: Prop): string {
   return prop.id;
 }
 
-/** A recycling list or photo grid, as the user prefers. */
+/** A recycling list or photo grid. */
 export const PropList = memo(function PropList({
   props,
   scope,
   queryKey,
   selection: { selectedIds, toggleProp },
   emptyState,
+  isGrid,
 }: PropListProps): ReactElement {
   const navigation = useNavigation();
   const editProps = usePropEditor();
   const getSummary = usePropSummaries(scope === "production");
   const bottomClearance = useBottomClearance();
   const { width, height, fontScale } = useWindowDimensions();
-  const isGrid = usePreferencesStore((state) => state.propLayout === "grid");
   const listRef = useRef<FlashListRef<Prop>>(null);
   const [swipedPropId, setSwipedPropId] = useState<string | null>(null);
   const [listHeight, setListHeight] = useState(height);

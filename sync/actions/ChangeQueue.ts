@@ -31,7 +31,8 @@ export class ChangeQueue {
       try {
         await this.context.outbox.put(this.createEntries(productionId, drafts));
       } finally {
-        this.sender.dispatch();
+        // A request that started in this task would delay the paint of the change.
+        this.context.startTimer(() => this.sender.dispatch(), 0);
       }
     });
   }

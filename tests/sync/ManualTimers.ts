@@ -12,7 +12,7 @@ export function flushPromises(): Promise<void> {
   return setImmediate();
 }
 
-/** Timers that fire only when a test advances them. */
+/** Timers that fire only when a test advances them. One without a delay fires by itself. */
 export class ManualTimers {
   elapsedMs = 0;
   private readonly timers = new Set<Timer>();
@@ -20,6 +20,9 @@ export class ManualTimers {
   readonly startTimer: StartTimer = (callback, delayMs) => {
     const timer = { dueMs: this.elapsedMs + delayMs, callback };
     this.timers.add(timer);
+    if (delayMs === 0) {
+      queueMicrotask(() => this.timers.delete(timer) && callback());
+    }
     return () => void this.timers.delete(timer);
   };
 
