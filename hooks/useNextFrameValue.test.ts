@@ -12,7 +12,14 @@ async function renderValue(initialProps: string) {
   const hook = await renderHook((value: string) => useNextFrameValue(value, "initial"), {
     initialProps,
   });
-  const runFrame = () => act(() => callbacks.splice(0).forEach((callback) => callback(0)));
+  // Android does not order the callbacks that were requested within one millisecond.
+  const runFrame = () =>
+    act(() =>
+      callbacks
+        .splice(0)
+        .reverse()
+        .forEach((callback) => callback(0)),
+    );
   return { ...hook, runFrame };
 }
 

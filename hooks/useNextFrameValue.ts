@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 /**
  * Returns `value` one frame late, and `initialValue` in the first frame. Unlike a deferred value,
@@ -6,10 +6,12 @@ import { useEffect, useState } from "react";
  */
 export function useNextFrameValue<Value>(value: Value, initialValue: Value): Value {
   const [currentValue, setCurrentValue] = useState(initialValue);
+  const latestValue = useRef(value);
 
   useEffect(() => {
+    latestValue.current = value;
     // A newer value does not cancel the request: one in every frame would stop all updates.
-    requestAnimationFrame(() => setCurrentValue(() => value));
+    requestAnimationFrame(() => setCurrentValue(() => latestValue.current));
   }, [value]);
 
   return currentValue;

@@ -21,7 +21,7 @@ export interface PropSummary {
   gestureActions: AccessibilityActionInfo[];
 }
 
-/** Subscribes once for a whole list, so that its items need no subscriptions of their own. */
+/** Subscribes to the warehouses, decors and actors once for a whole list. */
 export function usePropSummaries(showsWarehouse: boolean): (prop: Prop) => PropSummary {
   const { t } = useTranslation();
   const warehouses = useWarehouses();

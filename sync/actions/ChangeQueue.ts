@@ -31,10 +31,19 @@ export class ChangeQueue {
       try {
         await this.context.outbox.put(this.createEntries(productionId, drafts));
       } finally {
-        // A request that started in this task would delay the paint of the change.
-        this.context.startTimer(() => this.sender.dispatch(), 0);
+        this.scheduleDispatch();
       }
     });
+  }
+
+  /** Lets the change be painted before its request starts. Android runs no timer in the background. */
+  private scheduleDispatch(): void {
+    const { services, startTimer } = this.context;
+    if (services.appState.isForeground()) {
+      startTimer(() => this.sender.dispatch(), 0);
+    } else {
+      this.sender.dispatch();
+    }
   }
 
   private createEntries(productionId: string, drafts: ChangeDraft[]): OutboxEntry[] {

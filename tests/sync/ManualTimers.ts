@@ -15,12 +15,14 @@ export function flushPromises(): Promise<void> {
 /** Timers that fire only when a test advances them. One without a delay fires by itself. */
 export class ManualTimers {
   elapsedMs = 0;
+  /** Also holds the timers without a delay until `advance`. */
+  isPaused = false;
   private readonly timers = new Set<Timer>();
 
   readonly startTimer: StartTimer = (callback, delayMs) => {
     const timer = { dueMs: this.elapsedMs + delayMs, callback };
     this.timers.add(timer);
-    if (delayMs === 0) {
+    if (delayMs === 0 && !this.isPaused) {
       queueMicrotask(() => this.timers.delete(timer) && callback());
     }
     return () => void this.timers.delete(timer);
