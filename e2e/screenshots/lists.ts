@@ -142,6 +142,8 @@ test("a Member's loading, error and offline states", async ({
   await capture("29-all-back");
   await page.getByRole("tab", { name: t("props.archive") }).click();
   await page.getByText(t("outbox.badge.notSent")).waitFor();
+  // `page.route` turns off the HTTP cache, so the thumbnail cannot load offline.
+  await page.locator("[data-testid^=swipe-] img").waitFor();
   await phone.setOffline(true);
   await capture("30-offline-retry-badge");
 });

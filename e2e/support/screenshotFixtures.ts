@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import path from "node:path";
 
+import { MAX_DISPLAY_NAME_LENGTH } from "~/constants/limits";
 import { seedDemo, type Demo } from "~/dev/seed/seedDemo";
 import { findSeriousViolations } from "~/e2e/support/accessibility";
 import { test as base, expect } from "~/e2e/support/fixtures";
@@ -51,6 +52,15 @@ export const test = base.extend<ScreenshotFixtures & Pick<ScreenshotOptions, "ha
     provide((name, maxLength) =>
       hasLongNames ? (name + NAME_FILLER).slice(0, maxLength).replace(/ $/, "s") : name,
     ),
+
+  crew: async ({ crew, formatName }, provide) => {
+    for (const account of Object.values(crew)) {
+      const displayName = formatName(account.user.displayName, MAX_DISPLAY_NAME_LENGTH);
+      await account.request("PATCH", "/me", { displayName });
+      account.user.displayName = displayName;
+    }
+    await provide(crew);
+  },
 
   demo: async ({ crew, formatName }, provide) => provide(await seedDemo(crew, { formatName })),
 
