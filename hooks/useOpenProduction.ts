@@ -41,6 +41,11 @@ export function useMembership(): Membership {
   return useMemo(() => ({ userId, role }), [userId, role]);
 }
 
+/** True while the production has neither a warehouse nor a prop. */
+export function useIsProductionEmpty(): boolean {
+  return useProductionView((view) => view.warehouses.length === 0 && view.props.length === 0);
+}
+
 export function useMembers(): Member[] {
   return useProductionView((view) => view.members);
 }

@@ -1,5 +1,6 @@
 import { useSyncState } from "~/hooks/useSyncState";
 import type { WaitingChange } from "~/types/sync";
+import { getSubjectTitle } from "~/utils/changeText";
 
 /** Returns the changes of every production, oldest first, including rejected ones. */
 export function useWaitingChanges(): WaitingChange[] {
@@ -33,6 +34,14 @@ export function useRejectedNoteCount(): number {
 /** Returns the sent fraction, from 0 to 1, while the change's photo is uploading. */
 export function useUploadProgress(changeId: string): number | undefined {
   return useSyncState((state) => state.uploadProgress[changeId]);
+}
+
+/** Names an unnamed capture by the number that its prop has received since it was queued. */
+export function useChangeTitle({ subject, photo }: WaitingChange): string {
+  const serialNumber = useSyncState(
+    ({ openProduction }) => photo && openProduction?.propsById.get(photo.propId)?.serialNumber,
+  );
+  return getSubjectTitle({ ...subject, serialNumber: serialNumber ?? subject.serialNumber });
 }
 
 export function useIsOnline(): boolean {

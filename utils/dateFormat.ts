@@ -36,9 +36,12 @@ export function formatDay(date: Date): string {
   return formatWith(isThisYear(date) ? "day" : "dayWithYear", date);
 }
 
-/** Returns "8 Jan, 14:05", with the year if it is not the current one. */
+/** Returns "8 Jan, 14:05", with the year if it is not the current one. "PM" stays on its time's line. */
 export function formatDayAndTime(date: Date): string {
-  return formatWith(isThisYear(date) ? "time" : "timeWithYear", date);
+  return formatWith(isThisYear(date) ? "time" : "timeWithYear", date).replace(
+    / (?=[AP]M)/,
+    "\u00A0",
+  );
 }
 
 export function formatWeekday(date: Date): string {

@@ -50,6 +50,12 @@ it("R2 updates the counters within 5 seconds of a colleague's change", async () 
   expect(await screen.findByRole("button", { name: /^1\s*Missing/ })).toBeOnTheScreen();
 });
 
+it("offers no search in a production without warehouses and props", async () => {
+  await renderHome({ warehouses: [] });
+
+  expect(screen.queryByRole("button", { name: /^Find a prop/ })).toBeNull();
+});
+
 it("opens Search filtered by a counter's status", async () => {
   const { onNavigate } = await renderHome();
 

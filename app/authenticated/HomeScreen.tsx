@@ -16,7 +16,12 @@ import { useHomeSkeletonRows } from "~/components/warehouses/useHomeSkeletonRows
 import { WarehouseSection } from "~/components/warehouses/WarehouseSection";
 import { spacing } from "~/constants/theme";
 import { useBottomClearance } from "~/hooks/useBottomClearance";
-import { useProduction, useProductionLoadState } from "~/hooks/useOpenProduction";
+import { useIsLargeText } from "~/hooks/useIsLargeText";
+import {
+  useIsProductionEmpty,
+  useProduction,
+  useProductionLoadState,
+} from "~/hooks/useOpenProduction";
 import { useProductionId } from "~/hooks/useProductionId";
 import { useProductions } from "~/hooks/useProductions";
 import type { ScreenProps } from "~/types/navigation";
@@ -29,6 +34,9 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const listedProduction = useProductions()?.find(({ id }) => id === productionId);
   const production = useProduction() ?? listedProduction;
   const isSyncing = useProductionLoadState() === "syncing";
+  const isEmpty = useIsProductionEmpty();
+  // At large text, three zeros would push the empty state's button off the screen.
+  const hasCounters = !(useIsLargeText() && isEmpty);
 
   const actions = (
     <>
@@ -59,8 +67,10 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
           refreshControl={<ProductionRefreshControl />}
           contentContainerStyle={[styles.content, { paddingBottom: bottomClearance }]}
         >
-          <StatusCounters onPress={(status) => navigation.navigate("Search", { status })} />
-          <SearchButton onPress={() => navigation.navigate("Search")} />
+          {hasCounters && (
+            <StatusCounters onPress={(status) => navigation.navigate("Search", { status })} />
+          )}
+          {!isEmpty && <SearchButton onPress={() => navigation.navigate("Search")} />}
           <WarehouseSection />
           <Card>
             <ListRow

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View, useWindowDimensions } from "react-native";
+import { clamp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AddPhotos } from "~/components/capture/AddPhotos";
@@ -32,13 +33,16 @@ import { validateText } from "~/utils/textValidation";
 
 type Popup = "menu" | "rename" | "addPhotos" | "delete";
 
-const GALLERY_HEIGHT_FRACTION = 0.42;
+/** Gives the gallery 42% of a phone's height, and more on a tablet, where that would crop a 4:3 photo. */
+function getGalleryHeight({ width, height }: { width: number; height: number }): number {
+  return Math.round(clamp(width * 0.75, height * 0.42, height * 0.55));
+}
 
 export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail">): ReactElement {
   const { t } = useTranslation();
   const { propId } = route.params;
   const styles = useStyles();
-  const galleryHeight = Math.round(useWindowDimensions().height * GALLERY_HEIGHT_FRACTION);
+  const galleryHeight = getGalleryHeight(useWindowDimensions());
   const paddingBottom = useBottomClearance();
   useBottomBarRegistration(useSafeAreaInsets().bottom + spacing.sm);
   const prop = useProp(propId);

@@ -4,6 +4,7 @@ import { useKeepAwake } from "expo-keep-awake";
 
 import { WaitingChangesScreen } from "~/app/authenticated/WaitingChangesScreen";
 import { openOutbox } from "~/tests/capture/openOutbox";
+import { buildProp } from "~/tests/factories";
 import { pressButton } from "~/tests/formSteps";
 import { renderScreen } from "~/tests/renderScreen";
 import { replyWithError, UPLOAD_ROUTE } from "~/tests/sync/StubApi";
@@ -34,6 +35,16 @@ it("shows the progress of an upload", async () => {
   await act(async () => outbox.api.findRequests(UPLOAD_ROUTE)[0]!.onProgress!(0.4));
 
   expect(screen.getByRole("progressbar", { name: "Clock" })).toHaveAccessibilityValue({ now: 40 });
+});
+
+it("names an unnamed capture by the number that its prop has received", async () => {
+  const { propId } = await outbox.queueFailedPhoto("");
+  outbox.api.addPage({ props: [buildProp({ id: propId, name: "", serialNumber: 7, photos: [] })] });
+  await outbox.engine.pollProduction(outbox.productionId);
+
+  await renderWaitingChanges();
+
+  expect(screen.getByText("Prop 7")).toBeOnTheScreen();
 });
 
 it("keeps the screen awake while uploading", async () => {

@@ -12,15 +12,14 @@ import { Screen } from "~/components/common/Screen";
 import { ScrollBody } from "~/components/common/ScrollBody";
 import { KeepAwake } from "~/components/outbox/KeepAwake";
 import { WaitingChangeRow } from "~/components/outbox/WaitingChangeRow";
-import { ConfirmSheet } from "~/components/popups/ConfirmSheet";
+import { DiscardChangeSheet } from "~/components/popups/DiscardChangeSheet";
 import { SaveElsewhereSheet } from "~/components/popups/SaveElsewhereSheet";
-import { spacing } from "~/constants/theme";
+import { MAX_CONTENT_WIDTH, spacing } from "~/constants/theme";
 import { useProductions } from "~/hooks/useProductions";
 import { getSyncEngine } from "~/hooks/useSessionStore";
 import { showErrorToast } from "~/hooks/useToastStore";
 import { useIsOnline, useWaitingChanges } from "~/hooks/useWaitingChanges";
 import type { WaitingChange } from "~/types/sync";
-import { getSubjectTitle, isPhotoKind } from "~/utils/changeText";
 import { canSaveElsewhere } from "~/utils/rejectedPhotos";
 
 const HELP_ICONS = {
@@ -63,12 +62,12 @@ export function WaitingChangesScreen(): ReactElement {
   const hasFooter = canRetry || savablePhotos.length > 1;
   const spansProductions = new Set(changes.map((change) => change.productionId)).size > 1;
   const help = activeChanges.length === 0 ? "failed" : isOnline ? "uploading" : "offline";
-  const discardKind = changeToDiscard && isPhotoKind(changeToDiscard.kind) ? "photo" : "change";
 
   return (
     <Screen title={t("outbox.title")} subtitle={t("outbox.changeCount", { count: changes.length })}>
       {isUploading && <KeepAwake />}
       <FlashList
+        style={styles.list}
         data={[...changes.filter(needsDecision), ...activeChanges]}
         keyExtractor={(change) => change.id}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -108,16 +107,7 @@ export function WaitingChangesScreen(): ReactElement {
         </BottomBar>
       )}
       {changeToDiscard && changes.some(({ id }) => id === changeToDiscard.id) && (
-        <ConfirmSheet
-          isDestructive
-          title={t(`outbox.discard.${discardKind}Title`)}
-          message={t(`outbox.discard.${discardKind}Message`, {
-            title: getSubjectTitle(changeToDiscard.subject),
-          })}
-          confirmLabel={t("common.discard")}
-          onConfirm={() => getSyncEngine().discardChange(changeToDiscard.id)}
-          onClose={() => setChangeToDiscard(null)}
-        />
+        <DiscardChangeSheet change={changeToDiscard} onClose={() => setChangeToDiscard(null)} />
       )}
       {changesToSave && (
         <SaveElsewhereSheet changes={changesToSave} onClose={() => setChangesToSave(null)} />
@@ -127,5 +117,6 @@ export function WaitingChangesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  list: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
   help: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

@@ -154,6 +154,22 @@ it("R1 does not offer to mark a returned prop missing", async () => {
   ]);
 });
 
+it("marks a row whose prop has no photo", async () => {
+  await renderWarehouse([{ ...lamp, photos: [] }]);
+
+  expect(screen.getByText("No photo yet")).toBeOnTheScreen();
+});
+
+it("marks a tile whose change could not be sent", async () => {
+  const { api, engine, productionId } = await renderWarehouse([lamp]);
+  api.respond(/^PATCH/, replyWithError(500, "internal_error"));
+  await pressButton("Show photo grid");
+
+  await act(() => engine.editProp(productionId, lamp.id, { note: "Fragile" }));
+
+  expect(await screen.findByRole("button", { name: "Lamp, #142, Not sent" })).toBeOnTheScreen();
+});
+
 it("returns a prop from the photo grid", async () => {
   await renderWarehouse([lamp]);
   await pressButton("Show photo grid");

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 
 import { DraftImage } from "~/components/capture/DraftImage";
 import { Icon } from "~/components/common/Icon";
-import { MIN_TOUCH_SIZE, radius, spacing } from "~/constants/theme";
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
 import type { DraftPhoto } from "~/types/capture";
@@ -26,10 +26,12 @@ export function PhotoStrip({ photos, importingCount, onRemove }: PhotoStripProps
   const { colors } = useAppTheme();
   const styles = useStyles();
   const [stripWidth, setStripWidth] = useState(0);
+  // On a phone the strip scrolls through the page's padding, to the edge of the screen.
+  const edgeInset = useWindowDimensions().width > MAX_CONTENT_WIDTH ? 0 : spacing.lg;
 
   const tileCount = photos.length + Math.sign(importingCount);
   const visibleCount = tileCount > MAX_WHOLE_TILE_COUNT ? SCROLLING_TILE_COUNT : tileCount;
-  const contentWidth = stripWidth - 2 * spacing.lg;
+  const contentWidth = stripWidth - 2 * edgeInset;
   const fittingWidth = (contentWidth + spacing.sm) / visibleCount - spacing.sm;
   const width = stripWidth > 0 ? Math.min(TILE_HEIGHT, fittingWidth) : TILE_HEIGHT;
 
@@ -39,8 +41,8 @@ export function PhotoStrip({ photos, importingCount, onRemove }: PhotoStripProps
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       onLayout={(event) => setStripWidth(event.nativeEvent.layout.width)}
-      style={styles.strip}
-      contentContainerStyle={styles.tiles}
+      style={[styles.strip, { marginHorizontal: -edgeInset }]}
+      contentContainerStyle={[styles.tiles, { paddingHorizontal: edgeInset }]}
     >
       {photos.map((photo, index) => (
         <View key={photo.id} style={[styles.tile, { width }]}>
@@ -71,8 +73,8 @@ export function PhotoStrip({ photos, importingCount, onRemove }: PhotoStripProps
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  tiles: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  strip: { flexGrow: 0 },
+  tiles: { gap: spacing.sm },
   tile: {
     height: TILE_HEIGHT,
     alignItems: "center",

@@ -16,10 +16,10 @@ import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
 import { getSyncEngine } from "~/hooks/useSessionStore";
 import { showErrorToast, showToast } from "~/hooks/useToastStore";
-import { useUploadProgress } from "~/hooks/useWaitingChanges";
+import { useChangeTitle, useUploadProgress } from "~/hooks/useWaitingChanges";
 import type { IconName } from "~/types/icons";
 import type { ChangeKind, WaitingChange } from "~/types/sync";
-import { getChangeSummary, getFailureReason, getSubjectTitle } from "~/utils/changeText";
+import { getChangeSummary, getFailureReason } from "~/utils/changeText";
 import { formatDayAndTime } from "~/utils/dateFormat";
 import { canSaveElsewhere } from "~/utils/rejectedPhotos";
 
@@ -63,7 +63,7 @@ export const WaitingChangeRow = memo(function WaitingChangeRow({
   const styles = useStyles();
   const progress = useUploadProgress(change.id);
 
-  const title = getSubjectTitle(change.subject);
+  const title = useChangeTitle(change);
   const state = change.state === "queued" && change.attemptCount > 0 ? "retrying" : change.state;
   const hasFile = change.errorCode !== "file_missing";
   const canRetry = hasFile && (state === "retrying" || state === "failed");

@@ -98,6 +98,7 @@ const RowContent = memo(function RowContent({
           <StatusPill status={prop.status} />
           {dueDate && <DuePill dueDate={dueDate} />}
           {prop.isDamaged && <Pill tone="warning" label={t("props.damaged")} />}
+          {prop.photos.length === 0 && <Pill label={t("props.noPhoto")} />}
           {prop.syncState && <SyncBadge isReadOnly prop={prop} />}
         </View>
       </View>

@@ -27,6 +27,10 @@ export const PropTile = memo(function PropTile({
 
   /** Returns the one most important fact, since more pills would hide the photo. */
   function getNotice(): { tone: PillTone; label: string } | null {
+    if (canRetry) {
+      const tone = prop.syncState === "failed" ? "missing" : "warning";
+      return { tone, label: t("outbox.badge.notSent") };
+    }
     if (scope === "production" && prop.status !== "pulled") {
       return { tone: prop.status, label: t(`common.status.${prop.status}`) };
     }

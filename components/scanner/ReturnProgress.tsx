@@ -7,6 +7,7 @@ import { ProgressBar } from "~/components/common/ProgressBar";
 import { Text } from "~/components/common/Text";
 import { MIN_TOUCH_SIZE, spacing } from "~/constants/theme";
 import { useAppTheme } from "~/hooks/useAppTheme";
+import { useIsLargeText } from "~/hooks/useIsLargeText";
 import type { StatusCounts } from "~/types/entities";
 import { getTotalCount } from "~/utils/propCounts";
 
@@ -27,6 +28,7 @@ export function ReturnProgress({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const flexBasis = MIN_WAREHOUSE_WIDTH * useWindowDimensions().fontScale;
+  const isLargeText = useIsLargeText();
   const totalCount = getTotalCount(counts);
 
   return (
@@ -39,7 +41,12 @@ export function ReturnProgress({
           role="button"
           aria-label={t("scanner.returningToNamed", { name: warehouseName })}
           onPress={onChangeWarehouse}
-          style={({ pressed }) => [styles.warehouse, { flexBasis }, pressed && styles.pressed]}
+          style={({ pressed }) => [
+            styles.warehouse,
+            { flexBasis },
+            !isLargeText && styles.trailing,
+            pressed && styles.pressed,
+          ]}
         >
           <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1} style={styles.name}>
             {warehouseName}
@@ -62,11 +69,11 @@ const styles = StyleSheet.create({
   },
   warehouse: {
     flexGrow: 1,
-    justifyContent: "flex-end",
     flexDirection: "row",
     alignItems: "center",
     minHeight: MIN_TOUCH_SIZE,
   },
+  trailing: { justifyContent: "flex-end" },
   name: { flexShrink: 1 },
   pressed: { opacity: 0.6 },
 });

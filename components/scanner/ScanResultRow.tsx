@@ -7,8 +7,6 @@ import { useAnnouncement } from "~/hooks/useAnnouncement";
 
 /** From this text size, the action has a line of its own. */
 const MIN_STACKED_FONT_SCALE = 1.3;
-/** Below this window width, an action with a long label has a line of its own. */
-const MIN_INLINE_LONG_ACTION_WIDTH = 360;
 
 interface ScanResultRowProps {
   /** Fills the row's square. */
@@ -17,6 +15,7 @@ interface ScanResultRowProps {
   /** What a screen reader says after `title`. */
   announcement: string;
   action?: ReactNode;
+  /** Gives the action a line of its own at every text size. */
   hasLongAction?: boolean;
   children: ReactNode;
 }
@@ -29,9 +28,8 @@ export function ScanResultRow({
   hasLongAction = false,
   children,
 }: ScanResultRowProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked =
-    fontScale >= MIN_STACKED_FONT_SCALE || (hasLongAction && width < MIN_INLINE_LONG_ACTION_WIDTH);
+  const { fontScale } = useWindowDimensions();
+  const isStacked = fontScale >= MIN_STACKED_FONT_SCALE || hasLongAction;
   useAnnouncement(`${title}. ${announcement}`);
   return (
     <View style={styles.row}>

@@ -34,7 +34,7 @@ export function ScannedProp({ result, onReturn }: ScannedPropProps): ReactElemen
   function renderAction(): ReactElement | null {
     if (result.type === "otherWarehouse") {
       const label = t("scanner.returnAnyway");
-      return <Button variant="text" label={label} onPress={() => onReturn(result.propId)} />;
+      return <Button variant="secondary" label={label} onPress={() => onReturn(result.propId)} />;
     }
     const undo = "undo" in result && result.undo;
     if (!undo) return null;

@@ -15,6 +15,8 @@ import { getMapUrl, getPhoneUrl } from "~/utils/contactLinks";
 import { formatDay } from "~/utils/dateFormat";
 
 const MIN_DUE_DATE_WIDTH = 110;
+/** In a narrower window the icon would push the due date against the buttons. */
+const MIN_WIDTH_WITH_ICON = 360;
 
 /** The due date, and the buttons that open the dialler and maps. */
 export const WarehouseDetails = memo(function WarehouseDetails({
@@ -25,7 +27,7 @@ export const WarehouseDetails = memo(function WarehouseDetails({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const phoneUrl = getPhoneUrl(contactPhone);
   if (!dueDate && !phoneUrl && !address) return null;
 
@@ -43,7 +45,9 @@ export const WarehouseDetails = memo(function WarehouseDetails({
     <View style={styles.details}>
       {dueDate && (
         <View style={[styles.dueDate, { flexBasis: MIN_DUE_DATE_WIDTH * fontScale }]}>
-          <Icon name="calendar-clock-outline" size={18} color={colors.onSurfaceVariant} />
+          {width >= MIN_WIDTH_WITH_ICON && (
+            <Icon name="calendar-clock-outline" size={18} color={colors.onSurfaceVariant} />
+          )}
           <Text variant="labelMedium" style={styles.dueDateText}>
             {t("warehouses.contact.dueOn", { date: formatDay(toLocalDate(dueDate)) })}
           </Text>

@@ -6,23 +6,21 @@ import { Button } from "~/components/common/Button";
 import { EmptyState } from "~/components/common/EmptyState";
 import { Section } from "~/components/common/Section";
 import { WarehouseGrid } from "~/components/warehouses/WarehouseGrid";
-import { useMembership, useWarehouseCounts, useWarehouses } from "~/hooks/useOpenProduction";
+import { useIsProductionEmpty, useMembership } from "~/hooks/useOpenProduction";
 import { canManageProduction } from "~/utils/permissions";
-import { getTotalCount } from "~/utils/propCounts";
 
 /** Home's grid of warehouses, or the empty state for the user's role. */
 export function WarehouseSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canManage = canManageProduction(useMembership());
-  const hasWarehouses = useWarehouses().length > 0;
-  const hasUnassignedProps = getTotalCount(useWarehouseCounts(null)) > 0;
+  const isEmpty = useIsProductionEmpty();
 
   function showForm(): void {
     navigation.navigate("WarehouseForm");
   }
 
-  if (!hasWarehouses && !hasUnassignedProps) {
+  if (isEmpty) {
     const textKey = canManage ? "emptyForManager" : "emptyForMember";
     return (
       <EmptyState
