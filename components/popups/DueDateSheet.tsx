@@ -54,7 +54,7 @@ export function DueDateSheet({
           <Chip label={t("propFields.due.none")} onPress={() => selectDate(null)} />
         )}
       </View>
-      <View style={[styles.calendar, { transform: [{ scale }] }]}>
+      <View style={[styles.calendar, scale === 1 && styles.inset, { transform: [{ scale }] }]}>
         <ThemeProvider theme={{ ...theme, colors: calendarColors }}>
           <Calendar
             mode="single"
@@ -80,4 +80,5 @@ const styles = StyleSheet.create({
   },
   // The month header, the weekday row and six weeks.
   calendar: { height: 420 },
+  inset: { marginHorizontal: spacing.sm },
 });
