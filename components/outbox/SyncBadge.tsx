@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet } from "react-native";
 
 import { Pill } from "~/components/common/Pill";
+import { getFailureTone } from "~/components/outbox/failureTone";
 import { spacing } from "~/constants/theme";
 import { getSyncEngine } from "~/hooks/useSessionStore";
 import { showErrorToast } from "~/hooks/useToastStore";
@@ -24,7 +25,7 @@ export function SyncBadge({ prop, isReadOnly = false }: SyncBadgeProps): ReactEl
     return <Pill label={t(hasUpload ? "outbox.badge.waitingUpload" : "outbox.badge.waiting")} />;
   }
 
-  const tone = prop.syncState === "failed" ? "missing" : "warning";
+  const tone = getFailureTone(prop.syncState);
   if (isReadOnly) return <Pill tone={tone} label={t("outbox.badge.notSent")} />;
 
   const label = t(hasUpload ? "outbox.badge.retryUpload" : "outbox.badge.retry");

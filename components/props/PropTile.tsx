@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Pill, type PillTone } from "~/components/common/Pill";
 import { PropPhoto } from "~/components/common/PropPhoto";
+import { getFailureTone } from "~/components/outbox/failureTone";
 import { CheckMark } from "~/components/props/CheckMark";
 import { PropPressable } from "~/components/props/PropPressable";
 import { RetryButton } from "~/components/props/RetryButton";
@@ -28,8 +29,7 @@ export const PropTile = memo(function PropTile({
   /** Returns the one most important fact, since more pills would hide the photo. */
   function getNotice(): { tone: PillTone; label: string } | null {
     if (canRetry) {
-      const tone = prop.syncState === "failed" ? "missing" : "warning";
-      return { tone, label: t("outbox.badge.notSent") };
+      return { tone: getFailureTone(prop.syncState), label: t("outbox.badge.notSent") };
     }
     if (scope === "production" && prop.status !== "pulled") {
       return { tone: prop.status, label: t(`common.status.${prop.status}`) };
