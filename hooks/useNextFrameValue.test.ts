@@ -1,25 +1,15 @@
-import { act, renderHook } from "@testing-library/react-native";
+import { renderHook } from "@testing-library/react-native";
 
 import { useNextFrameValue } from "~/hooks/useNextFrameValue";
+import { holdAnimationFrames } from "~/tests/animationFrames";
 
 jest.unmock("~/hooks/useNextFrameValue");
 
 async function renderValue(initialProps: string) {
-  const callbacks: ((time: number) => void)[] = [];
-  jest
-    .spyOn(globalThis, "requestAnimationFrame")
-    .mockImplementation((callback) => callbacks.push(callback));
+  const runFrame = holdAnimationFrames();
   const hook = await renderHook((value: string) => useNextFrameValue(value, "initial"), {
     initialProps,
   });
-  // Android does not order the callbacks that were requested within one millisecond.
-  const runFrame = () =>
-    act(() =>
-      callbacks
-        .splice(0)
-        .reverse()
-        .forEach((callback) => callback(0)),
-    );
   return { ...hook, runFrame };
 }
 
