@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs for plural keys.
 import "intl-pluralrules";
 
-import { Weekday, getCalendars, getLocales } from "expo-localization";
+import { Weekday, getCalendars, getLocales, type Locale } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
@@ -13,13 +13,20 @@ import { LANGUAGES, type Language } from "~/constants/languages";
 
 export const i18n = createInstance();
 
+// getLocales is a synchronous native call, and every formatted date needs its result.
+let systemLocales: Locale[] = getLocales();
+
+export function setSystemLocales(locales: Locale[]): void {
+  systemLocales = locales;
+}
+
 function findLanguage(languageCode: string | null | undefined): Language | undefined {
   return LANGUAGES.find((language) => language === languageCode);
 }
 
 /** Returns the first of the phone's languages that the app supports, or English. */
 export function getSystemLanguage(): Language {
-  const languages = getLocales().map((locale) => findLanguage(locale.languageCode));
+  const languages = systemLocales.map((locale) => findLanguage(locale.languageCode));
   return languages.find((language) => language !== undefined) ?? "en";
 }
 
@@ -30,7 +37,7 @@ export function getLanguage(): Language {
 /** Returns the tag for `Intl` formats: the active language, with the phone's region if it has one for that language. */
 export function getLocaleTag(): string {
   const language = getLanguage();
-  return getLocales().find((locale) => locale.languageCode === language)?.languageTag ?? language;
+  return systemLocales.find((locale) => locale.languageCode === language)?.languageTag ?? language;
 }
 
 export function isMondayFirstWeekday(): boolean {
