@@ -40,9 +40,10 @@ it("opens the waiting changes", async () => {
 
 describe("online", () => {
   async function renderWaitingEdit() {
-    const { engine, productionId, prop } = await renderBanner();
+    const { engine, productionId, prop, services } = await renderBanner();
     jest.useFakeTimers({ doNotFake: ["setImmediate"] });
     await act(() => engine.editProp(productionId, prop.id, { status: "returned" }));
+    return { services };
   }
 
   it("stays hidden for a quick edit", async () => {
@@ -57,6 +58,15 @@ describe("online", () => {
     await renderWaitingEdit();
 
     await act(async () => jest.advanceTimersByTime(2000));
+
+    expect(screen.getByText("Uploading – 1 change waiting")).toBeOnTheScreen();
+  });
+
+  it("appears at once on a screen that opens during a slow upload", async () => {
+    const { services } = await renderWaitingEdit();
+    await act(async () => jest.advanceTimersByTime(2000));
+
+    await renderComponent(<SyncBanner />, { services });
 
     expect(screen.getByText("Uploading – 1 change waiting")).toBeOnTheScreen();
   });

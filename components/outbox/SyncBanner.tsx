@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useEffect, useState, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
@@ -9,6 +9,7 @@ import { Text } from "~/components/common/Text";
 import { MIN_TOUCH_SIZE, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useAppTheme } from "~/hooks/useAppTheme";
+import { useIsUploadSlow } from "~/hooks/useIsUploadSlow";
 import {
   useFailedCount,
   useIsOnline,
@@ -24,23 +25,6 @@ interface BannerContent {
   isError?: boolean;
 }
 
-/** An online edit is acknowledged sooner, so it never shows the banner and shifts the list. */
-const UPLOADING_DELAY_MS = 2000;
-
-/** Returns true once `isActive` has been true for `delayMs` without interruption. */
-function useSustainedFlag(isActive: boolean, delayMs: number): boolean {
-  const [hasElapsed, setHasElapsed] = useState(false);
-  useEffect(() => {
-    if (!isActive) return;
-    const timer = setTimeout(() => setHasElapsed(true), delayMs);
-    return () => {
-      clearTimeout(timer);
-      setHasElapsed(false);
-    };
-  }, [isActive, delayMs]);
-  return isActive && hasElapsed;
-}
-
 function createErrorContent(message: string): BannerContent {
   return { icon: "alert-circle-outline", message, isError: true };
 }
@@ -52,7 +36,7 @@ function useBannerContent(): BannerContent | null {
   const failedCount = useFailedCount();
   const rejectedPhotoCount = useRejectedPhotoCount();
   const rejectedNoteCount = useRejectedNoteCount();
-  const isUploading = useSustainedFlag(count > 0, UPLOADING_DELAY_MS);
+  const isUploadSlow = useIsUploadSlow(count > 0);
 
   if (!isOnline && count > 0) {
     return { icon: "cloud-off-outline", message: t("outbox.banner.offlineWaiting", { count }) };
@@ -67,7 +51,7 @@ function useBannerContent(): BannerContent | null {
     return createErrorContent(t("outbox.banner.rejectedNotes", { count: rejectedNoteCount }));
   }
   if (!isOnline) return { icon: "cloud-off-outline", message: t("outbox.banner.offline") };
-  if (isUploading) {
+  if (isUploadSlow) {
     return { icon: "cloud-upload-outline", message: t("outbox.banner.uploading", { count }) };
   }
   return null;
