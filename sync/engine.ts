@@ -51,7 +51,9 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
   const { notify, subscribeToNotices } = createNoticeChannel();
 
   const store = createStore<SyncState>(() => INITIAL_SYNC_STATE);
-  const onChange = () => views.publish();
+  // A backlog changes the outbox and the replica dozens of times a second. Rendering each change
+  // would delay taps and starve deferred renders. User actions call `views.publish` themselves.
+  const onChange = () => (sender.isSendingBacklog() ? views.schedulePublish() : views.publish());
   const context: SyncContext = {
     services,
     userId,
@@ -75,7 +77,7 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
       onChange,
       onRebuild: () => notify({ type: "replicaRebuilt" }),
     }),
-    productions: new ProductionList(keyValueStore, userId, signal, onChange),
+    productions: new ProductionList(keyValueStore, userId, signal, () => views.publish()),
     setOnline(isOnline) {
       if (isOnline !== store.getState().isOnline) {
         store.setState({ isOnline });
@@ -105,7 +107,7 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
   });
   const sender = new Sender(context, poller);
   const queue = new ChangeQueue(context, views, sender);
-  const waitingChangeActions = createWaitingChangeActions(context, queue, sender);
+  const waitingChangeActions = createWaitingChangeActions(context, queue, sender, views);
   const { discardChange } = waitingChangeActions;
 
   await Promise.all([clock.load(), outbox.load(), productions.load()]);
@@ -131,9 +133,10 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
 
     openProduction(productionId) {
       void poller.poll(productionId);
+      void replicas.load(productionId).then(() => views.publish());
       return views.open(productionId);
     },
-    pollProduction: (productionId) => poller.poll(productionId),
+    pollProduction: (productionId) => poller.poll(productionId).finally(() => views.publish()),
     async preloadProduction(productionId) {
       await views.loadView(productionId);
     },

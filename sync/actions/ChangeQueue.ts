@@ -31,6 +31,7 @@ export class ChangeQueue {
       try {
         await this.context.outbox.put(this.createEntries(productionId, drafts));
       } finally {
+        this.views.publish();
         this.scheduleDispatch();
       }
     });

@@ -25,17 +25,22 @@ export function createOnlineActions(options: OnlineActionOptions): OnlineActions
   const { context, poller, sender, views, remover } = options;
   const { client, outbox, productions, userId } = context;
 
+  async function pollAndPublish(productionId: string): Promise<void> {
+    await poller.poll(productionId);
+    views.publish();
+  }
+
   /** Also polls after a refusal, which means that the screen was out of date. */
   async function pollAfter(productionId: string, request: Promise<void>): Promise<void> {
     try {
       await request;
     } catch (error) {
       if (isRefusal(error, 403, 404, 409)) {
-        await poller.poll(productionId);
+        await pollAndPublish(productionId);
       }
       throw error;
     }
-    await poller.poll(productionId);
+    await pollAndPublish(productionId);
   }
 
   async function addProduction(production: Production): Promise<Production> {
@@ -70,7 +75,7 @@ export function createOnlineActions(options: OnlineActionOptions): OnlineActions
 
     async createProduction(fields) {
       const production = await addProduction(await productionsApi.createProduction(client, fields));
-      await poller.poll(production.id);
+      await pollAndPublish(production.id);
       return production;
     },
 
@@ -120,6 +125,7 @@ export function createOnlineActions(options: OnlineActionOptions): OnlineActions
       }
       await pollAfter(productionId, deletePhoto(client, id));
       await outbox.remove(entries);
+      views.publish();
     },
   };
 }

@@ -11,11 +11,13 @@ import {
 } from "~/sync/outbox/entries";
 import type { Sender } from "~/sync/outbox/Sender";
 import type { WaitingChangeActions } from "~/sync/types";
+import type { ViewPublisher } from "~/sync/view/ViewPublisher";
 
 export function createWaitingChangeActions(
   context: SyncContext,
   queue: ChangeQueue,
   sender: Sender,
+  views: ViewPublisher,
 ): WaitingChangeActions {
   const { outbox, services, productions } = context;
 
@@ -74,15 +76,21 @@ export function createWaitingChangeActions(
     }
   }
 
+  async function retryEntries(entries: readonly OutboxEntry[]): Promise<void> {
+    await sender.retry(entries);
+    views.publish();
+  }
+
   return {
-    retryChange: (changeId) => sender.retry(outbox.entries.filter(({ id }) => id === changeId)),
-    retryAllChanges: () => sender.retry(outbox.entries),
-    retryProp: (propId) => sender.retry(getEntriesOfProp(propId)),
+    retryChange: (changeId) => retryEntries(outbox.entries.filter(({ id }) => id === changeId)),
+    retryAllChanges: () => retryEntries(outbox.entries),
+    retryProp: (propId) => retryEntries(getEntriesOfProp(propId)),
 
     async discardChange(changeId) {
       const entry = outbox.find(changeId);
       if (entry && entry.state !== "acknowledged") {
         await (entry.kind === "capture" ? discardCapture(entry) : outbox.remove([entry]));
+        views.publish();
         sender.dispatch();
       }
     },

@@ -16,6 +16,8 @@ import { requeueAfterRestore } from "~/sync/outbox/settlement";
 import type { Poller } from "~/sync/Poller";
 import type { CancelTimer } from "~/sync/runtime";
 
+export const MIN_BACKLOG_ENTRY_COUNT = 10;
+
 interface Attempt {
   entry: OutboxEntry;
   controller: AbortController;
@@ -39,6 +41,10 @@ export class Sender {
     context.signal.addEventListener("abort", () =>
       this.attempts.forEach(({ controller }) => controller.abort()),
     );
+  }
+
+  isSendingBacklog(): boolean {
+    return this.attempts.size > 0 && this.context.outbox.entries.length >= MIN_BACKLOG_ENTRY_COUNT;
   }
 
   /** Starts every request that may run now. */

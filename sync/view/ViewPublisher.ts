@@ -4,6 +4,7 @@ import type { Unsubscribe } from "~/services/types";
 import type { SyncContext } from "~/sync/context";
 import { hasSameItems, reuseIfEqual } from "~/sync/identity";
 import { EMPTY_REPLICA, type Replica } from "~/sync/replica/replica";
+import type { CancelTimer } from "~/sync/runtime";
 import { EMPTY_VIEW, updateViewContent, type ViewSource } from "~/sync/view/productionView";
 import { listWaitingChanges } from "~/sync/view/waitingChanges";
 import type { ProductionLoadState, ProductionView } from "~/types/sync";
@@ -15,6 +16,7 @@ interface CachedView extends ViewSource {
   view: ProductionView;
 }
 
+export const PUBLISH_DELAY_MS = 500;
 const EMPTY_CACHE: CachedView = { replica: EMPTY_REPLICA, entries: [], view: EMPTY_VIEW };
 
 function getLoadState(replica: Replica, feedState: FeedState | undefined): ProductionLoadState {
@@ -33,6 +35,7 @@ export class ViewPublisher {
   private readonly feedStates = new Map<string, FeedState>();
   /** Two screens overlap during a transition. The last one is the open production. */
   private openHandles: { productionId: string }[] = [];
+  private cancelScheduledPublish: CancelTimer | null = null;
 
   constructor(private readonly context: SyncContext) {}
 
@@ -65,8 +68,15 @@ export class ViewPublisher {
     return this.getView(productionId);
   }
 
+  /** Coalesces the changes of the next `PUBLISH_DELAY_MS` into one `publish`. */
+  schedulePublish(): void {
+    this.cancelScheduledPublish ??= this.context.startTimer(() => this.publish(), PUBLISH_DELAY_MS);
+  }
+
   /** Notifies no subscriber if nothing changed. */
   publish(): void {
+    this.cancelScheduledPublish?.();
+    this.cancelScheduledPublish = null;
     const { store, outbox, productions, userId } = this.context;
     const state = store.getState();
     const openId = this.openHandles.at(-1)?.productionId;

@@ -1,0 +1,128 @@
+import { getSyncEngine } from "~/hooks/useSessionStore";
+import { MIN_BACKLOG_ENTRY_COUNT } from "~/sync/outbox/Sender";
+import { PUBLISH_DELAY_MS } from "~/sync/view/ViewPublisher";
+import { CREATE_ROUTE, createEngineFixture, EDIT_ROUTE } from "~/tests/sync/engineFixture";
+import { flushPromises } from "~/tests/sync/ManualTimers";
+import {
+  FEED_ROUTE,
+  replyNever,
+  replyWithError,
+  replyWithJson,
+  UPLOAD_ROUTE,
+  type StubReply,
+} from "~/tests/sync/StubApi";
+
+/** Queues the captures, and holds their uploads until `finishUpload` answers the oldest one. */
+async function startUploads(captureCount: number) {
+  const fixture = await createEngineFixture();
+  const uploadResolvers: (() => void)[] = [];
+  fixture.api.respond(CREATE_ROUTE, replyWithJson());
+  fixture.api.respond(
+    UPLOAD_ROUTE,
+    ({ body }) =>
+      new Promise<StubReply>((resolve) =>
+        uploadResolvers.push(() => resolve(replyWithJson({ id: body.id }))),
+      ),
+  );
+  for (let count = 0; count < captureCount; count++) {
+    await fixture.captureProp();
+  }
+
+  async function finishUpload() {
+    uploadResolvers.shift()!();
+    await flushPromises();
+  }
+
+  return { ...fixture, finishUpload };
+}
+
+it("publishes a finished upload at once without a backlog", async () => {
+  const { finishUpload, getWaitingChanges } = await startUploads(2);
+
+  await finishUpload();
+
+  expect(getWaitingChanges()).toHaveLength(1);
+});
+
+describe("during a backlog", () => {
+  const CAPTURE_COUNT = MIN_BACKLOG_ENTRY_COUNT + 5;
+
+  it("publishes several finished uploads together", async () => {
+    const { api, finishUpload } = await startUploads(CAPTURE_COUNT);
+    const publishedCounts = new Set<number>();
+    getSyncEngine().store.subscribe((state) => publishedCounts.add(state.waitingChanges.length));
+
+    await finishUpload();
+    await finishUpload();
+    await api.timers.advance(PUBLISH_DELAY_MS);
+
+    expect([...publishedCounts]).toEqual([CAPTURE_COUNT, CAPTURE_COUNT - 2]);
+  });
+
+  it("publishes the user's edit at once", async () => {
+    const { lamp, editProp, getProp } = await startUploads(CAPTURE_COUNT);
+
+    await editProp(lamp.id, { status: "returned" });
+
+    expect(getProp(lamp.id)?.status).toBe("returned");
+  });
+
+  it("publishes a discard at once", async () => {
+    const { lamp, editProp, getProp, getWaitingChanges } = await startUploads(CAPTURE_COUNT);
+    await editProp(lamp.id, { status: "returned" });
+
+    await getSyncEngine().discardChange(getWaitingChanges().at(-1)!.id);
+
+    expect(getProp(lamp.id)?.status).toBe("pulled");
+  });
+
+  it("publishes a retry at once", async () => {
+    const { api, lamp, editProp, getProp } = await startUploads(CAPTURE_COUNT);
+    const removeErrorHandler = api.respond(EDIT_ROUTE, replyWithError(500, "internal_error"));
+    await editProp(lamp.id, { status: "returned" });
+    await api.timers.advance(PUBLISH_DELAY_MS);
+    removeErrorHandler();
+
+    await getSyncEngine().retryProp(lamp.id);
+
+    expect(getProp(lamp.id)?.syncState).toBe("waiting");
+  });
+
+  it("publishes the result of a requested poll at once", async () => {
+    const { api, lamp, pollProduction, getProp } = await startUploads(CAPTURE_COUNT);
+    api.addPage({ props: [{ ...lamp, name: "Desk lamp" }] });
+
+    await pollProduction();
+
+    expect(getProp(lamp.id)?.name).toBe("Desk lamp");
+  });
+
+  it("publishes the result of an online action at once", async () => {
+    const { api, productionId, lamp, getProp } = await startUploads(CAPTURE_COUNT);
+    api.respond(/^DELETE \/photos\//, replyWithJson());
+    api.addPage({ props: [{ ...lamp, photos: [] }] });
+
+    await getSyncEngine().deletePhoto(productionId, lamp.photos[0]!.id);
+
+    expect(getProp(lamp.id)?.photos).toEqual([]);
+  });
+
+  it("publishes a stored production as soon as it is opened", async () => {
+    const { api, lamp, restartApp, getProp } = await startUploads(CAPTURE_COUNT);
+    api.respond(FEED_ROUTE, replyNever);
+
+    await restartApp();
+
+    expect(getProp(lamp.id)?.name).toBe("Lamp");
+  });
+
+  it("publishes a colleague's edit after the delay", async () => {
+    const { api, lamp, getProp } = await startUploads(CAPTURE_COUNT);
+    api.addPage({ props: [{ ...lamp, name: "Desk lamp" }] });
+
+    api.sockets.forEach(({ onRevision }) => onRevision());
+    await api.timers.advance(PUBLISH_DELAY_MS);
+
+    expect(getProp(lamp.id)?.name).toBe("Desk lamp");
+  });
+});
