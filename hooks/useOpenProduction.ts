@@ -83,10 +83,6 @@ export function useProp(propId: string): Prop | undefined {
   return useProductionView((view) => view.propsById.get(propId));
 }
 
-export function useIsPropReturned(propId: string): boolean {
-  return useProductionView((view) => view.propsById.get(propId)?.status === "returned");
-}
-
 export function useStatusCounts(): StatusCounts {
   return useProductionView((view) => view.statusCounts);
 }

@@ -18,7 +18,5 @@ jest.mock("react-native-worklets", () => ({
   ...jest.requireActual("react-native-worklets"),
   getUIRuntimeHolder: () => ({}),
 }));
-// A screen test sees the result of an action without waiting for the frame after it.
-jest.mock("~/hooks/useNextFrameValue", () => ({ useNextFrameValue: (value: unknown) => value }));
 
 setUpTests();

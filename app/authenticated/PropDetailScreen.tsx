@@ -5,6 +5,7 @@ import { clamp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AddPhotos } from "~/components/capture/AddPhotos";
+import { DeferredMount } from "~/components/common/DeferredMount";
 import { ActionSheet } from "~/components/popups/ActionSheet";
 import { DeletePropSheet } from "~/components/popups/DeletePropSheet";
 import { TextPromptSheet } from "~/components/popups/TextPromptSheet";
@@ -22,7 +23,6 @@ import { MAX_CONTENT_WIDTH, spacing } from "~/constants/theme";
 import { createThemedStyles } from "~/hooks/createThemedStyles";
 import { useBottomBarRegistration } from "~/hooks/useBottomBarStore";
 import { useBottomClearance } from "~/hooks/useBottomClearance";
-import { useNextFrameValue } from "~/hooks/useNextFrameValue";
 import { useMembership, useProduction, useProp } from "~/hooks/useOpenProduction";
 import { usePropEditor } from "~/hooks/usePropEditor";
 import type { PropChanges } from "~/types/entities";
@@ -51,8 +51,6 @@ export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail"
   const editProps = usePropEditor();
   const [popup, setPopup] = useState<Popup | null>(null);
   const [isPhotoVisible, setIsPhotoVisible] = useState(true);
-  // The title starts the screen's transition, and the rest renders during it.
-  const isComplete = useNextFrameValue(true, false);
 
   if (!prop || !production) return <UnavailableProp />;
 
@@ -61,13 +59,11 @@ export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail"
 
   return (
     <View style={styles.screen}>
-      {isComplete && (
-        <PropDetailBar
-          title={getPropTitle(prop)}
-          isOverPhoto={isPhotoVisible}
-          onOpenMenu={() => setPopup("menu")}
-        />
-      )}
+      <PropDetailBar
+        title={getPropTitle(prop)}
+        isOverPhoto={isPhotoVisible}
+        onOpenMenu={() => setPopup("menu")}
+      />
       <ScrollView
         contentContainerStyle={{ paddingBottom }}
         scrollEventThrottle={32}
@@ -76,28 +72,23 @@ export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail"
         }
       >
         <View style={[styles.gallery, { height: galleryHeight }]}>
-          {isComplete && (
-            <PhotoGallery
-              photos={prop.photos}
-              height={galleryHeight}
-              onOpenPhoto={(photoIndex) =>
-                navigation.navigate("PhotoViewer", { propId, photoIndex })
-              }
-              onAddPhotos={() => setPopup("addPhotos")}
-            />
-          )}
+          <PhotoGallery
+            photos={prop.photos}
+            height={galleryHeight}
+            onOpenPhoto={(photoIndex) => navigation.navigate("PhotoViewer", { propId, photoIndex })}
+            onAddPhotos={() => setPopup("addPhotos")}
+          />
         </View>
         <View style={styles.content}>
           <PropHeading prop={prop} onRename={() => setPopup("rename")} />
-          {isComplete && (
-            <>
-              <StatusSelector status={prop.status} onChange={(status) => editProp({ status })} />
-              <PropFields prop={prop} onEdit={editProp} />
-              <PropNote prop={prop} onEdit={() => navigation.navigate("NoteEditor", { propId })} />
-              <LossAndDamage prop={prop} currency={production.currency} onEdit={editProp} />
-              <PropHistory prop={prop} />
-            </>
-          )}
+          <StatusSelector status={prop.status} onChange={(status) => editProp({ status })} />
+          <PropFields prop={prop} onEdit={editProp} />
+          {/* On a phone these start at or below the bottom edge. */}
+          <DeferredMount>
+            <PropNote prop={prop} onEdit={() => navigation.navigate("NoteEditor", { propId })} />
+            <LossAndDamage prop={prop} currency={production.currency} onEdit={editProp} />
+            <PropHistory prop={prop} />
+          </DeferredMount>
         </View>
       </ScrollView>
 

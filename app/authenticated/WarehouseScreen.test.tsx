@@ -95,6 +95,15 @@ it.each([
   },
 );
 
+it("removes a checked row", async () => {
+  await renderWarehouse([lamp]);
+
+  await pressByRole("checkbox", "Return Lamp");
+  await screen.findByRole("tab", { name: "Archive 1" });
+
+  expect(screen.queryByRole("checkbox", { name: "Return Lamp" })).toBeNull();
+});
+
 it("brings a returned prop back on Undo", async () => {
   await renderWarehouse([lamp]);
   await pressByRole("checkbox", "Return Lamp");

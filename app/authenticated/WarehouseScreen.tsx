@@ -27,9 +27,13 @@ export function WarehouseScreen({ navigation, route }: ScreenProps<"Warehouse">)
   const canManage = canManageProduction(useMembership());
   const allProps = useProps();
   const [status, setStatus] = useState<PropStatus>("pulled");
+  const warehouseProps = useMemo(
+    () => allProps.filter((prop) => prop.warehouseId === warehouseId),
+    [allProps, warehouseId],
+  );
   const props = useMemo(
-    () => allProps.filter((prop) => prop.status === status && prop.warehouseId === warehouseId),
-    [allProps, warehouseId, status],
+    () => warehouseProps.filter((prop) => prop.status === status),
+    [warehouseProps, status],
   );
   const selection = usePropSelection(props);
   const totalCount = getTotalCount(counts);
@@ -50,8 +54,7 @@ export function WarehouseScreen({ navigation, route }: ScreenProps<"Warehouse">)
 
   function showNewDocument(): void {
     if (warehouseId !== null) return navigation.navigate("NewDocument", { warehouseId });
-    const propIds = allProps.filter((prop) => prop.warehouseId === null).map((prop) => prop.id);
-    navigation.navigate("NewDocument", { propIds });
+    navigation.navigate("NewDocument", { propIds: warehouseProps.map((prop) => prop.id) });
   }
 
   return (

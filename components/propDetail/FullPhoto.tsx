@@ -1,7 +1,8 @@
 import { Image } from "expo-image";
-import { useDeferredValue, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
+import { DeferredMount } from "~/components/common/DeferredMount";
 import { PropPhoto } from "~/components/common/PropPhoto";
 import { usePhotoSource } from "~/hooks/usePhotoSource";
 import type { Photo } from "~/types/entities";
@@ -16,18 +17,17 @@ interface FullPhotoProps {
 /** A photo at full size, over its thumbnail, which shows at once and also offline. */
 export function FullPhoto({ photo, isZoomable = false, style }: FullPhotoProps): ReactElement {
   const source = usePhotoSource(photo, "full");
-  const hasScreenRendered = useDeferredValue(true, false);
   return (
     <View aria-hidden style={style}>
       <PropPhoto photo={photo} style={StyleSheet.absoluteFill} />
-      {hasScreenRendered && (
+      <DeferredMount>
         <Image
           source={source}
           alt=""
           allowDownscaling={!isZoomable}
           style={StyleSheet.absoluteFill}
         />
-      )}
+      </DeferredMount>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, Pressable, StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { Button } from "~/components/common/Button";
+import { DeferredMount } from "~/components/common/DeferredMount";
 import { Icon } from "~/components/common/Icon";
 import { Pill } from "~/components/common/Pill";
 import { Text } from "~/components/common/Text";
@@ -40,27 +41,30 @@ export function PhotoGallery({
           </Text>
         </View>
       ) : (
-        <FlatList
-          horizontal
-          pagingEnabled
-          showsHorizontalScrollIndicator={false}
-          initialNumToRender={1}
-          windowSize={3}
-          data={photos}
-          getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
-          onScroll={({ nativeEvent }) =>
-            setPageIndex(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)))
-          }
-          renderItem={({ item, index }) => (
-            <Pressable
-              role="button"
-              aria-label={t("propDetail.photos.open", { number: index + 1, total })}
-              onPress={() => onOpenPhoto(index)}
-            >
-              <FullPhoto photo={item} style={{ width, height }} />
-            </Pressable>
-          )}
-        />
+        // Its first render shows only the placeholder colour, which the screen already has.
+        <DeferredMount>
+          <FlatList
+            horizontal
+            pagingEnabled
+            showsHorizontalScrollIndicator={false}
+            initialNumToRender={1}
+            windowSize={3}
+            data={photos}
+            getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
+            onScroll={({ nativeEvent }) =>
+              setPageIndex(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)))
+            }
+            renderItem={({ item, index }) => (
+              <Pressable
+                role="button"
+                aria-label={t("propDetail.photos.open", { number: index + 1, total })}
+                onPress={() => onOpenPhoto(index)}
+              >
+                <FullPhoto photo={item} style={{ width, height }} />
+              </Pressable>
+            )}
+          />
+        </DeferredMount>
       )}
       {total > 1 && (
         <View style={styles.counter}>

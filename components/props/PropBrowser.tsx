@@ -1,7 +1,6 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { NextFrame } from "~/components/common/NextFrame";
 import { Screen } from "~/components/common/Screen";
 import { SyncBanner } from "~/components/outbox/SyncBanner";
 import { ActionSheet, type SheetAction } from "~/components/popups/ActionSheet";
@@ -10,7 +9,7 @@ import { PropListActions } from "~/components/props/PropListActions";
 import { SelectAllButton } from "~/components/props/SelectAllButton";
 import { SelectionActions } from "~/components/props/SelectionActions";
 import { ProductionContent } from "~/components/warehouses/ProductionContent";
-import { usePreferencesStore } from "~/hooks/usePreferencesStore";
+import { usePreferencesStore, type PropLayout } from "~/hooks/usePreferencesStore";
 
 interface PropBrowserProps extends Omit<PropListProps, "isGrid"> {
   title: string;
@@ -34,7 +33,9 @@ export function PropBrowser({
   ...listProps
 }: PropBrowserProps): ReactElement {
   const { t } = useTranslation();
-  const isGrid = usePreferencesStore((state) => state.propLayout === "grid");
+  const preferredLayout = usePreferencesStore((state) => state.propLayout);
+  // Mounting a screenful of items would delay the screen's transition and the layout button.
+  const layout = useDeferredValue<PropLayout | null>(preferredLayout, null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const listActions = useMemo(() => <PropListActions onOpenMenu={() => setIsMenuOpen(true)} />, []);
   const { props, selection } = listProps;
@@ -54,9 +55,7 @@ export function PropBrowser({
       <SyncBanner />
       <ProductionContent isFullWidth skeletonRows={SKELETON_ROWS}>
         {children}
-        <NextFrame>
-          <PropList {...listProps} isGrid={isGrid} />
-        </NextFrame>
+        {layout && <PropList {...listProps} isGrid={layout === "grid"} />}
         {isSelecting ? <SelectionActions selection={selection} /> : mainButton}
       </ProductionContent>
       {isMenuOpen && (

@@ -3,7 +3,6 @@ import { Pressable, type StyleProp, type ViewStyle } from "react-native";
 
 import { CheckMark } from "~/components/props/CheckMark";
 import type { PropItemProps } from "~/components/props/types";
-import { useIsPropReturned } from "~/hooks/useOpenProduction";
 
 interface ReturnCheckboxProps extends Pick<PropItemProps, "prop" | "actions"> {
   label: string;
@@ -20,8 +19,7 @@ export function ReturnCheckbox({
   isOverPhoto,
   style,
 }: ReturnCheckboxProps): ReactElement {
-  // The list is a frame behind, so the mark fills before its row leaves.
-  const isReturned = useIsPropReturned(prop.id);
+  const isReturned = prop.status === "returned";
 
   return (
     <Pressable
