@@ -23,6 +23,7 @@ export function ReturnCheckbox({
 
   return (
     <Pressable
+      testID={prop.id}
       role="checkbox"
       aria-label={label}
       aria-checked={isReturned}
