@@ -1,6 +1,8 @@
 import { useEffect } from "react";
 import { create } from "zustand";
 
+import { useWaitingCount } from "~/hooks/useWaitingChanges";
+
 /** An online edit is acknowledged sooner, so it never shows the banner and shifts the list. */
 const SLOW_UPLOAD_MS = 2000;
 
@@ -8,7 +10,9 @@ const SLOW_UPLOAD_MS = 2000;
 const useSlowUploadStore = create(() => ({ hasDelayElapsed: false }));
 
 /** Returns true once changes have been waiting for `SLOW_UPLOAD_MS` without interruption. */
-export function useIsUploadSlow(hasWaitingChanges: boolean): boolean {
+export function useIsUploadSlow(): boolean {
+  const hasWaitingChanges = useWaitingCount() > 0;
+
   useEffect(() => {
     if (!hasWaitingChanges) {
       useSlowUploadStore.setState({ hasDelayElapsed: false });

@@ -52,8 +52,12 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
 
   const store = createStore<SyncState>(() => INITIAL_SYNC_STATE);
   // A backlog changes the outbox and the replica dozens of times a second. Rendering each change
-  // would delay taps and starve deferred renders. User actions call `views.publish` themselves.
-  const onChange = () => (sender.isSendingBacklog() ? views.schedulePublish() : views.publish());
+  // would delay taps and starve deferred renders. User actions call `views.publish` themselves,
+  // and Android runs no timer in the background.
+  const onChange = () =>
+    sender.isSendingBacklog() && services.appState.isForeground()
+      ? views.schedulePublish()
+      : views.publish();
   const context: SyncContext = {
     services,
     userId,
@@ -133,6 +137,7 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
 
     openProduction(productionId) {
       void poller.poll(productionId);
+      // During a backlog, `onChange` would publish the stored replica late.
       void replicas.load(productionId).then(() => views.publish());
       return views.open(productionId);
     },

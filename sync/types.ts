@@ -66,7 +66,8 @@ export interface WaitingChangeActions {
   retryAllChanges(): Promise<void>;
   /** Retries every change of one prop, for the retry badge. */
   retryProp(propId: string): Promise<void>;
-  discardChange(changeId: string): Promise<void>;
+  /** Resolves to false if the server has already accepted the change. */
+  discardChange(changeId: string): Promise<boolean>;
   /** Queues a rejected photo again, as a new prop. */
   saveRejectedPhoto(changeId: string, productionId: string, details: CaptureDetails): Promise<void>;
 }

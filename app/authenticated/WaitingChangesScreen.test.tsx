@@ -101,6 +101,17 @@ it("keeps a photo until its discard is confirmed", async () => {
   expect(await outbox.services.files.exists(photo.fileName)).toBe(true);
 });
 
+it("says when a change was sent before its discard was confirmed", async () => {
+  await outbox.queuePhoto();
+  await renderWaitingChanges();
+  await pressButton("Discard Clock");
+  jest.spyOn(outbox.engine, "discardChange").mockResolvedValue(false);
+
+  await pressButton("Discard");
+
+  expect(await screen.findByText("Already sent, so it was not discarded")).toBeOnTheScreen();
+});
+
 it("discards a photo", async () => {
   await outbox.queueFailedPhoto();
   await renderWaitingChanges();

@@ -36,7 +36,7 @@ function useBannerContent(): BannerContent | null {
   const failedCount = useFailedCount();
   const rejectedPhotoCount = useRejectedPhotoCount();
   const rejectedNoteCount = useRejectedNoteCount();
-  const isUploadSlow = useIsUploadSlow(count > 0);
+  const isUploadSlow = useIsUploadSlow();
 
   if (!isOnline && count > 0) {
     return { icon: "cloud-off-outline", message: t("outbox.banner.offlineWaiting", { count }) };

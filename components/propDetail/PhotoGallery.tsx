@@ -41,7 +41,7 @@ export function PhotoGallery({
           </Text>
         </View>
       ) : (
-        // Its first render shows only the placeholder colour, which the screen already has.
+        // Until its images load, the FlatList shows only the colour that is already behind it.
         <DeferredMount>
           <FlatList
             horizontal

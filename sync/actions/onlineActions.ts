@@ -18,7 +18,7 @@ interface OnlineActionOptions {
   sender: Sender;
   views: ViewPublisher;
   remover: ProductionRemover;
-  discardChange(changeId: string): Promise<void>;
+  discardChange(changeId: string): Promise<boolean>;
 }
 
 export function createOnlineActions(options: OnlineActionOptions): OnlineActions {
@@ -121,7 +121,8 @@ export function createOnlineActions(options: OnlineActionOptions): OnlineActions
       );
       const waitingEntry = entries.find(isWaiting);
       if (waitingEntry) {
-        return options.discardChange(waitingEntry.id);
+        await options.discardChange(waitingEntry.id);
+        return;
       }
       await pollAfter(productionId, deletePhoto(client, id));
       await outbox.remove(entries);

@@ -88,11 +88,13 @@ export function createWaitingChangeActions(
 
     async discardChange(changeId) {
       const entry = outbox.find(changeId);
-      if (entry && entry.state !== "acknowledged") {
+      const isUnsent = entry !== undefined && entry.state !== "acknowledged";
+      if (isUnsent) {
         await (entry.kind === "capture" ? discardCapture(entry) : outbox.remove([entry]));
-        views.publish();
         sender.dispatch();
       }
+      views.publish();
+      return isUnsent;
     },
 
     async saveRejectedPhoto(changeId, productionId, details) {

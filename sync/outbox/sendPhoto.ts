@@ -4,11 +4,11 @@ import { UPLOAD_STALL_TIMEOUT_MS } from "~/constants/limits";
 import type { SyncContext } from "~/sync/context";
 import type { PhotoEntry } from "~/sync/outbox/entries";
 
-function setProgress({ store }: SyncContext, entryId: string, fraction: number | null): void {
-  const { [entryId]: _, ...others } = store.getState().uploadProgress;
-  store.setState({
-    uploadProgress: fraction === null ? others : { ...others, [entryId]: fraction },
-  });
+/** `ViewPublisher` removes the fraction when it publishes the end of the upload. */
+function setProgress({ store }: SyncContext, entryId: string, fraction: number): void {
+  store.setState(({ uploadProgress }) => ({
+    uploadProgress: { ...uploadProgress, [entryId]: fraction },
+  }));
 }
 
 /** Uploads the entry's file. Times out when progress stalls, however long the upload takes. */
@@ -53,6 +53,5 @@ export async function sendPhoto(
   } finally {
     isFinished = true;
     cancelStallTimer();
-    setProgress(context, entry.id, null);
   }
 }

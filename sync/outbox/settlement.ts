@@ -4,7 +4,7 @@ import type { ThumbnailPrefetcher } from "~/sync/ThumbnailPrefetcher";
 
 /**
  * Removes acknowledged entries whose results are in the replica. A photo's local file stays on
- * screen until its thumbnail is cached, so that the row never goes blank.
+ * screen until its thumbnail is cached, so that the row needs no download.
  */
 export async function settleEntries(
   { outbox }: SyncContext,

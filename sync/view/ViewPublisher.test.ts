@@ -44,19 +44,80 @@ it("publishes a finished upload at once without a backlog", async () => {
   expect(getWaitingChanges()).toHaveLength(1);
 });
 
+it("removes the progress of a finished upload", async () => {
+  const { api, finishUpload, getState } = await startUploads(1);
+  api.findRequests(UPLOAD_ROUTE)[0]!.onProgress!(1);
+
+  await finishUpload();
+
+  expect(getState().uploadProgress).toEqual({});
+});
+
+it("publishes a colleague's edit at once while a large outbox is idle", async () => {
+  const { api, lamp, captureProp, getProp } = await createEngineFixture();
+  api.respond(CREATE_ROUTE, replyWithError(500, "internal_error"));
+  for (let count = 0; count < MIN_BACKLOG_ENTRY_COUNT; count++) {
+    await captureProp();
+  }
+  api.addPage({ props: [{ ...lamp, name: "Desk lamp" }] });
+
+  api.sockets.forEach(({ onRevision }) => onRevision());
+  await flushPromises();
+
+  expect(getProp(lamp.id)?.name).toBe("Desk lamp");
+});
+
 describe("during a backlog", () => {
   const CAPTURE_COUNT = MIN_BACKLOG_ENTRY_COUNT + 5;
 
   it("publishes several finished uploads together", async () => {
     const { api, finishUpload } = await startUploads(CAPTURE_COUNT);
-    const publishedCounts = new Set<number>();
-    getSyncEngine().store.subscribe((state) => publishedCounts.add(state.waitingChanges.length));
+    const listener = jest.fn();
+    getSyncEngine().store.subscribe((state) => listener(state.waitingChanges.length));
 
     await finishUpload();
     await finishUpload();
     await api.timers.advance(PUBLISH_DELAY_MS);
 
-    expect([...publishedCounts]).toEqual([CAPTURE_COUNT, CAPTURE_COUNT - 2]);
+    expect(listener.mock.calls).toEqual([[CAPTURE_COUNT - 2]]);
+  });
+
+  it("does not postpone a scheduled publish for a later change", async () => {
+    const { api, finishUpload, getWaitingChanges } = await startUploads(CAPTURE_COUNT);
+
+    await finishUpload();
+    await api.timers.advance(PUBLISH_DELAY_MS / 2);
+    await finishUpload();
+    await api.timers.advance(PUBLISH_DELAY_MS / 2);
+
+    expect(getWaitingChanges()).toHaveLength(CAPTURE_COUNT - 2);
+  });
+
+  it("keeps a finished upload's progress while it is listed", async () => {
+    const { api, finishUpload, getState, getWaitingChanges } = await startUploads(CAPTURE_COUNT);
+    api.findRequests(UPLOAD_ROUTE)[0]!.onProgress!(1);
+
+    await finishUpload();
+
+    expect(getState().uploadProgress).toEqual({ [getWaitingChanges()[0]!.id]: 1 });
+  });
+
+  it("publishes at once in the background, where timers are paused", async () => {
+    const { services, finishUpload, getWaitingChanges } = await startUploads(CAPTURE_COUNT);
+    services.setForeground(false);
+
+    await finishUpload();
+
+    expect(getWaitingChanges()).toHaveLength(CAPTURE_COUNT - 1);
+  });
+
+  it("refuses to discard a change that is listed but already sent", async () => {
+    const { finishUpload, getWaitingChanges } = await startUploads(CAPTURE_COUNT);
+    await finishUpload();
+
+    const isDiscarded = await getSyncEngine().discardChange(getWaitingChanges()[0]!.id);
+
+    expect(isDiscarded).toBe(false);
   });
 
   it("publishes the user's edit at once", async () => {
@@ -98,13 +159,14 @@ describe("during a backlog", () => {
   });
 
   it("publishes the result of an online action at once", async () => {
-    const { api, productionId, lamp, getProp } = await startUploads(CAPTURE_COUNT);
-    api.respond(/^DELETE \/photos\//, replyWithJson());
-    api.addPage({ props: [{ ...lamp, photos: [] }] });
+    const { api, productionId, collections, getView } = await startUploads(CAPTURE_COUNT);
+    const [member] = collections.members;
+    api.respond(/^PATCH .*\/members\//, replyWithJson());
+    api.addPage({ ...collections, members: [{ ...member!, role: "manager" }] });
 
-    await getSyncEngine().deletePhoto(productionId, lamp.photos[0]!.id);
+    await getSyncEngine().changeMemberRole(productionId, member!.userId, "manager");
 
-    expect(getProp(lamp.id)?.photos).toEqual([]);
+    expect(getView().members).toMatchObject([{ role: "manager" }]);
   });
 
   it("publishes a stored production as soon as it is opened", async () => {

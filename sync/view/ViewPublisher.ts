@@ -81,6 +81,9 @@ export class ViewPublisher {
     const state = store.getState();
     const openId = this.openHandles.at(-1)?.productionId;
     const waitingChanges = listWaitingChanges(outbox.entries, userId);
+    const uploadProgress = Object.fromEntries(
+      Object.entries(state.uploadProgress).filter(([id]) => outbox.find(id)?.state === "uploading"),
+    );
     const nextState = {
       ...state,
       productions: productions.items,
@@ -88,6 +91,7 @@ export class ViewPublisher {
       waitingChanges: hasSameItems(state.waitingChanges, waitingChanges)
         ? state.waitingChanges
         : waitingChanges,
+      uploadProgress: reuseIfEqual(state.uploadProgress, uploadProgress),
     };
     if (!shallow(state, nextState)) {
       store.setState(nextState);
