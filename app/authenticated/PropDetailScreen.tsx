@@ -83,7 +83,7 @@ export function PropDetailScreen({ navigation, route }: ScreenProps<"PropDetail"
           <PropHeading prop={prop} onRename={() => setPopup("rename")} />
           <StatusSelector status={prop.status} onChange={(status) => editProp({ status })} />
           <PropFields prop={prop} onEdit={editProp} />
-          {/* On a phone these start at or below the bottom edge. */}
+          {/* These start near a phone's bottom edge. */}
           <DeferredMount>
             <PropNote prop={prop} onEdit={() => navigation.navigate("NoteEditor", { propId })} />
             <LossAndDamage prop={prop} currency={production.currency} onEdit={editProp} />
