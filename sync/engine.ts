@@ -114,6 +114,11 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
   const waitingChangeActions = createWaitingChangeActions(context, queue, sender, views);
   const { discardChange } = waitingChangeActions;
 
+  /** Polls for a user action, whose result is published at once. */
+  function pollProduction(productionId: string): Promise<boolean> {
+    return poller.poll(productionId).finally(() => views.publish());
+  }
+
   await Promise.all([clock.load(), outbox.load(), productions.load()]);
   views.publish();
   startPollTriggers({
@@ -131,7 +136,7 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
     authorizationHeaders,
     ...createPropActions(context, queue),
     ...createCollectionActions(context, queue),
-    ...createOnlineActions({ context, poller, sender, views, remover, discardChange }),
+    ...createOnlineActions({ context, sender, views, remover, pollProduction, discardChange }),
     ...waitingChangeActions,
     ...createPropHistory(context),
 
@@ -141,7 +146,7 @@ export async function startSyncEngine(options: EngineOptions): Promise<SyncEngin
       void replicas.load(productionId).then(() => views.publish());
       return views.open(productionId);
     },
-    pollProduction: (productionId) => poller.poll(productionId).finally(() => views.publish()),
+    pollProduction,
     async preloadProduction(productionId) {
       await views.loadView(productionId);
     },

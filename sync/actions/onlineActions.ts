@@ -6,7 +6,6 @@ import { deleteWarehouse } from "~/api/warehouses";
 import type { SyncContext } from "~/sync/context";
 import { isPhotoEntry, isWaiting } from "~/sync/outbox/entries";
 import type { Sender } from "~/sync/outbox/Sender";
-import type { Poller } from "~/sync/Poller";
 import type { ProductionRemover } from "~/sync/ProductionRemover";
 import type { OnlineActions } from "~/sync/types";
 import type { ViewPublisher } from "~/sync/view/ViewPublisher";
@@ -14,21 +13,16 @@ import type { Production } from "~/types/entities";
 
 interface OnlineActionOptions {
   context: SyncContext;
-  poller: Poller;
   sender: Sender;
   views: ViewPublisher;
   remover: ProductionRemover;
+  pollProduction(productionId: string): Promise<boolean>;
   discardChange(changeId: string): Promise<boolean>;
 }
 
 export function createOnlineActions(options: OnlineActionOptions): OnlineActions {
-  const { context, poller, sender, views, remover } = options;
+  const { context, sender, views, remover, pollProduction } = options;
   const { client, outbox, productions, userId } = context;
-
-  async function pollAndPublish(productionId: string): Promise<void> {
-    await poller.poll(productionId);
-    views.publish();
-  }
 
   /** Also polls after a refusal, which means that the screen was out of date. */
   async function pollAfter(productionId: string, request: Promise<void>): Promise<void> {
@@ -36,11 +30,11 @@ export function createOnlineActions(options: OnlineActionOptions): OnlineActions
       await request;
     } catch (error) {
       if (isRefusal(error, 403, 404, 409)) {
-        await pollAndPublish(productionId);
+        await pollProduction(productionId);
       }
       throw error;
     }
-    await pollAndPublish(productionId);
+    await pollProduction(productionId);
   }
 
   async function addProduction(production: Production): Promise<Production> {
@@ -70,12 +64,12 @@ export function createOnlineActions(options: OnlineActionOptions): OnlineActions
       );
       await productions.replace([...unlisted, ...listed]);
       listed.forEach(({ id }) => views.clearRemoval(id));
-      await Promise.all(unlisted.map(({ id }) => poller.poll(id)));
+      await Promise.all(unlisted.map(({ id }) => pollProduction(id)));
     },
 
     async createProduction(fields) {
       const production = await addProduction(await productionsApi.createProduction(client, fields));
-      await pollAndPublish(production.id);
+      await pollProduction(production.id);
       return production;
     },
 

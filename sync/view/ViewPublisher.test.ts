@@ -1,6 +1,7 @@
 import { getSyncEngine } from "~/hooks/useSessionStore";
 import { MIN_BACKLOG_ENTRY_COUNT } from "~/sync/outbox/Sender";
 import { PUBLISH_DELAY_MS } from "~/sync/view/ViewPublisher";
+import { buildProp } from "~/tests/factories";
 import { CREATE_ROUTE, createEngineFixture, EDIT_ROUTE } from "~/tests/sync/engineFixture";
 import { flushPromises } from "~/tests/sync/ManualTimers";
 import {
@@ -167,6 +168,21 @@ describe("during a backlog", () => {
     await getSyncEngine().changeMemberRole(productionId, member!.userId, "manager");
 
     expect(getView().members).toMatchObject([{ role: "manager" }]);
+  });
+
+  it("publishes the deletion of a photo that was just uploaded at once", async () => {
+    const { api, services, productionId, finishUpload, getProp, getWaitingChanges } =
+      await startUploads(CAPTURE_COUNT);
+    const photo = getWaitingChanges()[0]!.photo!;
+    // A pending thumbnail download keeps the acknowledged entry in the outbox.
+    services.imageCache.prefetch = () => new Promise(() => undefined);
+    api.respond(/^DELETE \/photos\//, replyWithJson());
+    api.addPage({ props: [buildProp({ id: photo.propId, photos: [] })] });
+    await finishUpload();
+
+    await getSyncEngine().deletePhoto(productionId, photo.id);
+
+    expect(getProp(photo.propId)?.photos).toEqual([]);
   });
 
   it("publishes a stored production as soon as it is opened", async () => {
