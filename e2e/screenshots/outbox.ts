@@ -1,5 +1,13 @@
+import type { Page, Route } from "@playwright/test";
+
+import { MAX_CONCURRENT_UPLOAD_COUNT } from "~/constants/limits";
 import { getButton } from "~/e2e/support/locators";
 import { createPhotos, createProp, expect, test } from "~/e2e/support/screenshotFixtures";
+import { MIN_BACKLOG_ENTRY_COUNT } from "~/sync/outbox/Sender";
+
+function tapButton(page: Page, name: string) {
+  return getButton(page, name).last().click();
+}
 
 test("waiting changes", async ({ server, crew, production, openPhone, capture, formatName, t }) => {
   const { id: warehouseId, name: warehouse } = await crew.admin.createWarehouse(production.id, {
@@ -11,27 +19,26 @@ test("waiting changes", async ({ server, crew, production, openPhone, capture, f
   });
   const phone = await openPhone({ account: crew.member });
   const { page } = phone;
-  const tap = (name: string) => getButton(page, name).last().click();
   await page.getByRole("button", { name: production.name }).click();
   await page.getByRole("button", { name: warehouse }).click();
 
   await phone.setOffline(true);
-  await tap(t("outbox.banner.offline"));
+  await tapButton(page, t("outbox.banner.offline"));
   await capture("empty");
-  await tap(t("common.back"));
+  await tapButton(page, t("common.back"));
   await page.getByRole("checkbox", { name: prop.name }).click();
-  await tap(t("props.pull"));
+  await tapButton(page, t("props.pull"));
   await phone.pickPhotos(getButton(page, t("capture.library")), await createPhotos(5));
-  await tap(t("capture.saveTo", { count: 5, warehouse }));
+  await tapButton(page, t("capture.saveTo", { count: 5, warehouse }));
   await getButton(page, t("common.done")).waitFor();
   await capture("saved-offline");
-  await tap(t("common.done"));
+  await tapButton(page, t("common.done"));
   await capture("banner-offline");
-  await tap(t("outbox.banner.offlineWaiting", { count: 6 }));
+  await tapButton(page, t("outbox.banner.offlineWaiting", { count: 6 }));
   await capture("offline");
-  await tap(t("outbox.discardNamed", { title: prop.name }));
+  await tapButton(page, t("outbox.discardNamed", { title: prop.name }));
   await capture("discard");
-  await tap(t("common.cancel"));
+  await tapButton(page, t("common.cancel"));
 
   // One photo fails, one is damaged, two have lost their prop, and the last one keeps uploading.
   const photoUrls: string[] = [];
@@ -48,18 +55,17 @@ test("waiting changes", async ({ server, crew, production, openPhone, capture, f
   await phone.setOffline(false);
   await getButton(page, t("outbox.saveElsewhere.all", { total: 2 })).waitFor();
   await capture("failures");
-  await tap(t("outbox.saveElsewhere.all", { total: 2 }));
+  await tapButton(page, t("outbox.saveElsewhere.all", { total: 2 }));
   await getButton(page, t("capture.decideLater")).waitFor();
   await capture("save-elsewhere");
-  await tap(t("common.close"));
-  await tap(t("common.back"));
+  await tapButton(page, t("common.close"));
+  await tapButton(page, t("common.back"));
   await capture("banner-rejected");
 });
 
 test("slow and failed uploads", async ({ server, crew, production, openPhone, capture, t }) => {
   const phone = await openPhone({ account: crew.member });
   const { page } = phone;
-  const tap = (name: string) => getButton(page, name).last().click();
   const uploadingCapture = Promise.withResolvers<void>();
   await page.route(`${server.apiUrl}/props/*/photos`, async (route) => {
     await uploadingCapture.promise;
@@ -67,10 +73,10 @@ test("slow and failed uploads", async ({ server, crew, production, openPhone, ca
   });
   await page.clock.install();
   await page.getByRole("button", { name: production.name }).click();
-  await tap(t("props.pull"));
+  await tapButton(page, t("props.pull"));
   await phone.pickPhotos(getButton(page, t("capture.library")), await createPhotos(2));
-  await tap(t("capture.save", { count: 2 }));
-  await tap(t("common.done"));
+  await tapButton(page, t("capture.save", { count: 2 }));
+  await tapButton(page, t("common.done"));
   await page.getByRole("button", { name: t("warehouses.unassigned") }).click();
   await getButton(page, t("outbox.banner.uploading", { count: 2 }))
     .last()
@@ -85,10 +91,45 @@ test("slow and failed uploads", async ({ server, crew, production, openPhone, ca
     await expect(failedBanner).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [0] });
   await capture("banner-failed");
-  await tap(t("props.showGrid"));
+  await tapButton(page, t("props.showGrid"));
   await capture("banner-failed-grid");
   await failedBanner.click();
   await capture("failed");
+});
+
+test("a backlog and a late discard", async ({
+  server,
+  crew,
+  production,
+  openPhone,
+  capture,
+  t,
+}) => {
+  const photoCount = MIN_BACKLOG_ENTRY_COUNT + 2;
+  const phone = await openPhone({ account: crew.member });
+  const { page } = phone;
+  const heldUploads: Route[] = [];
+  await page.route(`${server.apiUrl}/props/*/photos`, (route) => heldUploads.push(route));
+  await page.clock.install();
+  await page.getByRole("button", { name: production.name }).click();
+  await tapButton(page, t("props.pull"));
+  await phone.pickPhotos(getButton(page, t("capture.library")), await createPhotos(photoCount));
+  await tapButton(page, t("capture.save", { count: photoCount }));
+  await tapButton(page, t("common.done"));
+  await tapButton(page, t("outbox.banner.uploading", { count: photoCount }));
+  await capture("backlog");
+
+  const title = t("common.propTitle", { serialNumber: 1 });
+  await tapButton(page, t("outbox.discardNamed", { title }));
+  await capture("discard-photo");
+  // The paused clock holds the publish, so the sheet stays open after its upload has finished.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+  await heldUploads[0]!.continue();
+  await expect.poll(() => heldUploads.length).toBeGreaterThan(MAX_CONCURRENT_UPLOAD_COUNT);
+  await tapButton(page, t("common.discard"));
+  await page.clock.resume();
+  await page.getByText(t("outbox.discard.alreadySent")).waitFor();
+  await capture("discard-too-late");
 });
 
 test("rejected note", async ({ crew, production, openPhone, capture, formatName, t }) => {
